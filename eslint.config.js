@@ -1,0 +1,103 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const TOOLING_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
+
+// Each layer imports only from the layers after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'queries', 'hooks', 'context', 'styles'],
+  ['services', 'stores'],
+  ['database', 'api'],
+  ['utils'],
+];
+const FEATURES = ['home', 'media', 'games', 'recipes', 'music', 'settings', 'search'];
+
+const createZone = (targets, sources, message) => ({
+  target: targets.map((directory) => `./${directory}`),
+  from: sources.map((directory) => `./${directory}`),
+  message,
+});
+
+const layerZones = LAYERS.slice(1).map((layer, index) =>
+  createZone(layer, LAYERS.slice(0, index + 1).flat(), 'A layer imports only from lower layers.'),
+);
+const featureZones = FEATURES.map((feature) =>
+  createZone(
+    [`screens/${feature}`],
+    FEATURES.filter((other) => other !== feature).map((other) => `screens/${other}`),
+    'Move code that two features use to components/, queries/ or services/.',
+  ),
+);
+const applicationPaths = [...LAYERS.flat(), 'webview', 'App.js'];
+
+module.exports = defineConfig([
+  { ignores: ['android/', '**/dist/', '**/.expo/', 'assets/generated/', 'test-results/'] },
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-console': ['error', { allow: ['warn', 'error'] }],
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+      'import/no-named-as-default-member': 'off',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            ...featureZones,
+            createZone(['screens', 'components'], ['database', 'api'], 'Use a hook in queries/.'),
+            createZone(applicationPaths, ['device'], 'Only index.js imports device/.'),
+            createZone(
+              [...applicationPaths, 'device', 'index.js'],
+              TOOLING_DIRECTORIES,
+              'Production code imports no development or test code.',
+            ),
+          ],
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: [
+            'Alert',
+            'Button',
+            'Pressable',
+            'TouchableHighlight',
+            'TouchableNativeFeedback',
+            'TouchableOpacity',
+            'TouchableWithoutFeedback',
+          ],
+          message: 'Use the shared components, which handle touch, the remote and TalkBack.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['components/focus/FocusableView.js'],
+    rules: { 'no-restricted-imports': 'off' },
+  },
+  {
+    files: ['webview/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: [
+      ...TOOLING_DIRECTORIES.map((directory) => `${directory}/**`),
+      'plugins/**',
+      '*.config.js',
+    ],
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    rules: { 'no-console': 'off' },
+  },
+  {
+    files: ['test/**'],
+    languageOptions: { globals: globals.jest },
+  },
+]);
