@@ -22,8 +22,13 @@ export const createNodeAppFiles = (rootDirectory, storage) => {
     const hostPath = resolveHostPath(relativePath);
     const temporaryPath = `${hostPath}.${randomUUID()}.tmp`;
     await fs.mkdir(path.dirname(hostPath), { recursive: true });
-    await writeTemporaryFile(temporaryPath);
-    await fs.rename(temporaryPath, hostPath);
+    try {
+      await writeTemporaryFile(temporaryPath);
+      await fs.rename(temporaryPath, hostPath);
+    } catch (error) {
+      await fs.rm(temporaryPath, { force: true });
+      throw error;
+    }
   };
 
   const exists = (relativePath) =>

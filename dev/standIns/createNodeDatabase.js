@@ -1,5 +1,9 @@
 import Database from 'better-sqlite3';
 
+// expo-sqlite binds a whole number as INTEGER; better-sqlite3 does that only for a BigInt.
+const convertIntegers = (parameters = []) =>
+  parameters.map((value) => (Number.isSafeInteger(value) ? BigInt(value) : value));
+
 /** The `database` adapter on better-sqlite3. `filePath` may be ':memory:'. */
 export const createNodeDatabase = (filePath) => ({
   open: async () => {
@@ -8,12 +12,13 @@ export const createNodeDatabase = (filePath) => ({
       execute: async (sql) => {
         sqlite.exec(sql);
       },
-      run: async (sql, parameters = []) => {
-        const { changes } = sqlite.prepare(sql).run(parameters);
+      run: async (sql, parameters) => {
+        const { changes } = sqlite.prepare(sql).run(convertIntegers(parameters));
         return { changeCount: changes };
       },
-      getAll: async (sql, parameters = []) => sqlite.prepare(sql).all(parameters),
-      getFirst: async (sql, parameters = []) => sqlite.prepare(sql).get(parameters) ?? null,
+      getAll: async (sql, parameters) => sqlite.prepare(sql).all(convertIntegers(parameters)),
+      getFirst: async (sql, parameters) =>
+        sqlite.prepare(sql).get(convertIntegers(parameters)) ?? null,
       isInTransaction: async () => sqlite.inTransaction,
       close: async () => {
         sqlite.close();

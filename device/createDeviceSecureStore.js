@@ -1,0 +1,16 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import { UserFacingError } from '../utils/UserFacingError';
+
+/** The Android Keystore of a low-cost box can fail on any call. */
+export const createDeviceSecureStore = () => ({
+  getItem: (key) => getItemAsync(key).catch(() => null),
+  setItem: (key, value) =>
+    setItemAsync(key, value).catch((cause) => {
+      throw new UserFacingError(`The secure store could not write key "${key}"`, {
+        messageKey: 'device.errors.secureStoreFailed',
+        cause,
+      });
+    }),
+  removeItem: (key) => deleteItemAsync(key),
+});
