@@ -1,0 +1,111 @@
+/** Films, shows, playback positions and the watchlist. See docs/storage.md. */
+export const MEDIA_MIGRATION = `
+  CREATE TABLE titles (
+    -- VACUUM may renumber an implicit rowid, which a full-text index could not follow.
+    row_id INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    type TEXT NOT NULL CHECK (type IN ('film', 'show')),
+    parsed_title TEXT NOT NULL,
+    parsed_year INTEGER,
+    part INTEGER,
+    title TEXT NOT NULL,
+    sort_title TEXT NOT NULL,
+    year INTEGER,
+    overview TEXT NOT NULL DEFAULT '',
+    genres TEXT NOT NULL DEFAULT '[]',
+    runtime_sec INTEGER,
+    poster_path TEXT,
+    backdrop_path TEXT,
+    match_id TEXT,
+    match_type TEXT CHECK (match_type IN ('film', 'show')),
+    match_status TEXT NOT NULL DEFAULT 'unmatched'
+      CHECK (match_status IN ('unmatched', 'matched', 'manual')),
+    metadata_fetched_at INTEGER,
+    added_at INTEGER NOT NULL,
+    is_present INTEGER NOT NULL DEFAULT 1
+  );
+  CREATE INDEX titles_by_title ON titles (type, sort_title) WHERE is_present;
+  CREATE INDEX titles_by_added_at ON titles (type, added_at DESC, sort_title) WHERE is_present;
+  CREATE INDEX titles_by_year ON titles (type, year DESC, sort_title) WHERE is_present;
+  CREATE INDEX unmatched_titles ON titles (match_id, sort_title)
+    WHERE is_present AND match_id IS NULL;
+
+  CREATE TABLE title_genres (
+    title_id TEXT NOT NULL REFERENCES titles (id),
+    genre TEXT NOT NULL,
+    PRIMARY KEY (title_id, genre)
+  ) WITHOUT ROWID;
+  CREATE INDEX title_genres_by_genre ON title_genres (genre);
+
+  CREATE TABLE media_items (
+    row_id INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    title_id TEXT NOT NULL REFERENCES titles (id),
+    season INTEGER,
+    episode INTEGER,
+    last_episode INTEGER,
+    part INTEGER NOT NULL DEFAULT 0,
+    -- Specials are season 0 and play after every numbered season.
+    season_order INTEGER GENERATED ALWAYS AS (iif(season = 0, 1000000, coalesce(season, 1))),
+    parsed_episode_title TEXT,
+    episode_title TEXT,
+    overview TEXT NOT NULL DEFAULT '',
+    runtime_sec INTEGER,
+    still_path TEXT,
+    metadata_fetched_at INTEGER,
+    added_at INTEGER NOT NULL,
+    is_present INTEGER NOT NULL DEFAULT 1
+  );
+  CREATE INDEX media_items_in_play_order ON media_items (title_id, season_order, episode, part);
+
+  CREATE TABLE media_files (
+    file_id INTEGER PRIMARY KEY REFERENCES source_files (id),
+    item_id TEXT NOT NULL REFERENCES media_items (id),
+    height_px INTEGER
+  );
+  CREATE INDEX media_files_by_item ON media_files (item_id);
+
+  CREATE TABLE playback_states (
+    item_id TEXT PRIMARY KEY REFERENCES media_items (id),
+    position_sec INTEGER NOT NULL DEFAULT 0,
+    duration_sec INTEGER,
+    is_finished INTEGER NOT NULL DEFAULT 0,
+    is_resumable INTEGER NOT NULL DEFAULT 0,
+    is_dismissed INTEGER NOT NULL DEFAULT 0,
+    updated_at INTEGER
+  );
+  CREATE INDEX playback_states_by_time ON playback_states (updated_at);
+  CREATE INDEX playback_states_by_progress ON playback_states (is_resumable, is_finished, updated_at);
+
+  CREATE TABLE watchlist_entries (
+    title_id TEXT PRIMARY KEY REFERENCES titles (id),
+    sort_order INTEGER NOT NULL,
+    added_at INTEGER NOT NULL
+  );
+  CREATE INDEX watchlist_entries_in_order ON watchlist_entries (sort_order);
+
+  CREATE TRIGGER update_item_presence AFTER UPDATE OF is_present ON source_files
+  WHEN new.is_present <> old.is_present BEGIN
+    UPDATE media_items SET is_present = EXISTS (
+      SELECT 1 FROM media_files JOIN source_files ON source_files.id = media_files.file_id
+      WHERE media_files.item_id = media_items.id AND source_files.is_present
+    ) WHERE id = (SELECT item_id FROM media_files WHERE file_id = new.id);
+  END;
+
+  CREATE TRIGGER update_title_presence AFTER UPDATE OF is_present ON media_items
+  WHEN new.is_present <> old.is_present BEGIN
+    UPDATE titles SET is_present = EXISTS (
+      SELECT 1 FROM media_items WHERE title_id = titles.id AND media_items.is_present
+    ) WHERE id = new.title_id;
+  END;
+
+  CREATE TRIGGER update_title_added_at AFTER INSERT ON media_items BEGIN
+    UPDATE titles SET added_at = max(added_at, new.added_at), is_present = 1
+    WHERE id = new.title_id AND (added_at < new.added_at OR NOT is_present);
+  END;
+
+  CREATE TRIGGER update_title_genres AFTER UPDATE OF genres ON titles BEGIN
+    DELETE FROM title_genres WHERE title_id = new.id;
+    INSERT INTO title_genres SELECT DISTINCT new.id, value FROM json_each(new.genres);
+  END
+`;
