@@ -1,0 +1,14 @@
+import { STATE_VERSIONS } from '../../webview/originals/stateVersions';
+
+/** The games that come with Snug. The game page runs them by `id`, with no core. */
+export const ORIGINAL_GAMES = [
+  {
+    id: 'quilt-quarrel',
+    titleKey: 'originalGames.quiltQuarrel.title',
+    descriptionKey: 'originalGames.quiltQuarrel.description',
+    stringsKey: 'originalGames.quiltQuarrel.strings',
+    boxArt: require('../../assets/games/quilt-quarrel.png'),
+    maximumPlayerCount: 4,
+    stateVersion: STATE_VERSIONS['quilt-quarrel'],
+  },
+];

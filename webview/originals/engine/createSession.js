@@ -1,0 +1,62 @@
+import { STATE_VERSIONS } from '../stateVersions';
+import { createInputBuffer } from './createInputBuffer';
+import { updateEffects } from './effects';
+import { raiseRecord } from './records';
+import { decodeSaveData, encodeSaveData } from './saveData';
+
+const BATTERY_SAVE_VERSION = 1;
+
+const readRecords = (header, batterySave) => {
+  try {
+    return { records: batterySave ? decodeSaveData(header, batterySave) : {}, isWritable: true };
+  } catch (error) {
+    // The game stays playable. A damaged save may be replaced, but a later release's may not.
+    return { records: {}, isWritable: !(error instanceof RangeError) };
+  }
+};
+
+/** Runs the rules of `game` without a display. All that changes is in one JSON-safe state. */
+export const createSession = ({ game, seed, batterySave }) => {
+  const stateHeader = { kind: 'state', gameId: game.id, version: STATE_VERSIONS[game.id] };
+  const batteryHeader = { kind: 'battery save', gameId: game.id, version: BATTERY_SAVE_VERSION };
+  const { records, isWritable } = readRecords(batteryHeader, batterySave);
+  const inputBuffer = createInputBuffer();
+  let state = {
+    frame: 0,
+    scene: 'title',
+    sceneFrame: 0,
+    randomState: seed | 0,
+    records,
+    events: [],
+    particles: [],
+    labels: [],
+    shakeFrames: 0,
+    ...game.createState(),
+  };
+
+  return {
+    getState: () => state,
+    setInput: inputBuffer.setInput,
+    discardPresses: inputBuffer.discardPresses,
+    /** Simulates one frame and returns the names of the sounds that it starts. */
+    stepFrame: () => {
+      state.frame += 1;
+      state.sceneFrame += 1;
+      game.sceneUpdaters[state.scene](state, inputBuffer.takeInputs());
+      return updateEffects(state, game.effects);
+    },
+    saveState: () => encodeSaveData(stateHeader, state),
+    loadState: (bytes) => {
+      const loadedState = decodeSaveData(stateHeader, bytes);
+      Object.entries(state.records).forEach(([name, value]) =>
+        raiseRecord(loadedState, name, value),
+      );
+      state = loadedState;
+      inputBuffer.discardPresses();
+    },
+    readBatterySave: () =>
+      isWritable && Object.keys(state.records).length > 0
+        ? encodeSaveData(batteryHeader, state.records)
+        : null,
+  };
+};

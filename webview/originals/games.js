@@ -1,0 +1,3 @@
+import { quiltQuarrel } from './quiltQuarrel/quiltQuarrel';
+
+export const GAMES = [quiltQuarrel];

@@ -1,0 +1,31 @@
+import { COLORS, PLAYER_COLORS } from '../graphics/colors';
+import { CELLS } from './board';
+import { getScreenPosition } from './drawQuilt';
+import { createState, SCENE_UPDATERS } from './rules';
+import { SCENE_RENDERERS } from './scenes';
+
+export const quiltQuarrel = {
+  id: 'quilt-quarrel',
+  createState,
+  sceneUpdaters: SCENE_UPDATERS,
+  sceneRenderers: SCENE_RENDERERS,
+  effects: {
+    dash: ({ cat }) => ({
+      sound: 'swoosh',
+      bursts: [{ ...getScreenPosition(cat), color: COLORS.cream, count: 6 }],
+    }),
+    claim: ({ cat, count }) => ({
+      sound: 'chime',
+      label: { ...getScreenPosition(cat), text: `+${count}` },
+    }),
+    snip: ({ port, cellIndexes }) => ({
+      sound: 'hurt',
+      shakeFrames: 10,
+      bursts: cellIndexes.map((index) => ({
+        ...getScreenPosition(CELLS[index]),
+        color: PLAYER_COLORS[port],
+        count: 3,
+      })),
+    }),
+  },
+};

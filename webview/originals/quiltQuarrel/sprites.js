@@ -1,0 +1,111 @@
+import { COLORS, PLAYER_COLORS } from '../graphics/colors';
+import { drawEyes } from '../graphics/drawEyes';
+import {
+  drawTransformed,
+  fillCircle,
+  fillEllipse,
+  fillPolygon,
+  fillRectangle,
+  fillRoundedRectangle,
+  strokeArc,
+  strokeLine,
+} from '../graphics/shapes';
+
+export const PATCH_SIZE = 28;
+const PATCH_COLORS = ['#B04A40', '#B97F2C', '#3B8C88', '#7760B4'];
+
+// A different motif for each port tells the patches apart without colour vision.
+const MOTIF_RENDERERS = [
+  (context, x, y, color) => fillPolygon(context, [x, y - 7, x + 7, y, x, y + 7, x - 7, y], color),
+  (context, x, y, color) => fillCircle(context, x, y, 5, color),
+  (context, x, y, color) => {
+    fillRectangle(context, x - 7, y - 2, 14, 4, color);
+    fillRectangle(context, x - 2, y - 7, 4, 14, color);
+  },
+  (context, x, y, color) => fillPolygon(context, [x, y - 6, x + 7, y + 6, x - 7, y + 6], color),
+];
+
+export const drawPatch = (context, { x, y, port }) => {
+  const size = PATCH_SIZE - 2;
+  fillRoundedRectangle(context, x - size / 2, y - size / 2, size, size, 4, PATCH_COLORS[port]);
+  MOTIF_RENDERERS[port](context, x, y, `${PLAYER_COLORS[port]}AA`);
+};
+
+/** Draws a cat about 40 pixels wide at `scale` 1, looking along the vector `gaze`. */
+export const drawCat = (context, { color, mood, frame, gaze = { x: 0, y: 0 }, ...transform }) =>
+  drawTransformed(context, transform, () => {
+    fillEllipse(context, 0, 13, 18, 6, COLORS.shadow);
+    [-1, 1].forEach((side) => {
+      fillPolygon(context, [side * 19, -2, side * 18, -24, side * 2, -14], COLORS.night);
+    });
+    fillEllipse(context, 0, 0, 20.5, 16.5, COLORS.night);
+    [-1, 1].forEach((side) => {
+      fillPolygon(context, [side * 17.5, -2, side * 16.7, -21.3, side * 2, -12], color);
+      fillPolygon(context, [side * 15, -8, side * 14.7, -17.5, side * 8, -12.5], COLORS.blush);
+    });
+    fillEllipse(context, 0, 0, 19, 15, color);
+    context.translate(gaze.x * 3.5, gaze.y * 2.5);
+    [-4, 0, 4].forEach((x) => fillRectangle(context, x - 0.8, -12, 1.6, 4.5, COLORS.shadow));
+    fillEllipse(context, 0, 6, 8, 5.5, COLORS.cream);
+    fillPolygon(context, [-2.4, 2.6, 2.4, 2.6, 0, 5.6], COLORS.night);
+    [-1, 1].forEach((side) => {
+      strokeArc(context, {
+        x: side * 2,
+        y: 6,
+        radius: 2,
+        start: 0.27,
+        end: 0.73,
+        width: 0.9,
+        color: COLORS.night,
+      });
+      strokeLine(context, [side * 21, 3, side * 12, 5.5, side * 20, 9], 0.9, COLORS.cream);
+    });
+    drawEyes(context, { y: -1.5, spacing: 8.5, mood, frame });
+  });
+
+export const drawButtonToken = (context, transform) =>
+  drawTransformed(context, transform, () => {
+    fillCircle(context, 0, 2, 14, COLORS.shadow);
+    fillCircle(context, 0, 0, 13, COLORS.cream);
+    strokeArc(context, { x: 0, y: 0, radius: 9.5, width: 1.5, color: COLORS.amber });
+    [-3, 3].forEach((x) => [-3, 3].forEach((y) => fillCircle(context, x, y, 1.7, COLORS.navy)));
+  });
+
+export const drawVacuum = (context, { frame, ...transform }) =>
+  drawTransformed(context, transform, () => {
+    const brushX = Math.cos(frame / 3) * 26;
+    const brushY = Math.sin(frame / 3) * 26;
+    strokeLine(context, [-brushX, -brushY, brushX, brushY], 3, COLORS.cream);
+    fillCircle(context, 0, 0, 21, COLORS.night);
+    fillCircle(context, 0, 0, 19, COLORS.grey);
+    fillRoundedRectangle(context, -13, -8, 26, 14, 7, COLORS.night);
+    [-1, 1].forEach((side) => strokeLine(context, [side * 8, -3, side * 3, 0], 3, COLORS.coral));
+  });
+
+/** Draws the cats and quilt of the title screen and the box art, about 280 pixels wide. */
+export const drawKeyArt = (context, { frame, ...transform }) =>
+  drawTransformed(context, transform, () => {
+    drawTransformed(context, { y: 78, rotation: -0.06, scale: 1.2 }, () => {
+      fillRoundedRectangle(context, -118, -34, 236, 68, 10, COLORS.cream);
+      [...'0002211100322311'].forEach((port, index) =>
+        drawPatch(context, {
+          x: ((index % 8) - 3.5) * PATCH_SIZE,
+          y: (Math.floor(index / 8) - 0.5) * PATCH_SIZE,
+          port: Number(port),
+        }),
+      );
+    });
+    [
+      { port: 3, x: 42, y: -62, scale: 2, rotation: 0.2, mood: 'happy' },
+      { port: 2, x: -88, y: 16, scale: 2.1, rotation: -0.2, gaze: { x: 1, y: 0 } },
+      { port: 1, x: 92, y: 6, scale: 2.1, rotation: 0.15, gaze: { x: -1, y: 0 } },
+      { port: 0, x: 0, y: 2, scale: 3, rotation: -0.05 },
+    ].forEach(({ port, ...cat }) =>
+      drawCat(context, {
+        ...cat,
+        color: PLAYER_COLORS[port],
+        frame: frame + port * 47,
+        squash: Math.sin(frame / 16 + port * 2) * 0.03,
+      }),
+    );
+  });
