@@ -9,6 +9,7 @@ import {
 import { Dirs, FileSystem, Util } from 'react-native-file-access';
 import uuid from 'react-native-uuid';
 
+import { UserFacingError } from '../utils/UserFacingError';
 import { getUri } from './storage/locations';
 
 // Stored paths are relative to this directory, so its name must never change.
@@ -17,6 +18,18 @@ const TEMPORARY_DIRECTORY_NAME = 'temporary-files';
 
 const createDirectory = (path) => makeDirectoryAsync(getUri(path), { intermediates: true });
 const removePath = (path) => deleteAsync(getUri(path), { idempotent: true });
+
+/** A synchronous write to internal storage avoids base64 encoding, which is slow on Hermes. */
+const writeFile = (path, bytes) => {
+  const file = new File(getUri(path));
+  file.write(bytes);
+  // Expo ignores the count that FileChannel.write returns, which is short when the disk fills.
+  if (file.size !== bytes.byteLength) {
+    throw new UserFacingError(`Wrote ${file.size} of ${bytes.byteLength} bytes to ${path}`, {
+      messageKey: 'device.errors.storageFull',
+    });
+  }
+};
 
 export const createDeviceAppFiles = () => {
   const temporaryDirectory = `${Dirs.DocumentDir}/${TEMPORARY_DIRECTORY_NAME}`;
@@ -44,9 +57,8 @@ export const createDeviceAppFiles = () => {
   };
 
   return {
-    // A synchronous write to internal storage blocks for less time than base64 encoding on Hermes.
     writeBytes: (relativePath, bytes) =>
-      replaceFile(relativePath, (temporaryPath) => new File(getUri(temporaryPath)).write(bytes)),
+      replaceFile(relativePath, (temporaryPath) => writeFile(temporaryPath, bytes)),
     copyFromStorage: (location, relativePath) =>
       replaceFile(relativePath, (temporaryPath) => FileSystem.cp(location, temporaryPath)),
     readBytes: (relativePath) => new File(resolveUri(relativePath)).bytes(),
