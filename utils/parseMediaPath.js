@@ -1,24 +1,29 @@
-const cleanTitle = (text) => text.replace(/[._]/g, ' ').replace(/^[\s-]+|[\s([-]+$/g, '');
+import { normalizeName } from './mediaPath/normalizeName';
+import { parseEpisode } from './mediaPath/parseEpisode';
+import { parseFilm } from './mediaPath/parseFilm';
+import { splitMediaPath } from './mediaPath/splitMediaPath';
+import { tokenizeName } from './mediaPath/tokenizeName';
 
-/** Returns what `relativePath` says about a video. An absent value is null. */
+// "Show/Season 1/Disc 1/" is the deepest layout in which a directory describes the file.
+const MAXIMUM_DIRECTORY_COUNT = 3;
+
+/**
+ * Returns what `relativePath` says about a video, with null for an absent value:
+ * - `kind`: 'film' or 'episode'
+ * - `title` and `year`: the film's or the show's; `title` is empty only if the file name is
+ * - `country`: the code that tells a remake from its original, as in "The Office (US)"
+ * - `season`, `episode`, `episodeTitle`, and `lastEpisode` for a multi-episode file
+ * - `part`: the number of a film's part, as in "CD2"
+ */
 export const parseMediaPath = (relativePath, currentYear) => {
-  const stem = relativePath
-    .split('/')
-    .pop()
-    .replace(/\.\w+$/, '');
-  const marker = /s(\d+)e(\d+)(?:-?e?(\d\d)\b)?/i.exec(stem);
-  const head = marker ? stem.slice(0, marker.index) : stem;
-  const year = [...head.matchAll(/\b(19|20)\d\d\b/g)]
-    .filter((match) => match.index > 0 && Number(match[0]) <= currentYear)
-    .pop();
-  return {
-    kind: marker ? 'episode' : 'film',
-    title: cleanTitle(head.slice(0, year?.index)) || stem,
-    year: year ? Number(year[0]) : null,
-    season: marker ? Number(marker[1]) : null,
-    episode: marker ? Number(marker[2]) : null,
-    lastEpisode: marker?.[3] ? Number(marker[3]) : null,
-    episodeTitle: null,
-    part: null,
-  };
+  const { directoryNames, fileName, stem } = splitMediaPath(normalizeName(relativePath));
+  const fileTokens = tokenizeName(stem);
+  const directoryTokens = directoryNames
+    .slice(-MAXIMUM_DIRECTORY_COUNT)
+    .reverse()
+    .map(tokenizeName);
+  const media =
+    parseEpisode(fileTokens, directoryTokens, currentYear) ??
+    parseFilm(fileTokens, directoryTokens, currentYear);
+  return media.title === '' ? { ...media, title: fileName } : media;
 };
