@@ -1,4 +1,4 @@
-import { normalizeName } from './mediaPath/normalizeName';
+import { decodeSpaces, normalizeName } from './mediaPath/normalizeName';
 import { parseEpisode } from './mediaPath/parseEpisode';
 import { parseFilm } from './mediaPath/parseFilm';
 import { splitMediaPath } from './mediaPath/splitMediaPath';
@@ -17,7 +17,7 @@ const MAXIMUM_DIRECTORY_COUNT = 3;
  */
 export const parseMediaPath = (relativePath, currentYear) => {
   const { directoryNames, fileName, stem } = splitMediaPath(normalizeName(relativePath));
-  const fileTokens = tokenizeName(stem);
+  const fileTokens = tokenizeName(decodeSpaces(stem));
   const directoryTokens = directoryNames
     .slice(-MAXIMUM_DIRECTORY_COUNT)
     .reverse()

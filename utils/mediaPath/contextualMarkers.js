@@ -85,6 +85,10 @@ const matchLabelledEpisode = (context) => {
     return null;
   }
   const { index, endIndex, number, label } = episodeLabel;
+  // In "Season 2/03 - The Lost Episode 9" the label is part of the episode's title.
+  if (directorySeason !== null && index > 1 && tokens[0].text[0] === '0') {
+    return null;
+  }
   const season = seasonLabel?.number ?? directorySeason;
   const lastToken = tokens[endIndex - 1];
   // "Star Wars Episode 4 A New Hope" and "Film.1of2" are films.

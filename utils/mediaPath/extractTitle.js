@@ -2,7 +2,7 @@ import { joinTokens } from './joinTokens';
 import { findPart } from './parts';
 import { findTechnicalTagIndex, trimTrailingTags } from './releaseTags';
 import { findTitleStartIndex, startsWithReleaseYear } from './titlePrefixes';
-import { isInTagBrackets } from './tokenizeName';
+import { followsDash, isInTagBrackets } from './tokenizeName';
 import { COUNTRY_CODES, PRONOUN_PREFIXES } from './vocabulary';
 import { findYearIndex } from './years';
 
@@ -93,6 +93,14 @@ export const extractShowTitle = (tokens, currentYear) => {
   if (isYearInTitle) {
     location.startIndex = Math.min(location.startIndex, location.yearIndex);
     location.endIndex = location.tagIndex;
+  }
+  // Shows are not kept in numbered lists, so the number of "24 - Legacy" is part of the title.
+  if (
+    location.startIndex === 1 &&
+    /^[1-9]\d{0,2}$/.test(tokens[0].text) &&
+    followsDash(tokens[1])
+  ) {
+    location.startIndex = 0;
   }
   const lastIndex = location.endIndex - 1;
   const hasCountry = lastIndex > location.startIndex && isCountryCode(tokens, lastIndex);

@@ -14,13 +14,22 @@ const isDotInsideWord = (tokens, index) => {
   return isAcronym || isDecimal;
 };
 
+const endsAcronym = (tokens, index) =>
+  isLetter(tokens[index]) &&
+  index > 0 &&
+  tokens[index].separator === '.' &&
+  isDotInsideWord(tokens, index);
+
 const formatSeparator = (tokens, index, hasSpaces) => {
   const { separator } = tokens[index];
   if (separator === ' ') {
     return separator;
   }
   if (separator === '.') {
-    return hasSpaces || isDotInsideWord(tokens, index) ? '.' : ' ';
+    if (hasSpaces || isDotInsideWord(tokens, index)) {
+      return '.';
+    }
+    return endsAcronym(tokens, index - 1) ? '. ' : ' ';
   }
   return separator
     .replace(BRACKET_PATTERN, ' ')
@@ -39,9 +48,7 @@ export const joinTokens = (tokens) => {
     text += formatSeparator(tokens, index, hasSpaces) + tokens[index].text;
   }
   const lastIndex = tokens.length - 1;
-  const endsWithAcronym =
-    isLetter(tokens[lastIndex]) && isLetter(tokens[lastIndex - 1]) && text[text.length - 2] === '.';
   const opening = tokens[0].bracket === '(' ? '(' : '';
   const closing = tokens[lastIndex].bracket === '(' ? ')' : '';
-  return `${opening}${text}${endsWithAcronym ? '.' : ''}${closing}`;
+  return `${opening}${text}${endsAcronym(tokens, lastIndex) ? '.' : ''}${closing}`;
 };

@@ -11,6 +11,10 @@ const isAscii = (text) => !NON_ASCII_PATTERN.test(text);
 export const removeAccents = (text) =>
   isAscii(text) ? text : text.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '');
 
+/** Restores the spaces of a downloaded name such as "Film+Name+2019" or "Film%20Name". */
+export const decodeSpaces = (name) =>
+  name.includes(' ') || name.includes('.') ? name : name.replace(/%20|\+(?=\w)/g, ' ');
+
 /**
  * Composes accents, which macOS stores decomposed, and rewrites "第2季第5集" and "5화" as the
  * "S2" and "EP5" labels that the other rules read.

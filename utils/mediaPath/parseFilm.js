@@ -1,7 +1,8 @@
 import { getTitleKey, isSameTitle } from './compareTitles';
 import { extractFilmTitle } from './extractTitle';
 import { joinTokens } from './joinTokens';
-import { LIBRARY_DIRECTORY_NAMES } from './vocabulary';
+import { CAMERA_PREFIXES, LIBRARY_DIRECTORY_NAMES } from './vocabulary';
+import { isYearNumber } from './years';
 
 // What disc rippers and download tools call a file: "movie", "title_t00", "VTS_01_1", a hash.
 const PLACEHOLDER_PATTERN =
@@ -9,6 +10,18 @@ const PLACEHOLDER_PATTERN =
 // Release groups shorten the file's name to one lower-case word or to "group-title".
 const SCENE_ABBREVIATION_PATTERN = /^[a-z\d]+(?:$|-)/;
 const RANDOM_NAME_PATTERN = /^(?=.*\d)[a-z\d]{12,}$/i;
+
+const JOINED_YEAR_PATTERN = /^(.*[^\d\s]{2})(\d{4})$/;
+
+// "Title2019", which is usual in languages that are written without spaces.
+const splitJoinedYear = (film, currentYear) => {
+  const [, title, text] = (film.year === null && JOINED_YEAR_PATTERN.exec(film.title)) || [];
+  const hasJoinedYear =
+    title !== undefined &&
+    isYearNumber({ number: Number(text), text }, currentYear) &&
+    !CAMERA_PREFIXES.has(title.toLowerCase());
+  return hasJoinedYear ? { title, year: Number(text) } : film;
+};
 
 const isNamedByDirectory = (file, directory) => {
   if (file.year !== null) {
@@ -26,7 +39,7 @@ const isNamedByDirectory = (file, directory) => {
 };
 
 const mergeTitles = (file, directory) => {
-  if (directory === undefined) {
+  if (directory.title === '') {
     return file;
   }
   if (isNamedByDirectory(file, directory)) {
@@ -44,7 +57,7 @@ export const parseFilm = (fileTokens, directoryTokens, currentYear) => {
   // The film's directory is above a directory that only numbers a part: "Film/CD1/".
   const directory =
     parent.title === '' ? extractFilmTitle(directoryTokens[1] ?? [], currentYear) : parent;
-  const { title, year } = mergeTitles(file, directory.title === '' ? undefined : directory);
+  const { title, year } = splitJoinedYear(mergeTitles(file, directory), currentYear);
   return {
     kind: 'film',
     title: title || joinTokens(fileTokens),

@@ -74,9 +74,10 @@ const skipListNumber = (tokens, index) => {
   const isZeroPadded = text.length === 2 && text[0] === '0';
   const precedesWord = next.number === null && next.bracket === null;
   const precedesSpacedTitle = next.separator === '-' && tokens[index + 2]?.separator === ' ';
+  const isBracketedIndex = bracket !== null && (text.length === 1 || next.separator === ')');
   const isShortListNumber =
     text.length < 3 &&
-    (isZeroPadded || bracket !== null || followsDash(next) || precedesSpacedTitle);
+    (isZeroPadded || isBracketedIndex || followsDash(next) || precedesSpacedTitle);
   const isListNumber =
     next.separator === '. ' ||
     (isShortListNumber && precedesWord) ||

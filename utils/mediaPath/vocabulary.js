@@ -82,6 +82,9 @@ export const PART_WORDS = createWordSet('part pt');
 /** Labels of the identifiers that Plex and Jellyfin put in names: "{tmdb-1999}". */
 export const IDENTIFIER_LABELS = createWordSet('tmdb tmdbid tvdb tvdbid imdb imdbid anidb');
 
+/** Cameras number their files after these prefixes: "IMG_2019". */
+export const CAMERA_PREFIXES = createWordSet('img mvi vid mov dsc dscf dscn dji gopr pict sam');
+
 /** Directories that hold many titles and name none, with spaces removed. */
 export const LIBRARY_DIRECTORY_NAMES = createWordSet(`
   movies movie films film filme filmes peliculas películas фильмы tv tvshows tvseries shows series

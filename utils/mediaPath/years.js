@@ -1,5 +1,5 @@
 import { isAmbiguousTag, isEditionPhrase } from './releaseTags';
-import { IDENTIFIER_LABELS } from './vocabulary';
+import { CAMERA_PREFIXES, IDENTIFIER_LABELS } from './vocabulary';
 
 const EARLIEST_YEAR = 1900;
 
@@ -14,15 +14,17 @@ const isTwoDigitNumber = (token, maximum) =>
 export const startsDate = (tokens, index) =>
   isTwoDigitNumber(tokens[index + 1], 12) && isTwoDigitNumber(tokens[index + 2], 31);
 
-/** Returns true if `tokens[index]` is a year, and not part of a date, an identifier or BT.2020. */
+/** Returns true if `tokens[index]` is a year: not a date, an identifier, a counter or BT.2020. */
 export const isYear = (tokens, index, currentYear) => {
   if (!isYearNumber(tokens[index], currentYear)) {
     return false;
   }
   const previousWord = tokens[index - 1]?.word;
-  return (
-    !startsDate(tokens, index) && !IDENTIFIER_LABELS.has(previousWord) && previousWord !== 'bt'
-  );
+  const isLabelled =
+    IDENTIFIER_LABELS.has(previousWord) ||
+    previousWord === 'bt' ||
+    (index === 1 && CAMERA_PREFIXES.has(previousWord) && tokens[index].separator === '_');
+  return !isLabelled && !startsDate(tokens, index);
 };
 
 const precedesTag = (tokens, index) =>
