@@ -16,6 +16,7 @@ describe('parseMediaPath for episodes', () => {
     'Night Signal 2 x 05.avi',
     'Night Signal Season 2 Episode 5.mkv',
     'Night Signal Season 2 S02E05.mkv',
+    'Night Signal 2. Staffel Folge 5.mkv',
     'Night Signal Temporada 2 Cap.205.mkv',
     'Night.Signal.2.Sezon.5.Bolum.2021.mkv',
     'Night Signal 2-й сезон 5-я серия.mkv',
@@ -40,6 +41,7 @@ describe('parseMediaPath for episodes', () => {
     'Night Signal/Season 2/ns.s02e05.mkv',
     'Night Signal/Season 9/S02E05.mkv',
     'Night Signal S02/5. Pilot.mkv',
+    'Night.Signal.S02E05.720p-GRP/xQ11s7E0X7GT.mkv',
     'Night.Signal.S02E01-E10.720p/05.mkv',
     'Night.Signal.S02E05.720p-GRP/c48db7d2aeb040e8.mkv',
   ])('completes %s from its directories', (path) => {

@@ -112,12 +112,14 @@ describe('parseMediaPath for films', () => {
     ['Rivière (1998)/Riviere.720p.mkv', 'Riviere', 1998],
     ['Paper Tower (1998)/movie.mkv', 'Paper Tower', 1998],
     ['Paper.Tower.1998.DVDRip-GRP/grp-pt.avi', 'Paper Tower', 1998],
+    ['Paper.Tower.1998.720p-GRP/grp-paper.tower.1998.mkv', 'Paper Tower', 1998],
     ['Winter 1984 (2020)/Winter 1984.mkv', 'Winter 1984', 2020],
   ])('completes %s from its directory', expectFilm);
 
   test.each([
     ['Holiday 2019/Beach.mp4', 'Beach', null],
     ['Tower Trilogy (2001)/Paper Tower (2005).mkv', 'Paper Tower', 2005],
+    ['Tower.Collection.1080p/winter.mkv', 'winter', null],
     ['Films/movie.mkv', 'movie', null],
   ])('takes nothing from the unrelated directory of %s', expectFilm);
 
@@ -129,6 +131,7 @@ describe('parseMediaPath for films', () => {
     ['12x12 (2018).mkv', '12x12', 2018],
     ['Paper Tower 1920x800.mkv', 'Paper Tower', null],
     ['Tower - 13 (1995).mkv', 'Tower - 13', 1995],
+    ['Tower.2020.DD5.1x264-GRP.mkv', 'Tower', 2020],
     ['Room.451.HDTV.mkv', 'Room 451', null],
   ])('does not mistake %s for an episode', expectFilm);
 

@@ -8,6 +8,9 @@ const CROSS_PATTERN = /^s?(\d\d?|(?:19|20)\d\d(?=.\d\d?(?!\d)))[x×х](\d{1,3})(
 // Aspect ratios, and dimensions that occur in titles.
 const DIMENSIONS = new Set(['16x9', '4x3', '2x2', '2x4', '3x3', '4x4', '6x6', '8x8', '24x7']);
 
+// The end of "DD5.1x264" is a codec.
+const CODEC_NUMBERS = new Set(['264', '265']);
+
 const createJoinedMarker = (tokens, index, match) =>
   createEpisodeMarker(tokens, {
     start: tokens[index].start + match.index,
@@ -24,7 +27,7 @@ const matchStandardMarker = (tokens, index) => {
 
 const matchCrossMarker = (tokens, index, currentYear) => {
   const match = CROSS_PATTERN.exec(tokens[index].word);
-  if (match === null || DIMENSIONS.has(tokens[index].word)) {
+  if (match === null || DIMENSIONS.has(tokens[index].word) || CODEC_NUMBERS.has(match[2])) {
     return null;
   }
   // "10x10 (2018)" and "8x10 Tasveer 2009" are films.

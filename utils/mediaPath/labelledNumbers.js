@@ -54,10 +54,11 @@ const matchNumberBeforeLabel = (tokens, labelIndex, minimumIndex) => {
   }
   const { word, text, number } = tokens[index];
   const label = tokens[labelIndex].word;
+  // German writes an ordinal with a dot: "2. Staffel".
+  const isOrdinal =
+    POSTPOSED_LABELS.has(label) || (label === 'staffel' && tokens[labelIndex].separator === '. ');
   const digits =
-    POSTPOSED_LABELS.has(label) && number !== null && text.length <= 3
-      ? text
-      : ORDINAL_PATTERN.exec(word)?.[1];
+    isOrdinal && number !== null && text.length <= 3 ? text : ORDINAL_PATTERN.exec(word)?.[1];
   return digits ? { index, endIndex: labelIndex + 1, number: Number(digits), label } : null;
 };
 

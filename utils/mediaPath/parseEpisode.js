@@ -130,12 +130,16 @@ export const parseEpisode = (fileTokens, directoryTokens, currentYear) => {
           : countShowWords(fileTokens, findDirectoryShow(directories, currentYear)),
       currentYear,
     });
-  // Usenet releases name the episode in the directory and give the file a random name.
-  const marker = fileMarker ?? directories[0]?.marker ?? null;
+  // Usenet releases name the episode in the directory and give the file a random name, which can
+  // contain a marker by chance.
+  const [parent] = directories;
+  const isRandomName = fileTokens.length === 1 && fileMarker?.start > 0 && directorySeason === null;
+  const isNamedByDirectory = Boolean(parent?.marker) && (fileMarker === null || isRandomName);
+  const marker = isNamedByDirectory ? parent.marker : fileMarker;
   if (marker === null) {
     return null;
   }
-  const tokens = fileMarker === null ? directories[0].tokens : fileTokens;
+  const tokens = isNamedByDirectory ? parent.tokens : fileTokens;
   const show = mergeShows(
     extractFileShow(tokens, marker, currentYear),
     findDirectoryShow(directories, currentYear),

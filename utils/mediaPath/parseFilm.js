@@ -8,7 +8,8 @@ import { isYearNumber } from './years';
 const PLACEHOLDER_PATTERN =
   /^(?:|movie|film|video|main|feature|videots.*|vts\d+|title(?:t?\d+)?|[\da-f]{24,})$/;
 // Release groups shorten the file's name to one lower-case word or to "group-title".
-const SCENE_ABBREVIATION_PATTERN = /^[a-z\d]+(?:$|-)/;
+const SCENE_ABBREVIATION_PATTERN = /^[a-z\d]+(?:$|-)| [a-z]+-[a-z\d]+$/;
+const COLLECTION_PATTERN = /\b(?:collection|trilogy|anthology|shorts|films|movies)\b/i;
 const RANDOM_NAME_PATTERN = /^(?=.*\d)[a-z\d]{12,}$/i;
 
 const JOINED_YEAR_PATTERN = /^(.*[^\d\s]{2})(\d{4})$/;
@@ -24,6 +25,13 @@ const splitJoinedYear = (film, currentYear) => {
 };
 
 const isNamedByDirectory = (file, directory) => {
+  if (file.year !== null && file.year === directory.year) {
+    // "Title.2016.720p-GRP/grp-title.2016": the file's name has a prefix.
+    return (
+      file.title.length > directory.title.length &&
+      getTitleKey(file.title).endsWith(getTitleKey(directory.title))
+    );
+  }
   if (file.year !== null) {
     // "Wonder Woman 1984 (2020)/Wonder Woman 1984": the file's year is part of the title.
     return directory.year !== null && isSameTitle(`${file.title} ${file.year}`, directory.title);
@@ -34,6 +42,7 @@ const isNamedByDirectory = (file, directory) => {
   }
   return (
     directory.hasTags &&
+    !COLLECTION_PATTERN.test(directory.title) &&
     (SCENE_ABBREVIATION_PATTERN.test(file.title) || RANDOM_NAME_PATTERN.test(file.title))
   );
 };

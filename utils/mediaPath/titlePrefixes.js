@@ -1,6 +1,6 @@
 import { findTechnicalTagIndex } from './releaseTags';
 import { followsDash, isInTagBrackets } from './tokenizeName';
-import { CAPITALISED_TAGS, LANGUAGE_CODES } from './vocabulary';
+import { CAPITALISED_TAGS, DISC_WORDS, LANGUAGE_CODES } from './vocabulary';
 import { isYear, isYearNumber } from './years';
 
 // "www.example.co.uk" has four tokens, and a subdomain adds one.
@@ -34,8 +34,8 @@ const skipReleaseGroup = (tokens, index, currentYear) => {
   const [first, second] = remaining;
   const startsWithYear = first !== undefined && isYearNumber(first, currentYear);
   const hasTitle =
-    remaining.some(({ number }) => number === null) ||
-    (startsWithYear ? second !== undefined : first?.text.length > 1);
+    remaining.some(({ number, word }) => number === null && !DISC_WORDS.has(word)) ||
+    (startsWithYear ? second !== undefined : first?.number >= 10);
   return hasTitle ? nextIndex : index;
 };
 
@@ -45,6 +45,7 @@ const skipLanguageCodes = (tokens, startIndex) => {
   while (LANGUAGE_CODES.has(tokens[index].word) && tokens[index + 1]?.hasDigit === false) {
     const next = tokens[index + 1];
     if (
+      index === startIndex &&
       CAPITALISED_TAGS.has(tokens[index].word) &&
       !followsDash(next) &&
       !LANGUAGE_CODES.has(next.word)
