@@ -2,7 +2,7 @@ import { isIgnoredDirectory } from '../../utils/isIgnoredDirectory';
 import { composeAccents } from '../../utils/titleKeys';
 
 // Hides the latency of a native call without making a USB disk seek for many listings at once.
-const CONCURRENT_LISTING_COUNT = 8;
+export const CONCURRENT_LISTING_COUNT = 8;
 // Far deeper than any library. It ends a loop of links that `isLinkToAncestor` does not detect.
 const MAX_DEPTH = 24;
 
