@@ -183,15 +183,18 @@ const matchBroadcastNumber = ({ tokens, tagIndex }) => {
  * that repeat the show's title.
  */
 export const findContextualMarker = (tokens, { directorySeason, showWordCount, currentYear }) => {
-  if (tokens.length === 0) {
+  const titleIndex = tokens.findIndex((token) => !isInTagBrackets(token));
+  const tagIndex = findTechnicalTagIndex(tokens, titleIndex + 1);
+  // Most films have no number before their tags except the year, and skip the rules here.
+  const hasNumber = tokens.some(
+    (token, index) => token.hasDigit && index < tagIndex && !isYearNumber(token, currentYear),
+  );
+  if (tokens.length === 0 || (!hasNumber && directorySeason === null)) {
     return null;
   }
   const context = {
     tokens,
-    tagIndex: findTechnicalTagIndex(
-      tokens,
-      tokens.findIndex((token) => !isInTagBrackets(token)) + 1,
-    ),
+    tagIndex,
     seasonLabel: findSeasonLabel(tokens),
     directorySeason,
     showWordCount,

@@ -3,7 +3,8 @@ import { DISC_WORDS, PART_WORDS } from './vocabulary';
 const JOINED_PART_PATTERN = /^(cd|dis[ck]|dvd(?![59])|part|pt)(\d\d?)(?:of\d+)?$/;
 
 const matchJoinedPart = (tokens, index, yearIndex) => {
-  const match = JOINED_PART_PATTERN.exec(tokens[index].word);
+  const { word, number } = tokens[index];
+  const match = number === null ? JOINED_PART_PATTERN.exec(word) : null;
   return match && (index > yearIndex || !PART_WORDS.has(match[1])) ? Number(match[2]) : null;
 };
 

@@ -1,17 +1,21 @@
+const ORDINARY = 0;
 const SEPARATOR = 1;
 const OPENING_BRACKET = 2;
 const CLOSING_BRACKET = 3;
 const DIGIT = 4;
 
-const classifyCharacters = (characters, type) =>
-  [...characters].map((character) => [character, type]);
+// Indexed by UTF-16 code unit, because this look-up runs for every character of a scan.
+const CHARACTER_TYPES = new Uint8Array(0x10000);
 
-const CHARACTER_TYPES = new Map([
-  ...classifyCharacters(' ._-,:;–—\u00a0\u3000', SEPARATOR),
-  ...classifyCharacters('([{（【', OPENING_BRACKET),
-  ...classifyCharacters(')]}）】', CLOSING_BRACKET),
-  ...classifyCharacters('0123456789', DIGIT),
-]);
+const classifyCharacters = (characters, type) =>
+  [...characters].forEach((character) => {
+    CHARACTER_TYPES[character.charCodeAt(0)] = type;
+  });
+
+classifyCharacters(' ._-,:;–—\u00a0\u3000', SEPARATOR);
+classifyCharacters('([{（【', OPENING_BRACKET);
+classifyCharacters(')]}）】', CLOSING_BRACKET);
+classifyCharacters('0123456789', DIGIT);
 
 /**
  * Splits a file or directory name into tokens in one pass. A token has:
@@ -29,9 +33,10 @@ export const tokenizeName = (name) => {
   let bracket = null;
   let bracketDepth = 0;
 
-  for (let offset = 0; offset <= name.length; offset += 1) {
-    const type = offset < name.length ? CHARACTER_TYPES.get(name[offset]) : SEPARATOR;
-    if (type === undefined) {
+  const { length } = name;
+  for (let offset = 0; offset <= length; offset += 1) {
+    const type = offset < length ? CHARACTER_TYPES[name.charCodeAt(offset)] : SEPARATOR;
+    if (type === ORDINARY) {
       continue;
     }
     if (type === DIGIT) {
