@@ -7,7 +7,8 @@ import { getTileImages } from './tileImages';
 /**
  * A decorative picture for an item without artwork, which fills the box given by `style`.
  * `seed` selects the scene and `paletteSeed` the palette. `scene` (a scene name) and `palette`
- * (an element of TILE_PALETTES) override them.
+ * (an element of TILE_PALETTES) override them. Cream text is legible on the lower 45% of every
+ * motif except 'recipe', whose plate fills the picture.
  */
 const GeneratedTile = ({
   seed,
@@ -20,11 +21,13 @@ const GeneratedTile = ({
 }) => {
   const { images, position } = getTileImages(motif, shape);
   const sceneName = scene ?? selectByHash(Object.keys(images), seed, 'scene');
+  const paletteIndex = TILE_PALETTES.indexOf(palette);
 
   return (
     <Image
       testID="generated-tile"
-      source={images[sceneName][TILE_PALETTES.indexOf(palette)]}
+      source={images[sceneName][paletteIndex]}
+      recyclingKey={`${sceneName}${paletteIndex}`}
       contentFit="cover"
       contentPosition={position}
       cachePolicy="memory"

@@ -28,7 +28,7 @@ const drawMark = (x, y, scale, colors = BRAND_COLORS, legColor = colors.outline)
       colors.outline,
       8.5,
       drawPath('M-56 30V-38Q-56-78-16-78H16Q56-78 56-38V30Z', colors.chair),
-      drawPath('M-14-50V-10L21-30Z', colors.play),
+      drawPath('M-16-55V-9L24-32Z', colors.play),
       drawRectangle(-48, 12, 96, 32, colors.cushion, 13),
       drawPath(
         'M-74 15A20 20 0 1 1-44-2V36H44V-2A20 20 0 1 1 74 15V42Q74 62 54 62H-54Q-74 62-74 42Z',

@@ -110,3 +110,10 @@ export const drawBuildings = (seed, top, bottom, fill, windowFill) => {
     return [drawRectangle(x, y, 85, SCENE_HEIGHT - y, fill), rooftop, windows];
   });
 };
+
+export const drawSoundWaves = (tones) => [
+  drawWave(466, 22, 440, 840, tones.midground),
+  drawWave(555, 30, 440, 1020, tones.near),
+  drawWave(655, 34, 440, 1200, tones.shadow),
+  drawWave(760, 30, 440, 940, tones.foreground),
+];
