@@ -1,8 +1,10 @@
 // Runs in Chromium for generateBoxArt.js, so that the covers use the games' own sprites.
+import { drawKeyArt as drawEmberWatchArt } from '../webview/originals/emberWatch/sprites';
 import { PALETTES } from '../webview/originals/graphics/colors';
 import { drawLandscape } from '../webview/originals/graphics/drawLandscape';
 import { drawText } from '../webview/originals/graphics/text';
 import { drawKeyArt as drawQuiltQuarrelArt } from '../webview/originals/quiltQuarrel/sprites';
+import { drawKeyArt as drawTuckInArt } from '../webview/originals/tuckIn/sprites';
 
 const WIDTH = 320;
 const HEIGHT = 480;
@@ -17,6 +19,13 @@ const COVERS = [
     palette: PALETTES.dusk,
     drawArt: drawQuiltQuarrelArt,
   },
+  {
+    id: 'ember-watch',
+    lines: ['Ember', 'Watch'],
+    palette: PALETTES.winter,
+    drawArt: drawEmberWatchArt,
+  },
+  { id: 'tuck-in', lines: ['Tuck', 'In'], palette: PALETTES.meadow, drawArt: drawTuckInArt },
 ];
 
 /** Returns each game's id and its cover as a base64 PNG. */

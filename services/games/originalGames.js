@@ -11,4 +11,22 @@ export const ORIGINAL_GAMES = [
     maximumPlayerCount: 4,
     stateVersion: STATE_VERSIONS['quilt-quarrel'],
   },
+  {
+    id: 'ember-watch',
+    titleKey: 'originalGames.emberWatch.title',
+    descriptionKey: 'originalGames.emberWatch.description',
+    stringsKey: 'originalGames.emberWatch.strings',
+    boxArt: require('../../assets/games/ember-watch.png'),
+    maximumPlayerCount: 4,
+    stateVersion: STATE_VERSIONS['ember-watch'],
+  },
+  {
+    id: 'tuck-in',
+    titleKey: 'originalGames.tuckIn.title',
+    descriptionKey: 'originalGames.tuckIn.description',
+    stringsKey: 'originalGames.tuckIn.strings',
+    boxArt: require('../../assets/games/tuck-in.png'),
+    maximumPlayerCount: 1,
+    stateVersion: STATE_VERSIONS['tuck-in'],
+  },
 ];

@@ -1,3 +1,5 @@
+import { emberWatch } from './emberWatch/emberWatch';
 import { quiltQuarrel } from './quiltQuarrel/quiltQuarrel';
+import { tuckIn } from './tuckIn/tuckIn';
 
-export const GAMES = [quiltQuarrel];
+export const GAMES = [quiltQuarrel, emberWatch, tuckIn];

@@ -28,3 +28,10 @@ export const getHorizontalStep = (inputs) => {
   const isPressed = (direction) => inputs.some((input) => input.pressedDirection === direction);
   return Number(isPressed('right')) - Number(isPressed('left'));
 };
+
+/** Returns from the ending of a game for several players to an empty lobby. */
+export const updateEnding = (state, inputs) => {
+  if (!isResultDismissed(state, inputs)) return;
+  state.joinedPorts = [];
+  setScene(state, 'title');
+};

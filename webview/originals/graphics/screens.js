@@ -1,15 +1,9 @@
-import { PORT_COUNT, SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/constants';
+import { PORT_COUNT, SCREEN_WIDTH } from '../engine/constants';
 import { easeOutBack } from '../engine/math';
 import { RESULT_LOCK_FRAMES } from '../engine/scenes';
 import { COLORS, PLAYER_COLORS } from './colors';
 import { drawLandscape } from './drawLandscape';
-import {
-  drawTransformed,
-  fillCircle,
-  fillRectangle,
-  fillRoundedRectangle,
-  fillStar,
-} from './shapes';
+import { drawTransformed, fillCircle, fillRoundedRectangle, fillStar, strokeArc } from './shapes';
 import { drawText, formatText } from './text';
 
 export const CENTER_X = SCREEN_WIDTH / 2;
@@ -115,8 +109,19 @@ export const drawLobby = ({ context, strings }, state, { drawCharacter, vacantLa
   drawPrompt(context, prompt, { frame: state.frame, x: MARGIN_X + 160, y: 396 });
 };
 
-export const drawScrim = (context) =>
-  fillRectangle(context, -MARGIN_X, 0, SCREEN_WIDTH + MARGIN_X * 2, SCREEN_HEIGHT, COLORS.scrim);
+/** Draws a player's number in a ring, which closes as `charge` of the action reaches 1. */
+export const drawPlayerBadge = (context, { x, y, port, charge }) => {
+  const isReady = charge === 1;
+  fillCircle(context, x, y, 12, isReady ? COLORS.cream : COLORS.night);
+  if (!isReady)
+    strokeArc(context, { x, y, radius: 11, end: charge, width: 3, color: COLORS.cream });
+  drawText(context, String(port + 1), {
+    x,
+    y: y + 1,
+    size: 16,
+    color: isReady ? COLORS.night : COLORS.cream,
+  });
+};
 
 /** Draws a heading that springs in over the first frames of `ageFrames`. */
 export const drawHeading = (context, text, { ageFrames, y = 80, size = 52 }) =>

@@ -1,6 +1,7 @@
 import { DIRECTION_VECTORS, SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/constants';
 import { easeOutBack } from '../engine/math';
 import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
+import { drawPlayerBadge } from '../graphics/screens';
 import {
   drawTransformed,
   fillCircle,
@@ -10,7 +11,6 @@ import {
   strokeArc,
   strokeLine,
 } from '../graphics/shapes';
-import { drawText } from '../graphics/text';
 import { BASKETS, CELLS, COLUMN_COUNT, NO_OWNER, ROW_COUNT } from './board';
 import { DASH_COOLDOWN_FRAMES, FRAMES_PER_CELL } from './cats';
 import { drawButtonToken, drawCat, drawPatch, drawVacuum, PATCH_SIZE } from './sprites';
@@ -90,20 +90,10 @@ const drawPlayer = (context, state, cat) => {
     squash: cat.dashFrames > 0 ? 0.14 : 0,
   });
   if (isStunned) fillStar(context, x + Math.cos(frame / 6) * 20, y - 24, 7, COLORS.cream);
-  if (!state.joinedPorts.includes(cat.port)) return;
-
-  // The player's number is ringed when the dash is ready.
-  const charge = 1 - cat.cooldownFrames / DASH_COOLDOWN_FRAMES;
-  fillCircle(context, x, y - 33, 11, COLORS.night);
-  strokeArc(context, {
-    x,
-    y: y - 33,
-    radius: 11,
-    end: charge,
-    width: 3,
-    color: charge === 1 ? COLORS.cream : COLORS.grey,
-  });
-  drawText(context, String(cat.port + 1), { x, y: y - 32, size: 15 });
+  if (state.joinedPorts.includes(cat.port)) {
+    const charge = 1 - cat.cooldownFrames / DASH_COOLDOWN_FRAMES;
+    drawPlayerBadge(context, { x, y: y - 33, port: cat.port, charge });
+  }
 };
 
 // A patch is drawn into the cached background, which only changes when a loop is sewn.

@@ -7,6 +7,7 @@ import {
   getHorizontalStep,
   isResultDismissed,
   setScene,
+  updateEnding,
   updateLobby,
 } from '../engine/scenes';
 import {
@@ -155,9 +156,5 @@ export const SCENE_UPDATERS = {
   standings: (state, inputs) => {
     if (isResultDismissed(state, inputs)) startRound(state, state.roundIndex + 1);
   },
-  ending: (state, inputs) => {
-    if (!isResultDismissed(state, inputs)) return;
-    state.joinedPorts = [];
-    setScene(state, 'title');
-  },
+  ending: updateEnding,
 };

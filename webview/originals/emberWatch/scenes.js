@@ -1,0 +1,186 @@
+import { SCREEN_WIDTH } from '../engine/constants';
+import { easeOutBack } from '../engine/math';
+import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
+import { drawLandscape } from '../graphics/drawLandscape';
+import {
+  CENTER_X,
+  drawBestScore,
+  drawCaption,
+  drawContinuePrompt,
+  drawHeading,
+  drawLobby,
+  drawTitleScreen,
+  MARGIN_X,
+} from '../graphics/screens';
+import {
+  drawTransformed,
+  fillCircle,
+  fillEllipse,
+  fillRoundedRectangle,
+  fillStar,
+  strokeArc,
+  strokeLine,
+} from '../graphics/shapes';
+import { drawText, formatText } from '../graphics/text';
+import { drawField } from './drawField';
+import { getMultiplier } from './enemies';
+import { MAXIMUM_FIRE_STRENGTH } from './field';
+import { findKing, INTRO_FRAMES } from './rules';
+import { drawCampfire, drawFlame, drawFox, drawKeyArt, drawLogs } from './sprites';
+import { WAVES } from './waves';
+
+const UPGRADE_ICON_RENDERERS = {
+  rate: (context) =>
+    [-15, 0, 15].forEach((x) => strokeLine(context, [x - 7, 13, x + 7, -13], 6, COLORS.amber)),
+  range: (context) => {
+    [-24, -12, 0].forEach((x) => fillCircle(context, x, -x / 3, 3, COLORS.amber));
+    fillStar(context, 17, -6, 13, COLORS.amber, 4);
+  },
+  speed: (context) => {
+    fillEllipse(context, 0, 9, 13, 11, COLORS.coral);
+    [-18, -7, 7, 18].forEach((x) =>
+      fillCircle(context, x, Math.abs(x) * 0.8 - 19, 6, COLORS.coral),
+    );
+  },
+  flare: (context) => {
+    strokeArc(context, { x: 0, y: 0, radius: 24, width: 4, color: COLORS.amber });
+    fillStar(context, 0, 0, 16, COLORS.coral, 8);
+  },
+  magnet: (context) => drawFox(context, { color: COLORS.coral, mood: 'happy', y: 3, scale: 1.1 }),
+  log: (context) => drawTransformed(context, { y: -14 }, () => drawLogs(context)),
+};
+
+const formatWave = (strings, state) =>
+  formatText(strings.wave, { number: state.waveIndex + 1, count: WAVES.length });
+
+const drawMeter = (context, { y, fraction, color }) => {
+  fillRoundedRectangle(context, CENTER_X - 124, y - 11, 248, 22, 11, COLORS.night);
+  fillRoundedRectangle(context, CENTER_X - 120, y - 7, 14 + 226 * fraction, 14, 7, color);
+};
+
+const drawStatus = ({ context, strings }, state) => {
+  const fraction = state.fireStrength / MAXIMUM_FIRE_STRENGTH;
+  drawText(context, formatWave(strings, state), {
+    x: MARGIN_X,
+    y: 44,
+    size: 24,
+    align: 'left',
+    maximumWidth: 250,
+  });
+  drawMeter(context, { y: 44, fraction, color: fraction > 0.3 ? COLORS.amber : COLORS.coral });
+  drawFlame(context, {
+    x: CENTER_X - 144,
+    y: 56,
+    scale: 0.48,
+    color: COLORS.coral,
+    frame: state.frame,
+  });
+  drawText(context, String(state.score), {
+    x: SCREEN_WIDTH - MARGIN_X,
+    y: 44,
+    size: 30,
+    align: 'right',
+  });
+  const multiplier = getMultiplier(state);
+  if (multiplier > 1)
+    drawText(context, `×${multiplier}`, { x: 770, y: 44, size: 26, color: COLORS.amber });
+};
+
+const drawPlay = (view, state) => {
+  const { context, strings } = view;
+  drawField(view, state);
+  drawStatus(view, state);
+  const king = findKing(state);
+  if (king)
+    drawMeter(context, { y: 72, fraction: king.health / king.maximumHealth, color: COLORS.ice });
+  if (state.sceneFrame < INTRO_FRAMES) {
+    drawHeading(context, formatWave(strings, state), { y: 140, ageFrames: state.sceneFrame });
+    drawCaption(context, strings[WAVES[state.waveIndex].hintName], { y: 190 });
+  }
+};
+
+const drawUpgrade = (view, state) => {
+  const { context, strings, drawBackground } = view;
+  drawBackground('upgrade', (background) =>
+    drawLandscape(background, { palette: PALETTES.winter }),
+  );
+  drawStatus(view, state);
+  drawHeading(context, strings.chooseUpgrade, { y: 120, size: 44, ageFrames: state.sceneFrame });
+  state.offers.forEach((name, index) => {
+    const isFocused = index === state.offerIndex;
+    const scale = easeOutBack((state.sceneFrame - index * 6) / 20) * (isFocused ? 1.06 : 1);
+    drawTransformed(context, { x: CENTER_X + (index - 1) * 284, y: 300, scale }, () => {
+      fillRoundedRectangle(
+        context,
+        -128,
+        -118,
+        256,
+        236,
+        22,
+        isFocused ? COLORS.cream : COLORS.surface,
+      );
+      fillCircle(context, 0, -42, 56, COLORS.navy);
+      drawTransformed(context, { y: -42, scale: 1.35 }, () =>
+        UPGRADE_ICON_RENDERERS[name](context),
+      );
+      const text = { x: 0, maximumWidth: 232 };
+      drawText(context, strings[name], {
+        ...text,
+        y: 48,
+        size: 28,
+        color: isFocused ? COLORS.night : COLORS.cream,
+      });
+      drawText(context, strings[`${name}Help`], {
+        ...text,
+        y: 84,
+        size: 20,
+        color: isFocused ? COLORS.navy : COLORS.grey,
+      });
+    });
+  });
+  drawContinuePrompt(view, state);
+};
+
+const drawEnding = (view, state) => {
+  const { context, strings, drawBackground } = view;
+  const { isVictory, frame } = state;
+  const dawn = { palette: PALETTES.sunset, moon: { x: 770, y: 320, radius: 80 } };
+  drawBackground(`ending ${isVictory}`, (background) =>
+    drawLandscape(background, isVictory ? dawn : { palette: PALETTES.winter }),
+  );
+  drawHeading(context, isVictory ? strings.victory : strings.defeat, {
+    ageFrames: state.sceneFrame,
+  });
+  drawCaption(context, formatWave(strings, state), { y: 134, color: COLORS.cream });
+  drawHeading(context, formatText(strings.score, { score: state.score }), {
+    y: 190,
+    size: 40,
+    ageFrames: state.sceneFrame - 15,
+  });
+  drawBestScore(view, state, 236);
+  drawCampfire(context, { x: CENTER_X, y: 390, scale: 1.6, strength: isVictory ? 1 : 0, frame });
+  state.foxes.forEach(({ port }) => {
+    const side = port % 2 === 0 ? -1 : 1;
+    drawFox(context, {
+      x: CENTER_X + side * (port < 2 ? 120 : 230),
+      y: 390 - (isVictory ? Math.abs(Math.sin(frame / 10 + port)) * 20 : 0),
+      scale: 2.1,
+      color: PLAYER_COLORS[port],
+      gaze: { x: -side, y: 0 },
+      mood: isVictory ? 'happy' : 'asleep',
+      frame,
+    });
+  });
+  drawContinuePrompt(view, state);
+};
+
+export const SCENE_RENDERERS = {
+  title: (view, state) => {
+    drawTitleScreen(view, state, PALETTES.winter);
+    drawKeyArt(view.context, { x: 770, y: 290, frame: state.frame });
+    drawLobby(view, state, { drawCharacter: drawFox, vacantLabel: view.strings.vacant });
+  },
+  play: drawPlay,
+  upgrade: drawUpgrade,
+  ending: drawEnding,
+};

@@ -1,0 +1,141 @@
+import { interpolate, clamp } from '../engine/math';
+import { COLORS, PALETTES } from '../graphics/colors';
+import { drawLandscape } from '../graphics/drawLandscape';
+import { fillEllipse, fillRoundedRectangle } from '../graphics/shapes';
+import { ARROW_DIRECTIONS, HEDGE, HEDGEHOGS, isAsleep, MUD, PUMPKIN } from './garden';
+import LEVELS from './levels.json';
+import { LEVELS_PER_CHAPTER } from './progress';
+import { CURL_FRAMES, FRAMES_PER_CELL, getStopFrame } from './rules';
+import {
+  drawArrow,
+  drawBed,
+  drawCurledHedgehog,
+  drawHedge,
+  drawHedgehog,
+  drawMud,
+  drawPumpkin,
+  drawSleeper,
+} from './sprites';
+
+export const GARDEN_CENTER = { x: 356, y: 252 };
+const GARDEN_SIZE = { width: 580, height: 408 };
+const SPRITE_SIZE = 64;
+const MAXIMUM_CELL_SIZE = 92;
+// The evening darkens from one chapter to the next.
+const CHAPTER_PALETTES = [
+  PALETTES.meadow,
+  PALETTES.sunset,
+  PALETTES.dusk,
+  PALETTES.lake,
+  PALETTES.winter,
+];
+
+const getCellSize = (rows) =>
+  Math.floor(
+    Math.min(
+      MAXIMUM_CELL_SIZE,
+      GARDEN_SIZE.width / rows[0].length,
+      GARDEN_SIZE.height / rows.length,
+    ),
+  );
+
+/** Returns the screen position of the centre of a cell, and the scale of a sprite in it. */
+export const getCellTransform = (rows, { x, y }) => {
+  const cellSize = getCellSize(rows);
+  return {
+    x: GARDEN_CENTER.x + (x - (rows[0].length - 1) / 2) * cellSize,
+    y: GARDEN_CENTER.y + (y - (rows.length - 1) / 2) * cellSize,
+    scale: cellSize / SPRITE_SIZE,
+  };
+};
+
+const drawTile = (context, tile, transform) => {
+  const kind = HEDGEHOGS.find((hedgehog) => hedgehog.toUpperCase() === tile);
+  if (kind) drawBed(context, { ...transform, kind });
+  if (tile === HEDGE) drawHedge(context, transform);
+  if (tile === MUD) drawMud(context, transform);
+  if (tile in ARROW_DIRECTIONS)
+    drawArrow(context, { ...transform, direction: ARROW_DIRECTIONS[tile], color: '#C9D6B8' });
+};
+
+const drawLawn = (context, rows) => {
+  const cellSize = getCellSize(rows);
+  const width = rows[0].length * cellSize;
+  const height = rows.length * cellSize;
+  const left = GARDEN_CENTER.x - width / 2;
+  const top = GARDEN_CENTER.y - height / 2;
+  fillRoundedRectangle(context, left - 14, top - 14, width + 28, height + 34, 24, '#0C2423');
+  fillRoundedRectangle(context, left - 14, top - 14, width + 28, height + 28, 24, '#17443D');
+  fillRoundedRectangle(context, left, top, width, height, 12, '#4E9068');
+  rows.forEach((row, y) =>
+    [...row].forEach((tile, x) => {
+      if ((x + y) % 2 === 0)
+        fillRoundedRectangle(
+          context,
+          left + x * cellSize,
+          top + y * cellSize,
+          cellSize,
+          cellSize,
+          12,
+          '#589B70',
+        );
+      drawTile(context, tile, getCellTransform(rows, { x, y }));
+    }),
+  );
+};
+
+const getPositionOnPath = (path, stepCount) => {
+  const start = path[Math.floor(stepCount)];
+  const end = path[Math.ceil(stepCount)];
+  return {
+    x: interpolate(start.x, end.x, stepCount % 1),
+    y: interpolate(start.y, end.y, stepCount % 1),
+  };
+};
+
+const drawPiece = (context, state, piece, index) => {
+  const { rows } = LEVELS[state.levelIndex];
+  const { roll } = state;
+  const { kind } = piece;
+  const frame = state.frame + index * 67;
+  const path = roll?.paths[index] ?? [piece];
+  const hasMoved = path.length > 1;
+  const isRolling = hasMoved && roll.frame < getStopFrame(path);
+  const stepCount = hasMoved
+    ? clamp((roll.frame - CURL_FRAMES) / FRAMES_PER_CELL, 0, path.length - 1)
+    : 0;
+  const transform = getCellTransform(rows, getPositionOnPath(path, stepCount));
+  if (!isRolling && isAsleep(rows, piece)) {
+    drawSleeper(context, { ...transform, kind, frame });
+    return;
+  }
+  const { x, y, scale } = transform;
+  fillEllipse(context, x, y + 23 * scale, 22 * scale, 6 * scale, COLORS.shadow);
+  // A piece squashes as it sets off and as it lands.
+  const framesFromContact = hasMoved
+    ? Math.min(roll.frame, Math.abs(roll.frame - getStopFrame(path)))
+    : Infinity;
+  const squash = Math.max(0, 0.18 - framesFromContact * 0.04);
+  const rotation = isRolling ? stepCount * 1.7 : 0;
+  if (kind === PUMPKIN) drawPumpkin(context, { ...transform, rotation, squash });
+  else if (isRolling) drawCurledHedgehog(context, { ...transform, kind, rotation, squash });
+  else
+    drawHedgehog(context, {
+      ...transform,
+      kind,
+      frame,
+      squash: squash + Math.sin(frame / 20) * 0.02,
+    });
+};
+
+export const drawGarden = ({ context, drawBackground }, state) => {
+  const { levelIndex } = state;
+  drawBackground(`garden ${levelIndex}`, (background) => {
+    drawLandscape(background, {
+      palette: CHAPTER_PALETTES[Math.floor(levelIndex / LEVELS_PER_CHAPTER)],
+    });
+    drawLawn(background, LEVELS[levelIndex].rows);
+    fillRoundedRectangle(background, 684, 34, 228, 440, 24, COLORS.scrim);
+  });
+  state.pieces.forEach((piece, index) => drawPiece(context, state, piece, index));
+};

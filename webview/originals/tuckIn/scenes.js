@@ -1,0 +1,219 @@
+import { DIRECTION_VECTORS } from '../engine/constants';
+import { easeOutBack } from '../engine/math';
+import { RESULT_LOCK_FRAMES } from '../engine/scenes';
+import { COLORS, PALETTES } from '../graphics/colors';
+import { drawLandscape } from '../graphics/drawLandscape';
+import {
+  CENTER_X,
+  drawButton,
+  drawCaption,
+  drawContinuePrompt,
+  drawHeading,
+  drawPrompt,
+  drawTitleScreen,
+  MARGIN_X,
+} from '../graphics/screens';
+import { drawTransformed, fillRoundedRectangle, fillStar, strokeArc } from '../graphics/shapes';
+import { drawText, formatText } from '../graphics/text';
+import { drawGarden, GARDEN_CENTER } from './drawGarden';
+import { HEDGEHOGS } from './garden';
+import LEVELS from './levels.json';
+import { getStars, isUnlocked, LEVELS_PER_CHAPTER, MAXIMUM_STARS } from './progress';
+import { MENU_ITEMS } from './rules';
+import { drawArrow, drawBed, drawKeyArt, drawSleeper } from './sprites';
+
+const PANEL = { left: 706, center: 798, right: 890 };
+const EMPTY_STAR_COLOR = '#4F6773';
+
+const formatStarTotal = (strings, state) =>
+  formatText(strings.starTotal, {
+    count: state.records.bestScore ?? 0,
+    total: LEVELS.length * MAXIMUM_STARS,
+  });
+
+/** Draws three stars, of which `count` spring in one after another over `ageFrames`. */
+const drawStars = (
+  context,
+  { x, y, radius, count, color = COLORS.amber, ageFrames = Infinity },
+) => {
+  for (let index = 0; index < MAXIMUM_STARS; index += 1) {
+    const starX = x + (index - 1) * radius * 2.2;
+    const scale = index < count ? easeOutBack((ageFrames - index * 14) / 16) : 0;
+    if (scale !== 1) fillStar(context, starX, y, radius, EMPTY_STAR_COLOR);
+    if (index < count) fillStar(context, starX, y, radius * scale, color);
+  }
+};
+
+const drawLevel = (view, state) => {
+  const { context, strings } = view;
+  drawGarden(view, state);
+  drawText(context, formatText(strings.level, { number: state.levelIndex + 1 }), {
+    x: PANEL.center,
+    y: 70,
+    size: 32,
+    maximumWidth: 196,
+  });
+  drawText(context, strings.moves, {
+    x: PANEL.left,
+    y: 120,
+    align: 'left',
+    color: COLORS.grey,
+    maximumWidth: 130,
+  });
+  drawText(context, String(state.history.length), {
+    x: PANEL.right,
+    y: 120,
+    size: 26,
+    align: 'right',
+  });
+  drawStars(context, { x: PANEL.left + 35, y: 156, radius: 11, count: MAXIMUM_STARS });
+  drawText(context, String(LEVELS[state.levelIndex].minimumMoveCount), {
+    x: PANEL.right,
+    y: 156,
+    size: 26,
+    align: 'right',
+  });
+};
+
+const getMessage = (strings, { hint, levelIndex }) => {
+  if (hint) return hint === 'noSolution' ? strings.noSolution : strings.hintUsed;
+  return strings[LEVELS[levelIndex].tipName] ?? '';
+};
+
+const drawPlay = (view, state) => {
+  const { context, strings } = view;
+  drawLevel(view, state);
+  if (state.menuIndex === null) {
+    drawText(context, strings.menuHelp, { x: PANEL.center, y: 498, size: 20, maximumWidth: 228 });
+  }
+  drawTransformed(context, { opacity: state.menuIndex === null ? 0.55 : 1 }, () =>
+    MENU_ITEMS.forEach(({ name }, index) =>
+      drawButton(context, strings[name], {
+        x: PANEL.center,
+        y: 216 + index * 54,
+        width: 196,
+        isFocused: index === state.menuIndex,
+      }),
+    ),
+  );
+  drawText(context, getMessage(strings, state), {
+    x: GARDEN_CENTER.x,
+    y: 498,
+    color: COLORS.amber,
+    maximumWidth: 616,
+  });
+  const vector = DIRECTION_VECTORS[state.hint];
+  if (vector) {
+    const offset = Math.sin(state.frame / 8) * 12;
+    const position = {
+      x: GARDEN_CENTER.x + vector.x * offset,
+      y: GARDEN_CENTER.y + vector.y * offset,
+    };
+    drawArrow(context, {
+      ...position,
+      scale: 1.8,
+      opacity: 0.9,
+      direction: state.hint,
+      color: COLORS.amber,
+    });
+  }
+};
+
+const drawSolved = (view, state) => {
+  const { context, strings } = view;
+  drawLevel(view, state);
+  drawTransformed(
+    context,
+    { x: PANEL.center, y: 270, scale: easeOutBack(state.sceneFrame / 18) },
+    () => drawText(context, strings.solved, { x: 0, y: 0, size: 34, maximumWidth: 200 }),
+  );
+  drawStars(context, {
+    x: PANEL.center,
+    y: 340,
+    radius: 30,
+    count: state.starCount,
+    ageFrames: state.sceneFrame - 12,
+  });
+  if (state.sceneFrame >= RESULT_LOCK_FRAMES) {
+    drawPrompt(context, strings.continue, { frame: state.frame, x: GARDEN_CENTER.x, y: 492 });
+  }
+};
+
+const drawLevelCard = (context, state, index, isFocused) => {
+  const x = CENTER_X + ((index % LEVELS_PER_CHAPTER) - (LEVELS_PER_CHAPTER - 1) / 2) * 108;
+  const y = 146 + Math.floor(index / LEVELS_PER_CHAPTER) * 82;
+  drawTransformed(context, { x, y, scale: isFocused ? 1.1 : 1 }, () => {
+    fillRoundedRectangle(context, -48, -35, 96, 70, 14, isFocused ? COLORS.cream : COLORS.scrim);
+    if (isUnlocked(state, index)) {
+      drawText(context, String(index + 1), {
+        x: 0,
+        y: -10,
+        size: 28,
+        color: isFocused ? COLORS.night : COLORS.cream,
+      });
+      drawStars(context, {
+        x: 0,
+        y: 18,
+        radius: 9,
+        count: getStars(state, index),
+        color: isFocused ? COLORS.coral : COLORS.amber,
+      });
+    } else {
+      strokeArc(context, { x: 0, y: -5, radius: 7, width: 3.5, color: EMPTY_STAR_COLOR });
+      fillRoundedRectangle(context, -12, -4, 24, 19, 4, EMPTY_STAR_COLOR);
+    }
+  });
+};
+
+const drawLevels = ({ context, strings, drawBackground }, state) => {
+  drawBackground(`levels ${state.records.bestScore}`, (background) => {
+    drawLandscape(background, { palette: PALETTES.meadow });
+    drawText(background, strings.chooseLevel, {
+      x: 54,
+      y: 62,
+      size: 42,
+      align: 'left',
+      maximumWidth: 540,
+    });
+    drawText(background, formatStarTotal(strings, state), {
+      x: 906,
+      y: 66,
+      size: 24,
+      align: 'right',
+      color: COLORS.amber,
+      maximumWidth: 280,
+    });
+    LEVELS.forEach((_, index) => drawLevelCard(background, state, index, false));
+  });
+  drawLevelCard(context, state, state.levelIndex, true);
+};
+
+const drawEnding = (view, state) => {
+  const { context, strings, drawBackground } = view;
+  drawBackground('ending', (background) =>
+    drawLandscape(background, {
+      palette: PALETTES.winter,
+      moon: { x: CENTER_X, y: 270, radius: 76 },
+    }),
+  );
+  drawHeading(context, strings.ending, { y: 70, ageFrames: state.sceneFrame });
+  drawCaption(context, formatStarTotal(strings, state), { y: 122 });
+  HEDGEHOGS.forEach((kind, index) => {
+    const bed = { kind, x: CENTER_X + (index - 1) * 190, y: 368, scale: 2.2 };
+    drawBed(context, bed);
+    drawSleeper(context, { ...bed, frame: state.frame + index * 37 });
+  });
+  drawContinuePrompt(view, state);
+};
+
+export const SCENE_RENDERERS = {
+  title: (view, state) => {
+    drawTitleScreen(view, state, PALETTES.meadow);
+    drawKeyArt(view.context, { x: 770, y: 330, frame: state.frame });
+    drawPrompt(view.context, view.strings.start, { frame: state.frame, x: MARGIN_X + 160, y: 466 });
+  },
+  levels: drawLevels,
+  play: drawPlay,
+  solved: drawSolved,
+  ending: drawEnding,
+};
