@@ -2,6 +2,7 @@
 import { drawKeyArt as drawEmberWatchArt } from '../webview/originals/emberWatch/sprites';
 import { PALETTES } from '../webview/originals/graphics/colors';
 import { drawLandscape } from '../webview/originals/graphics/drawLandscape';
+import { loadFont } from '../webview/originals/graphics/loadFont';
 import { drawText } from '../webview/originals/graphics/text';
 import { drawKeyArt as drawQuiltQuarrelArt } from '../webview/originals/quiltQuarrel/sprites';
 import { drawKeyArt as drawTuckInArt } from '../webview/originals/tuckIn/sprites';
@@ -30,6 +31,7 @@ const COVERS = [
 
 /** Returns each game's id and its cover as a base64 PNG. */
 export const drawCovers = async () => {
+  await loadFont();
   return COVERS.map(({ id, lines, palette, drawArt }) => {
     const canvas = document.createElement('canvas');
     canvas.width = WIDTH * PIXEL_RATIO;

@@ -14,7 +14,7 @@ const generateBoxArt = async () => {
     bundle: true,
     write: false,
     globalName: 'boxArt',
-    loader: { '.ttf': 'binary' },
+    loader: { '.ttf': 'dataurl' },
   });
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {

@@ -124,7 +124,7 @@ const drawWarning = (context, pack) =>
     context,
     { ...clampToField(pack), scale: 1 + Math.sin(pack.remainingFrames / 4) * 0.12 },
     () => {
-      fillCircle(context, 0, 0, 15, COLORS.ice);
+      fillCircle(context, 0, 0, 15, COLORS.coral);
       drawText(context, '!', { x: 0, y: 1, color: COLORS.night });
     },
   );

@@ -20,6 +20,7 @@ export const SPAWN_END_FRAME = INTRO_FRAMES + 24 * FRAMES_PER_SECOND;
 // How long a marker shows where a pack is about to appear.
 const WARNING_FRAMES = 70;
 const BURN_PER_FRAME = 0.4 / FRAMES_PER_SECOND;
+const KING_SPAWN_POINT = { x: 930, y: 305 };
 const UPGRADE_NAMES = ['rate', 'range', 'speed', 'flare', 'magnet'];
 const LOG_STRENGTH = 45;
 const VICTORY_POINTS_PER_STRENGTH = 50;
@@ -43,7 +44,7 @@ const startWave = (state, waveIndex) => {
     embers: [],
     foxes: state.joinedPorts.map(createFox),
   });
-  if (WAVES[waveIndex].hasKing) announcePack(state, 'king', SPAWN_POINTS[2]);
+  if (WAVES[waveIndex].hasKing) announcePack(state, 'king', KING_SPAWN_POINT);
   emitEvent(state, 'start');
   setScene(state, 'play');
 };

@@ -26,7 +26,7 @@ import { drawField } from './drawField';
 import { getMultiplier } from './enemies';
 import { MAXIMUM_FIRE_STRENGTH } from './field';
 import { findKing, INTRO_FRAMES } from './rules';
-import { drawCampfire, drawFlame, drawFox, drawKeyArt, drawLogs } from './sprites';
+import { drawCampfire, drawFox, drawKeyArt, drawLogs } from './sprites';
 import { WAVES } from './waves';
 
 const UPGRADE_ICON_RENDERERS = {
@@ -68,13 +68,7 @@ const drawStatus = ({ context, strings }, state) => {
     maximumWidth: 250,
   });
   drawMeter(context, { y: 44, fraction, color: fraction > 0.3 ? COLORS.amber : COLORS.coral });
-  drawFlame(context, {
-    x: CENTER_X - 144,
-    y: 56,
-    scale: 0.48,
-    color: COLORS.coral,
-    frame: state.frame,
-  });
+  drawCampfire(context, { x: CENTER_X - 150, y: 50, scale: 0.5, strength: 1, frame: state.frame });
   drawText(context, String(state.score), {
     x: SCREEN_WIDTH - MARGIN_X,
     y: 44,

@@ -51,7 +51,7 @@ export const drawFox = (
     drawEyes(context, { y: -2, spacing: 6.5, mood, frame });
   });
 
-export const drawFlame = (context, { frame, color, ...transform }) =>
+const drawFlame = (context, { frame, color, ...transform }) =>
   drawTransformed(context, transform, () => {
     const tipX = Math.sin(frame / 6) * 5;
     const tipY = -58 + Math.sin(frame / 3.7) * 3;
@@ -176,10 +176,10 @@ export const drawKeyArt = (context, { frame, ...transform }) =>
   drawTransformed(context, transform, () => {
     drawPine(context, { x: -128, y: 50, scale: 1.9, color: '#1B2560' });
     drawPine(context, { x: 132, y: 50, scale: 1.6, color: '#1B2560' });
-    drawEnemy(context, { type: 'snowman', x: -84, y: -14, scale: 1.6, rotation: -0.15 });
+    drawEnemy(context, { type: 'snowman', x: -92, y: -22, scale: 1.7, rotation: -0.15 });
     drawEnemy(context, {
       type: 'owl',
-      x: 98,
+      x: 112,
       y: -66,
       scale: 1.4,
       rotation: 0.2,

@@ -5,7 +5,7 @@ export const ENEMY_TYPES = {
   snowman: { radius: 17, health: 6, speed: 0.6, damage: 7, points: 30, packSize: 1 },
   boulder: { radius: 26, health: 7, speed: 0.42, damage: 18, points: 30, packSize: 1 },
   owl: { radius: 14, health: 3, speed: 1.5, damage: 5, points: 20, packSize: 2 },
-  king: { radius: 44, health: 170, speed: 0.13, damage: 100, points: 500, packSize: 1 },
+  king: { radius: 44, health: 80, speed: 0.11, damage: 100, points: 500, packSize: 1 },
 };
 
 // One player meets a pack every `intervalFrames`. The packs take the `types` in turn.
@@ -35,13 +35,13 @@ export const WAVES = [
   },
   {
     hintName: 'kingHint',
-    intervalFrames: 150,
+    intervalFrames: 210,
     types: ['snowball', 'hare', 'snowman', 'owl'],
     hasKing: true,
   },
 ];
 
 // Each further fox adds this share of enemies.
-const LOAD_PER_EXTRA_PLAYER = 0.85;
+const LOAD_PER_EXTRA_PLAYER = 0.75;
 
 export const getLoadFactor = (state) => 1 + LOAD_PER_EXTRA_PLAYER * (state.foxes.length - 1);

@@ -1,6 +1,7 @@
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/constants';
 import { LABEL_FRAMES } from '../engine/effects';
 import { clamp, easeOutBack } from '../engine/math';
+import { loadFont } from './loadFont';
 import { fillCircle } from './shapes';
 import { drawText } from './text';
 
@@ -29,6 +30,7 @@ const drawEffects = (context, { particles, labels, frame }) => {
 
 /** Creates a 16:9 canvas that fits `container`. A resize clears it, then calls `onResize`. */
 export const createDisplay = async ({ game, container, strings, onResize }) => {
+  await loadFont();
   const canvas = document.createElement('canvas');
   canvas.style.cssText = 'display: block; width: 100%; height: 100%; object-fit: contain';
   container.append(canvas);

@@ -1,4 +1,4 @@
-import { DIRECTION_VECTORS } from '../engine/constants';
+import { DIRECTION_VECTORS, DIRECTIONS } from '../engine/constants';
 
 export const COLUMN_COUNT = 30;
 export const ROW_COUNT = 15;
@@ -30,8 +30,7 @@ export const getStepDistance = (first, second) =>
   Math.abs(first.x - second.x) + Math.abs(first.y - second.y);
 
 const NEIGHBOR_INDEXES = CELLS.map((cell) =>
-  Object.keys(DIRECTION_VECTORS)
-    .map((direction) => getNeighbor(cell, direction))
+  DIRECTIONS.map((direction) => getNeighbor(cell, direction))
     .filter(isOnBoard)
     .map(getCellIndex),
 );
@@ -46,7 +45,7 @@ export const countPatches = (owners, port) => owners.filter((owner) => owner ===
 
 /** Gives `port` the cells at `indexes`, except baskets. Returns the indexes that changed owner. */
 export const claimCells = (owners, port, indexes) => {
-  const claimedIndexes = [...new Set(indexes)].filter(
+  const claimedIndexes = indexes.filter(
     (index) => owners[index] !== port && INITIAL_OWNERS[index] === NO_OWNER,
   );
   claimedIndexes.forEach((index) => {
@@ -55,13 +54,21 @@ export const claimCells = (owners, port, indexes) => {
   return claimedIndexes;
 };
 
-/** Returns the indexes of the cells that the patches of `port` cut off from every rival basket. */
-export const findEnclosedCells = (owners, port) => {
-  const reachedIndexes = new Set(BASKETS.filter((_, index) => index !== port).map(getCellIndex));
-  reachedIndexes.forEach((index) =>
-    NEIGHBOR_INDEXES[index].forEach((neighborIndex) => {
-      if (owners[neighborIndex] !== port) reachedIndexes.add(neighborIndex);
-    }),
-  );
-  return [...owners.keys()].filter((index) => !reachedIndexes.has(index));
+/**
+ * Returns the indexes of the cells that `port` wins by closing `thread`: its patches and the thread
+ * form a wall, and every region is won unless it holds both a rival's basket and the quilt's edge.
+ */
+export const findEnclosedCells = (owners, port, thread) => {
+  const wallIndexes = new Set(thread);
+  const isOpen = (index) => owners[index] !== port && !wallIndexes.has(index);
+  const floodFrom = (isSource) => {
+    const reachedIndexes = new Set([...CELLS.keys()].filter(isSource).filter(isOpen));
+    reachedIndexes.forEach((index) =>
+      NEIGHBOR_INDEXES[index].filter(isOpen).forEach((neighbor) => reachedIndexes.add(neighbor)),
+    );
+    return reachedIndexes;
+  };
+  const basketSide = floodFrom((index) => INITIAL_OWNERS[index] !== NO_OWNER);
+  const edgeSide = floodFrom((index) => NEIGHBOR_INDEXES[index].length < DIRECTIONS.length);
+  return [...CELLS.keys()].filter((index) => !basketSide.has(index) || !edgeSide.has(index));
 };

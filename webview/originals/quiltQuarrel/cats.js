@@ -84,9 +84,8 @@ export const updateThread = (state, cat) => {
   if (owners[index] !== cat.port) {
     cat.thread.push(index);
   } else if (cat.thread.length > 0) {
-    const threadIndexes = claimCells(owners, cat.port, cat.thread.splice(0));
-    const enclosedIndexes = claimCells(owners, cat.port, findEnclosedCells(owners, cat.port));
-    reportClaim(state, cat, [...threadIndexes, ...enclosedIndexes]);
+    const enclosedIndexes = findEnclosedCells(owners, cat.port, cat.thread.splice(0));
+    reportClaim(state, cat, claimCells(owners, cat.port, enclosedIndexes));
   }
 };
 

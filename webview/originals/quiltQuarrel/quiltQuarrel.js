@@ -4,6 +4,9 @@ import { getScreenPosition } from './drawQuilt';
 import { createState, SCENE_UPDATERS } from './rules';
 import { SCENE_RENDERERS } from './scenes';
 
+// Smaller claims come in quick succession, and their labels would overlap.
+const MINIMUM_LABELLED_COUNT = 5;
+
 export const quiltQuarrel = {
   id: 'quilt-quarrel',
   createState,
@@ -16,7 +19,7 @@ export const quiltQuarrel = {
     }),
     claim: ({ cat, count }) => ({
       sound: 'chime',
-      label: { ...getScreenPosition(cat), text: `+${count}` },
+      label: count >= MINIMUM_LABELLED_COUNT && { ...getScreenPosition(cat), text: `+${count}` },
     }),
     snip: ({ port, cellIndexes }) => ({
       sound: 'hurt',

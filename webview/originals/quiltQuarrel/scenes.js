@@ -21,7 +21,7 @@ import { COUNTDOWN_FRAMES, getTotals, ROUND_FRAMES, ROUNDS, WARNING_FRAMES } fro
 import { drawCat, drawKeyArt } from './sprites';
 
 // By port, so that each score is on the same side as that port's basket.
-const SCORE_POSITIONS_X = [84, 776, 616, 244];
+const SCORE_POSITIONS_X = [84, 808, 648, 244];
 
 const getPlayerName = (strings, state, port) =>
   state.joinedPorts.includes(port)
@@ -34,7 +34,7 @@ const formatRound = (strings, state) =>
 const drawTitle = (view, state) => {
   const { context, strings } = view;
   drawTitleScreen(view, state, PALETTES.dusk);
-  drawKeyArt(context, { x: 770, y: 262, frame: state.frame });
+  drawKeyArt(context, { x: 770, y: 250, frame: state.frame });
   drawLobby(view, state, { drawCharacter: drawCat, vacantLabel: strings.computer });
   drawButton(context, strings[SKILLS[state.skillIndex].name], {
     x: 516,

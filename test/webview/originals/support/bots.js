@@ -44,11 +44,18 @@ const chooseFoxControl = (state, fox, { flareEnemyCount, safeDistance }) => {
   const hazard = findMinimum([...state.enemies, ...state.iceShards], getGap);
   if (hazard && getGap(hazard) < safeDistance) return getDirection(hazard, fox);
 
-  const getArrivalFrames = (enemy) => getDistance(enemy, FIRE) / Math.max(0.6, ENEMY_TYPES[enemy.type].speed);
-  const enemy = findMinimum(state.enemies, (candidate) => getArrivalFrames(candidate) + getGap(candidate));
+  const getArrivalFrames = (enemy) =>
+    getDistance(enemy, FIRE) / Math.max(0.6, ENEMY_TYPES[enemy.type].speed);
+  const enemy = findMinimum(
+    state.enemies,
+    (candidate) => getArrivalFrames(candidate) + getGap(candidate),
+  );
   if (enemy && getGap(enemy) > throwRange * 0.8) return getDirection(fox, enemy);
 
-  const ember = findMinimum(state.embers.filter(({ isCollected }) => !isCollected), getGap);
+  const ember = findMinimum(
+    state.embers.filter(({ isCollected }) => !isCollected),
+    getGap,
+  );
   return ember && (!enemy || getGap(ember) < 70) ? getDirection(fox, ember) : null;
 };
 
@@ -65,7 +72,8 @@ export const createTuckInBot = () => {
   let directions = [];
   return createBot((session, state) => {
     if (state.roll) return;
-    if (directions.length === 0) directions = findSolution(LEVELS[state.levelIndex].rows, state.pieces);
+    if (directions.length === 0)
+      directions = findSolution(LEVELS[state.levelIndex].rows, state.pieces);
     tapButton(session, directions.shift());
   });
 };
