@@ -19,8 +19,9 @@ export const HAS_UNWATCHED_ITEM = `EXISTS (
   WHERE item.title_id = titles.id AND item.is_present AND state.is_finished IS NOT 1
 )`;
 
-// Each part of a split film is a title of its own, and the number tells them apart.
-const DISPLAY_TITLE = `titles.title || coalesce(' (' || titles.part || ')', '')`;
+// The suffix tells apart the parts of a split film, and a show from its remake in another country.
+const DISPLAY_TITLE = `titles.title ||
+  coalesce(' (' || coalesce(titles.part, titles.parsed_country) || ')', '')`;
 
 /** Joins `source_files` and `sources` to the best present file among the items that match. */
 const joinBestFile = (itemCondition) => `

@@ -29,9 +29,10 @@ export const saveVideos = async (transaction, videos) => {
   const newVideos = await rejectLinkedVideos(transaction, videos);
   const addedAt = Date.now();
   await transaction.run(
-    `INSERT INTO titles (id, type, parsed_title, title, sort_title, parsed_year, year, part, added_at)
+    `INSERT INTO titles
+       (id, type, parsed_title, title, sort_title, parsed_year, year, part, parsed_country, added_at)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 2, value ->> 3, value ->> 4,
-       value ->> 4, iif(value ->> 1 = 'film', value ->> 5, NULL), ?
+       value ->> 4, iif(value ->> 1 = 'film', value ->> 5, NULL), value ->> 6, ?
      FROM json_each(?) WHERE true ON CONFLICT DO NOTHING`,
     [
       addedAt,
@@ -42,6 +43,7 @@ export const saveVideos = async (transaction, videos) => {
         media.sortTitle,
         media.year,
         media.part,
+        media.country,
       ]),
     ],
   );

@@ -10,23 +10,24 @@ const LETTER_PATTERN = /^\p{L}/u;
 // Enough digits for "2" to sort before "10" and "20000".
 const SORTED_NUMBER_WIDTH = 6;
 
-/** Returns `text` with decomposed accents, which macOS writes in file names, composed. */
-export const composeAccents = (text) =>
-  // On Android, Hermes normalises through Java, which is too slow to call for every name.
-  NON_ASCII_PATTERN.test(text) ? text.normalize('NFC') : text;
+// On Android, Hermes normalises through Java, which is too slow to call for every name.
+const isAscii = (text) => !NON_ASCII_PATTERN.test(text);
 
-const removeAccents = (text) =>
-  NON_ASCII_PATTERN.test(text)
+/** Returns `text` with decomposed accents, which macOS writes in file names, composed. */
+export const composeAccents = (text) => (isAscii(text) ? text : text.normalize('NFC'));
+
+const toBaseLetters = (text) =>
+  isAscii(text)
     ? text
+    : text
         .normalize('NFD')
         .replace(LATIN_OR_GREEK_MARKS_PATTERN, '$1')
         .normalize('NFC')
-        .replace(/[ßæœøłđı]/g, (letter) => BASE_LETTERS[letter])
-    : text;
+        .replace(/[ßæœøłđı]/g, (letter) => BASE_LETTERS[letter]);
 
 /** Returns the words of `title` without case, accents or punctuation, joined by spaces. */
 export const getComparableTitle = (title) =>
-  removeAccents(title.toLowerCase())
+  toBaseLetters(title.toLowerCase())
     .replace(APOSTROPHE_PATTERN, '')
     .replace(PUNCTUATION_PATTERN, ' ')
     .trim() || title;

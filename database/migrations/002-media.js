@@ -7,6 +7,7 @@ export const MEDIA_MIGRATION = `
     type TEXT NOT NULL CHECK (type IN ('film', 'show')),
     parsed_title TEXT NOT NULL,
     parsed_year INTEGER,
+    parsed_country TEXT,
     part INTEGER,
     title TEXT NOT NULL,
     sort_title TEXT NOT NULL,

@@ -1,24 +1,45 @@
+import {
+  findTechnicalTagIndex,
+  isAmbiguousTag,
+  isTechnicalTag,
+} from '../../utils/mediaPath/releaseTags';
+import { splitMediaPath } from '../../utils/mediaPath/splitMediaPath';
+import { tokenizeName } from '../../utils/mediaPath/tokenizeName';
+import { EDITION_TAGS, SCENE_TAGS } from '../../utils/mediaPath/vocabulary';
 import { parseMediaPath } from '../../utils/parseMediaPath';
 import { getComparableTitle, getSortTitle } from '../../utils/titleKeys';
 
 const HEIGHT_PATTERN = /(?:^|\D)(\d{3,4})[pi](?![a-z])/i;
-// What follows the first of these words describes the copy, not the film.
-const COPY_TAG_PATTERN =
-  /\b(\d{3,4}[pi]|4k|uhd|hd|sd|hdr|blu ?ray|web|(web|bd|br|dvd|hd)rip|dvd|hdtv|remux|[xh] ?26[45]|hevc|xvid|divx|proper|repack|multi|imdb(id)?|tmdb(id)?|(cd|dvd|disc|disk|part|pt) ?\d+)\b/;
+// "Film.2019.1080p.BluRay-GROUP" is a release name, but "Holiday 2019 4K beach" is not.
+const MIN_RELEASE_TAG_COUNT = 2;
 
 const buildKey = (...parts) => parts.map((part) => part ?? '').join('|');
 
-const getComparableStem = (name) => getComparableTitle(name.slice(0, name.lastIndexOf('.')));
+const getComparableStem = (name) => getComparableTitle(splitMediaPath(name).stem);
 
-/** Returns the words of a file name beyond its title and year: "morning", "extended". */
+/** Returns the words of a file name that describe the film rather than the copy. */
+const listDescriptiveWords = (name, year) => {
+  const tokens = tokenizeName(getComparableStem(name));
+  const firstTagIndex = findTechnicalTagIndex(tokens, 1);
+  const isTag = ({ word }, index) =>
+    index < firstTagIndex
+      ? SCENE_TAGS.has(word)
+      : isTechnicalTag(tokens, index) || isAmbiguousTag(word);
+  const isReleaseName = year !== null && tokens.filter(isTag).length >= MIN_RELEASE_TAG_COUNT;
+  return tokens
+    .filter(
+      (token, index) =>
+        EDITION_TAGS.has(token.word) ||
+        !((isReleaseName && index >= firstTagIndex) || isTag(token, index)),
+    )
+    .map(({ word }) => word);
+};
+
+/** Returns the descriptive words beyond the title and year: "morning", "extended". */
 const getDistinguishingWords = (name, comparableTitle, year) => {
-  const stem = getComparableStem(name);
   const knownWords = new Set([...comparableTitle.split(' '), String(year)]);
-  const rest = stem.startsWith(comparableTitle) ? stem.slice(comparableTitle.length) : stem;
-  return rest
-    .split(COPY_TAG_PATTERN, 1)[0]
-    .split(' ')
-    .filter((word) => word !== '' && !knownWords.has(word))
+  return listDescriptiveWords(name, year)
+    .filter((word) => !knownWords.has(word))
     .join(' ');
 };
 
@@ -35,8 +56,8 @@ const getFilmIds = (file, parsed, sourceId) => {
   return { type: 'film', titleId: id, itemId: id };
 };
 
-const getEpisodeIds = (file, { title, year, season, episode, lastEpisode, part }) => {
-  const titleId = buildKey('show', getComparableTitle(title), year);
+const getEpisodeIds = (file, { title, year, country, season, episode, lastEpisode, part }) => {
+  const titleId = buildKey('show', getComparableTitle(title), year, country);
   const episodeKey = episode ?? getComparableStem(file.name);
   return {
     type: 'show',

@@ -43,7 +43,8 @@ export const traverseDirectories = async (
   storage,
   { rootEntries, skippedDirectories, signal, visitListing },
 ) => {
-  const pendingDirectories = [];
+  // A stack of `{ parent, entryIndex }`: each listing whose subdirectories are not all taken yet.
+  const cursors = [];
 
   const readListing = async ({ location, directory, parent }) => ({
     directory,
@@ -52,27 +53,34 @@ export const traverseDirectories = async (
     entries: await storage.listDirectory(location).catch(() => []),
   });
 
-  const queueSubdirectories = (parent) => {
-    for (const { name, location, isDirectory } of parent.entries) {
-      if (isDirectory && !isIgnoredDirectory(name)) {
-        const directory = `${parent.directory}${composeAccents(name)}/`;
+  // Taking a few at a time keeps a directory with thousands of subdirectories from dropping a frame.
+  const takeSubdirectories = () => {
+    const subdirectories = [];
+    while (cursors.length > 0 && subdirectories.length < CONCURRENT_LISTING_COUNT) {
+      const cursor = cursors[cursors.length - 1];
+      const { parent } = cursor;
+      const entry = parent.entries[cursor.entryIndex];
+      cursor.entryIndex += 1;
+      if (entry === undefined) {
+        cursors.pop();
+      } else if (entry.isDirectory && !isIgnoredDirectory(entry.name)) {
+        const directory = `${parent.directory}${composeAccents(entry.name)}/`;
         if (!skippedDirectories.has(directory)) {
-          pendingDirectories.push({ location, directory, parent });
+          subdirectories.push({ location: entry.location, directory, parent });
         }
       }
     }
+    return subdirectories;
   };
 
   let listings = [{ directory: '', parent: null, depth: 0, entries: rootEntries }];
   while (listings.length > 0 && !signal.aborted) {
     for (const listing of listings) {
       if (listing.depth <= MAX_DEPTH && !isExcluded(listing)) {
-        queueSubdirectories(listing);
+        cursors.push({ parent: listing, entryIndex: 0 });
         await visitListing(listing);
       }
     }
-    listings = await Promise.all(
-      pendingDirectories.splice(-CONCURRENT_LISTING_COUNT).map(readListing),
-    );
+    listings = await Promise.all(takeSubdirectories().map(readListing));
   }
 };

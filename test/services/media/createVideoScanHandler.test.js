@@ -27,6 +27,7 @@ describe('one item', () => {
     ['a sample', { 'name.s01e01.mkv': 9e8, 'name.s01e01-sample.mkv': 2e7 }],
     ['an episode called Free Sample', { 'Show - S01E02 - Free Sample.mkv': 9e8 }],
     ['two resolutions', ['Film.2019.720p.WEB.mkv', 'HD/Film (2019) [1080p].mp4']],
+    ['two releases', ['Film.2019.PROPER.720p.WEB-DL.DD5.1-AB.mkv', 'Film.2019.BluRay.x264-CD.mkv']],
     ['two spellings of an accent', ['Am\u00e9lie.2001.mkv', 'Mac/Ame\u0301lie.2001.mkv']],
   ])('results from %s', async (_description, files) => {
     await library.scanFiles(files);
@@ -56,6 +57,10 @@ test.each([
   ['names that differ after the year', ['Christmas 2019 morning.mp4', 'Christmas 2019 night.mp4']],
   ['the parts of a split film', ['Film.2019.XviD.CD1.avi', 'Film.2019.XviD.CD2.avi']],
   ['parts in their own directories', ['Film (2019)/CD1/film.avi', 'Film (2019)/CD2/film.avi']],
+  ['clips numbered after a tag', ['Drone 4K 60fps 001.mp4', 'Drone 4K 60fps 002.mp4']],
+  ['names that differ after a tag', ['Holiday 2019 4K beach.mp4', 'Holiday 2019 4K hotel.mp4']],
+  ['two editions', ['Film.2019.1080p.BluRay.mkv', 'Film.2019.1080p.BluRay.Extended.mkv']],
+  ['a show and its remake abroad', ['The.Office.UK.S01E01.mkv', 'The.Office.US.S01E01.mkv']],
   ['a film and its remake', ['Dune.1984.mkv', 'Dune.2021.mkv']],
   ['same-named shows of different years', ['Who.1963.S01E01.mkv', 'Who.2005.S01E01.mkv']],
 ])('%s stay separate titles', async (_description, files) => {
