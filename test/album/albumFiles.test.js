@@ -1,0 +1,70 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { MAX_ALBUM_BYTES, SCORES } from '../../scripts/album/album';
+import { performScore } from '../../scripts/album/performance';
+
+const getAssetPath = (...segments) => path.join(__dirname, '../../assets', ...segments);
+const listAssetPaths = (directory) =>
+  readdirSync(getAssetPath(directory)).map((fileName) => getAssetPath(directory, fileName));
+
+const MUSIC_PATHS = listAssetPaths('music');
+
+// Jest gives every asset the same value. Here each resolves to its path, so that it can be read.
+MUSIC_PATHS.forEach((filePath) => jest.doMock(filePath, () => filePath));
+const { ORIGINAL_ALBUM } = require('../../services/music/originalAlbum');
+
+const METADATA_BY_PATH = JSON.parse(
+  execFileSync(process.execPath, [
+    path.join(__dirname, 'printMetadata.mjs'),
+    ...ORIGINAL_ALBUM.tracks.map((track) => track.asset),
+    ...listAssetPaths('sounds'),
+  ]),
+);
+
+test('the album lists every score in order, with the duration of its performance', () => {
+  expect(ORIGINAL_ALBUM.tracks).toMatchObject(
+    SCORES.map((score, index) => ({
+      id: score.id,
+      title: score.title,
+      trackNumber: index + 1,
+      durationSec: performScore(score).durationSec,
+    })),
+  );
+});
+
+test('the album is within its size limit', () => {
+  const totalBytes = MUSIC_PATHS.reduce((sum, filePath) => sum + statSync(filePath).size, 0);
+  expect(totalBytes).toBeLessThan(MAX_ALBUM_BYTES);
+});
+
+describe.each(ORIGINAL_ALBUM.tracks)('the file of $title', (track) => {
+  test('has the listed tags', () => {
+    expect(METADATA_BY_PATH[track.asset].common).toMatchObject({
+      title: track.title,
+      artist: ORIGINAL_ALBUM.artist,
+      album: ORIGINAL_ALBUM.title,
+      year: ORIGINAL_ALBUM.year,
+      trackNumber: track.trackNumber,
+      trackTotal: ORIGINAL_ALBUM.tracks.length,
+    });
+  });
+
+  test('has the listed duration', () => {
+    expect(METADATA_BY_PATH[track.asset].format.duration).toBeCloseTo(track.durationSec, 0);
+  });
+
+  test('embeds a front cover', () => {
+    const { common } = METADATA_BY_PATH[track.asset];
+    expect(common.picture).toMatchObject([{ format: 'image/jpeg', type: 'Cover (front)' }]);
+  });
+});
+
+test.each([
+  ['timer-alarm.mp3', 3],
+  ['silence.mp3', 0.5],
+])('%s lasts %d s', (fileName, durationSec) => {
+  const { format } = METADATA_BY_PATH[getAssetPath('sounds', fileName)];
+  expect(Math.abs(format.duration - durationSec)).toBeLessThan(0.1);
+});
