@@ -1,0 +1,26 @@
+import { PageError, rethrowAs } from '../PageError';
+import { readBytes } from '../readUri';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const getBaseName = (path) => path.split(/[/\\]/).pop();
+
+export const getExtension = (path) => /\.([^./\\]*)$/.exec(path)?.[1].toLowerCase() ?? '';
+
+export const removeExtension = (path) => path.replace(/\.[^./\\]*$/, '');
+
+/** Throws if the file `name` of `sizeBytes` exceeds `limitMegabytes`. */
+export const checkFileSize = ({ name, sizeBytes }, limitMegabytes) => {
+  if (sizeBytes <= limitMegabytes * BYTES_PER_MEGABYTE) return;
+  throw new PageError('fileTooLarge', `${name} has ${sizeBytes} bytes`, {
+    fileName: getBaseName(name),
+    limitMegabytes,
+  });
+};
+
+/** Reads a user's file with `read`, naming it if that fails. */
+export const readUserFile = ({ name, uri }, read = readBytes) =>
+  read(uri).catch(rethrowAs('fileUnreadable', { fileName: getBaseName(name) }));
+
+export const createInvalidRomError = (name, message) =>
+  new PageError('invalidRom', message, { fileName: getBaseName(name) });

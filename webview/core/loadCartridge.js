@@ -1,0 +1,55 @@
+import { unzipSync } from 'fflate';
+
+import { PageError } from '../PageError';
+import {
+  checkFileSize,
+  createInvalidRomError,
+  getBaseName,
+  getExtension,
+  readUserFile,
+} from './gameFiles';
+
+// The largest cartridges, for the N64, hold 64 MB. Some fan-made ones are a little larger.
+const MAX_CARTRIDGE_MEGABYTES = 96;
+
+const unzipEntries = (zipName, zipBytes, filter) => {
+  try {
+    return unzipSync(zipBytes, { filter });
+  } catch (error) {
+    throw new PageError('invalidZip', error.message, { fileName: getBaseName(zipName) });
+  }
+};
+
+/** Returns the `{ name, bytes }` of the largest ROM in a zip file. */
+export const unzipCartridge = (zipName, zipBytes, extensions) => {
+  const entries = [];
+  unzipEntries(zipName, zipBytes, (entry) => {
+    entries.push(entry);
+    return false;
+  });
+  // The largest, because a README.md or a macOS "._" file can have a ROM's extension.
+  const [rom] = entries
+    .filter(({ name }) => extensions.includes(getExtension(name)))
+    .sort((first, second) => second.originalSize - first.originalSize);
+  if (!rom) {
+    throw new PageError('invalidZip', `${zipName} has no ${extensions.join(', ')} entry`, {
+      fileName: getBaseName(zipName),
+    });
+  }
+  checkFileSize({ name: rom.name, sizeBytes: rom.originalSize }, MAX_CARTRIDGE_MEGABYTES);
+  const bytes = unzipEntries(zipName, zipBytes, ({ name }) => name === rom.name)[rom.name];
+  return { name: rom.name, bytes };
+};
+
+/** Returns a cartridge's one entry for the core's file system: `[{ path, bytes }]`. */
+export const loadCartridge = async (file, extensions) => {
+  checkFileSize(file, MAX_CARTRIDGE_MEGABYTES);
+  const fileBytes = await readUserFile(file);
+  const { name, bytes } =
+    getExtension(file.name) === 'zip'
+      ? unzipCartridge(file.name, fileBytes, extensions)
+      : { name: file.name, bytes: fileBytes };
+  if (bytes.length === 0) throw createInvalidRomError(file.name, `${name} is empty`);
+  // The name is kept because cores read a region tag such as "(Europe)" from it.
+  return [{ path: getBaseName(name), bytes }];
+};

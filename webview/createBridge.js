@@ -1,0 +1,56 @@
+import { Buffer } from 'buffer';
+
+import { CHUNK_SIZE_BYTES, COMMANDS, parseAppMessage } from '../services/games/page/protocol';
+import { describeFailure } from './PageError';
+
+/** Returns the page's side of the protocol. */
+export const createBridge = (postMessage) => {
+  const acknowledgementCallbacks = new Map();
+  let nextTransferId = 1;
+
+  const send = (message) => postMessage(JSON.stringify(message));
+
+  const sendBytes = async (bytes) => {
+    const transferId = nextTransferId++;
+    let offset = 0;
+    do {
+      const chunk = bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
+      const base64 = Buffer.from(chunk).toString('base64');
+      await new Promise((resolve) => {
+        acknowledgementCallbacks.set(transferId, resolve);
+        send({ type: 'chunk', transferId, totalBytes: bytes.length, base64 });
+      });
+      offset += CHUNK_SIZE_BYTES;
+    } while (offset < bytes.length);
+    acknowledgementCallbacks.delete(transferId);
+    return transferId;
+  };
+
+  const sendWithFields = async (header, fields = {}) => {
+    const payload = {};
+    const transfers = {};
+    for (const [name, value] of Object.entries(fields)) {
+      if (value instanceof Uint8Array) transfers[name] = await sendBytes(value);
+      else payload[name] = value;
+    }
+    send({ ...header, payload, transfers });
+  };
+
+  const runCommand = async ({ id, name, parameters }, commandHandlers) => {
+    try {
+      const result = await commandHandlers[name](COMMANDS[name].parameters.parse(parameters));
+      await sendWithFields({ type: 'result', id }, result);
+    } catch (error) {
+      send({ type: 'failure', id, failure: describeFailure(error) });
+    }
+  };
+
+  return {
+    emitEvent: (name, fields) => sendWithFields({ type: 'event', name }, fields),
+    receiveMessage: (text, commandHandlers) => {
+      const message = parseAppMessage(text);
+      if (message?.type === 'command') runCommand(message, commandHandlers);
+      if (message?.type === 'chunkReceived') acknowledgementCallbacks.get(message.transferId)?.();
+    },
+  };
+};
