@@ -2,28 +2,34 @@ import { DIRECTION_VECTORS, SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/consta
 import { easeOutBack } from '../engine/math';
 import { getRandom } from '../engine/random';
 import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
-import { drawPlayerBadge } from '../graphics/screens';
-import {
-  drawTransformed,
-  fillCircle,
-  fillEllipse,
-  fillRectangle,
-  fillRoundedRectangle,
-  fillStar,
-  strokeArc,
-  strokeLine,
-} from '../graphics/shapes';
-import { drawText } from '../graphics/text';
+import { getIdleMood } from '../graphics/drawEyes';
+import { drawPlayerBadge } from '../graphics/drawPlayerBadge';
+import { fillEllipse, fillRectangle, fillRoundedRectangle, strokeArc } from '../graphics/shapes';
 import { THROW_INTERVAL_FRAMES } from './enemies';
 import { clampToField, FIRE, MAXIMUM_FIRE_STRENGTH } from './field';
 import { getAbilities } from './foxes';
-import { drawCampfire, drawEnemy, drawFox, drawPine } from './sprites';
+import {
+  CAMPFIRE_SPRITE,
+  drawPine,
+  EMBER_SPRITE,
+  ENEMY_SPRITES,
+  FLAME_PERIOD_FRAMES,
+  FOX_SPRITE,
+  ICE_SPRITE,
+  SPARK_SPRITE,
+  WARNING_SPRITE,
+} from './sprites';
 
 const GLOW_LEVEL_COUNT = 5;
-const FLARE_RING_FRAMES = 18;
+const FLARE_RING_FRAMES = 12;
+const FRAMES_PER_FLAME_POSE = 4;
 const WIND_UP_FRAMES = 25;
 
-const drawClearing = (context, glowLevel) => {
+/** The strength of the fire, rounded up to one of a few levels that are each drawn only once. */
+export const getGlowLevel = (state) =>
+  Math.ceil((state.fireStrength / MAXIMUM_FIRE_STRENGTH) * GLOW_LEVEL_COUNT);
+
+export const drawClearing = (context, glowLevel) => {
   const [, , midground, foreground] = PALETTES.winter;
   const source = { randomState: 3 };
   fillRectangle(context, 0, 0, SCREEN_WIDTH, SCREEN_HEIGHT, '#1E2862');
@@ -69,84 +75,75 @@ const drawSnowfall = (context, frame, flakeCount) => {
   }
 };
 
-const drawPlayer = (context, state, fox) => {
+const drawPlayer = (view, state, fox) => {
+  const { context, drawSprite } = view;
   const { x, y, port } = fox;
   const { frame } = state;
   const { flareRadius, flareCooldownFrames } = getAbilities(state);
   const flareProgress = (flareCooldownFrames - fox.flareFrames) / FLARE_RING_FRAMES;
   if (flareProgress < 1) {
     const radius = flareRadius * easeOutBack(flareProgress + 0.1);
-    strokeArc(context, { x, y, radius, width: 16 * (1 - flareProgress), color: COLORS.amber });
+    strokeArc(context, { x, y, radius, width: 12 * (1 - flareProgress), color: COLORS.amber });
   }
   const isFrozen = fox.frozenFrames > 0;
-  drawFox(context, {
-    x,
-    y: y - (fox.isRunning ? Math.abs(Math.sin(frame / 3.5)) * 4 : 0),
+  const appearance = {
     scale: 1.1,
     color: PLAYER_COLORS[port],
     gaze: DIRECTION_VECTORS[fox.direction],
-    mood: isFrozen ? 'dizzy' : 'awake',
-    frame: isFrozen ? 0 : frame + port * 47,
+    mood: isFrozen ? 'dizzy' : getIdleMood(frame + port * 47),
     opacity: fox.shieldFrames > 0 ? 0.7 : 1,
+  };
+  drawSprite(FOX_SPRITE, appearance, {
+    x,
+    y: y - (fox.isRunning ? Math.abs(Math.sin(frame / 3.5)) * 4 : 0),
   });
   if (isFrozen) {
     const shiverX = fox.frozenFrames < 40 ? Math.sin(frame) * 2 : 0;
     fillRoundedRectangle(context, x - 25 + shiverX, y - 29, 50, 54, 8, `${COLORS.ice}99`);
   }
-  drawPlayerBadge(context, {
-    x,
-    y: y - 40,
-    port,
-    charge: 1 - fox.flareFrames / flareCooldownFrames,
-  });
+  drawPlayerBadge(view, { x, y: y - 40, port, charge: 1 - fox.flareFrames / flareCooldownFrames });
 };
 
-const drawAttacker = (context, enemy) => {
-  const { type, x, y, radius, ageFrames } = enemy;
+const drawAttacker = ({ drawSprite }, { type, x, y, ageFrames, flashFrames }) => {
   const isThrower = type === 'snowman' || type === 'king';
   const windUpFrames =
     (ageFrames % THROW_INTERVAL_FRAMES) - (THROW_INTERVAL_FRAMES - WIND_UP_FRAMES);
-  fillEllipse(context, x, y + radius, radius, radius / 3, COLORS.shadow);
-  drawEnemy(context, {
-    type,
-    ageFrames,
-    x,
-    y: y - Math.abs(Math.sin((ageFrames + x) / 9)) * (type === 'hare' ? 12 : 2),
-    scale: easeOutBack(ageFrames / 15),
-    squash: isThrower ? (0.22 * Math.max(0, windUpFrames)) / WIND_UP_FRAMES : 0,
-    rotation: Math.sin(ageFrames / 10) * 0.1,
-    isFlashing: enemy.flashFrames > 3,
-  });
-};
-
-const drawWarning = (context, pack) =>
-  drawTransformed(
-    context,
-    { ...clampToField(pack), scale: 1 + Math.sin(pack.remainingFrames / 4) * 0.12 },
-    () => {
-      fillCircle(context, 0, 0, 15, COLORS.coral);
-      drawText(context, '!', { x: 0, y: 1, color: COLORS.night });
+  const wingY = type === 'owl' ? Math.round(Math.sin(ageFrames / 4) * 2) * 6 : 0;
+  drawSprite(
+    ENEMY_SPRITES[type],
+    { type, wingY, isFlashing: flashFrames > 3 },
+    {
+      x,
+      y: y - Math.abs(Math.sin(ageFrames / 7 + x / 40)) * (type === 'hare' ? 10 : 3),
+      scale: easeOutBack(ageFrames / 12),
+      squash: isThrower ? (0.22 * Math.max(0, windUpFrames)) / WIND_UP_FRAMES : 0,
     },
   );
+};
 
-export const drawField = ({ context, drawBackground }, state) => {
+/** Draws everything that moves, over a background from drawClearing. */
+export const drawField = (view, state) => {
+  const { context, drawSprite } = view;
   const { frame } = state;
-  const strength = state.fireStrength / MAXIMUM_FIRE_STRENGTH;
-  const glowLevel = Math.ceil(strength * GLOW_LEVEL_COUNT);
-  drawBackground(`clearing ${glowLevel}`, (background) => drawClearing(background, glowLevel));
-  state.embers.forEach(({ x, y, remainingFrames }) => {
-    const radius = Math.min(10, 3 + remainingFrames / 15) + Math.sin(frame / 6 + x);
-    fillStar(context, x, y, radius, COLORS.amber, 4);
+  state.embers.forEach((ember) => {
+    const radius = Math.min(10, 3 + ember.remainingFrames / 15) + Math.sin(frame / 6 + ember.x);
+    drawSprite(EMBER_SPRITE, { radius: Math.round(radius) }, ember);
   });
-  drawCampfire(context, { x: FIRE.x, y: FIRE.y, strength, frame });
+  const flameFrame = (frame - (frame % FRAMES_PER_FLAME_POSE)) % FLAME_PERIOD_FRAMES;
+  drawSprite(
+    CAMPFIRE_SPRITE,
+    { strength: getGlowLevel(state) / GLOW_LEVEL_COUNT, frame: flameFrame },
+    FIRE,
+  );
   [...state.enemies]
     .sort((first, second) => first.y - second.y)
-    .forEach((enemy) => drawAttacker(context, enemy));
-  state.foxes.forEach((fox) => drawPlayer(context, state, fox));
-  state.sparks.forEach(({ x, y, velocity }) =>
-    strokeLine(context, [x, y, x - velocity.x * 1.5, y - velocity.y * 1.5], 5, '#FFD9A0'),
-  );
-  state.iceShards.forEach(({ x, y }) => fillStar(context, x, y, 11, '#9AF0FF', 6));
-  state.pendingPacks.forEach((pack) => drawWarning(context, pack));
-  drawSnowfall(context, frame, 12 + state.waveIndex * 4);
+    .forEach((enemy) => drawAttacker(view, enemy));
+  state.foxes.forEach((fox) => drawPlayer(view, state, fox));
+  state.sparks.forEach((spark) => drawSprite(SPARK_SPRITE, {}, spark));
+  state.iceShards.forEach((shard) => drawSprite(ICE_SPRITE, {}, shard));
+  state.pendingPacks.forEach((pack) => {
+    const { x, y } = clampToField(pack);
+    drawSprite(WARNING_SPRITE, {}, { x, y: y - Math.abs(Math.sin(pack.remainingFrames / 6)) * 8 });
+  });
+  drawSnowfall(context, frame, 10 + state.waveIndex * 2);
 };

@@ -1,7 +1,15 @@
 import { findMinimum, FULL_TURN, getDistance } from '../engine/math';
 import { getRandom } from '../engine/random';
 import { emitEvent } from '../engine/scenes';
-import { damageFire, FIRE, getVelocity, isTouching, moveBy, moveTowards } from './field';
+import {
+  clampToField,
+  damageFire,
+  FIRE,
+  getVelocity,
+  isTouching,
+  moveBy,
+  moveTowards,
+} from './field';
 import { ENEMY_TYPES, getLoadFactor } from './waves';
 
 const PACK_SPREAD = 70;
@@ -44,7 +52,7 @@ export const damageEnemy = (state, enemy, damage) => {
   const { type, x, y, radius } = enemy;
   state.score += ENEMY_TYPES[type].points * getMultiplier(state);
   state.streak += 1;
-  state.embers.push({ x, y, remainingFrames: EMBER_FRAMES, isCollected: false });
+  state.embers.push({ ...clampToField(enemy), remainingFrames: EMBER_FRAMES, isCollected: false });
   if (type === 'boulder') addPack(state, 'snowball', enemy, BOULDER_FRAGMENT_COUNT);
   emitEvent(state, 'melt', { x, y, radius });
 };

@@ -2,6 +2,7 @@ import { SCREEN_WIDTH } from '../engine/constants';
 import { easeOutBack } from '../engine/math';
 import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
 import { drawLandscape } from '../graphics/drawLandscape';
+import { drawNumber } from '../graphics/drawNumber';
 import {
   CENTER_X,
   drawBestScore,
@@ -16,13 +17,14 @@ import {
   drawTransformed,
   fillCircle,
   fillEllipse,
+  fillRectangle,
   fillRoundedRectangle,
   fillStar,
   strokeArc,
   strokeLine,
 } from '../graphics/shapes';
 import { drawText, formatText } from '../graphics/text';
-import { drawField } from './drawField';
+import { drawClearing, drawField, getGlowLevel } from './drawField';
 import { getMultiplier } from './enemies';
 import { MAXIMUM_FIRE_STRENGTH } from './field';
 import { findKing, INTRO_FRAMES } from './rules';
@@ -54,12 +56,11 @@ const formatWave = (strings, state) =>
   formatText(strings.wave, { number: state.waveIndex + 1, count: WAVES.length });
 
 const drawMeter = (context, { y, fraction, color }) => {
-  fillRoundedRectangle(context, CENTER_X - 124, y - 11, 248, 22, 11, COLORS.night);
-  fillRoundedRectangle(context, CENTER_X - 120, y - 7, 14 + 226 * fraction, 14, 7, color);
+  fillRectangle(context, CENTER_X - 123, y - 9, 246, 18, COLORS.night);
+  fillRectangle(context, CENTER_X - 120, y - 6, 240 * fraction, 12, color);
 };
 
-const drawStatus = ({ context, strings }, state) => {
-  const fraction = state.fireStrength / MAXIMUM_FIRE_STRENGTH;
+const drawStatusLabels = (context, strings, state) => {
   drawText(context, formatWave(strings, state), {
     x: MARGIN_X,
     y: 44,
@@ -67,23 +68,26 @@ const drawStatus = ({ context, strings }, state) => {
     align: 'left',
     maximumWidth: 250,
   });
-  drawMeter(context, { y: 44, fraction, color: fraction > 0.3 ? COLORS.amber : COLORS.coral });
-  drawCampfire(context, { x: CENTER_X - 150, y: 50, scale: 0.5, strength: 1, frame: state.frame });
-  drawText(context, String(state.score), {
-    x: SCREEN_WIDTH - MARGIN_X,
-    y: 44,
-    size: 30,
-    align: 'right',
-  });
+  drawCampfire(context, { x: CENTER_X - 150, y: 50, scale: 0.5, strength: 1, frame: 0 });
+};
+
+const drawStatusValues = (view, state) => {
+  const fraction = state.fireStrength / MAXIMUM_FIRE_STRENGTH;
+  drawMeter(view.context, { y: 45, fraction, color: fraction > 0.3 ? COLORS.amber : COLORS.coral });
+  drawNumber(view, state.score, { x: SCREEN_WIDTH - MARGIN_X, y: 44, align: 'right' });
   const multiplier = getMultiplier(state);
-  if (multiplier > 1)
-    drawText(context, `×${multiplier}`, { x: 770, y: 44, size: 26, color: COLORS.amber });
+  if (multiplier > 1) drawNumber(view, `×${multiplier}`, { x: 760, y: 44, color: COLORS.amber });
 };
 
 const drawPlay = (view, state) => {
-  const { context, strings } = view;
+  const { context, strings, drawBackground } = view;
+  const glowLevel = getGlowLevel(state);
+  drawBackground(`wave ${state.waveIndex} ${glowLevel}`, (background) => {
+    drawClearing(background, glowLevel);
+    drawStatusLabels(background, strings, state);
+  });
   drawField(view, state);
-  drawStatus(view, state);
+  drawStatusValues(view, state);
   const king = findKing(state);
   if (king)
     drawMeter(context, { y: 72, fraction: king.health / king.maximumHealth, color: COLORS.ice });
@@ -98,7 +102,8 @@ const drawUpgrade = (view, state) => {
   drawBackground('upgrade', (background) =>
     drawLandscape(background, { palette: PALETTES.winter }),
   );
-  drawStatus(view, state);
+  drawStatusLabels(context, strings, state);
+  drawStatusValues(view, state);
   drawHeading(context, strings.chooseUpgrade, { y: 120, size: 44, ageFrames: state.sceneFrame });
   state.offers.forEach((name, index) => {
     const isFocused = index === state.offerIndex;

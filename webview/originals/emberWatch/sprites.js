@@ -1,3 +1,4 @@
+import { FULL_TURN } from '../engine/math';
 import { COLORS, PLAYER_COLORS } from '../graphics/colors';
 import { drawEyes } from '../graphics/drawEyes';
 import {
@@ -7,11 +8,15 @@ import {
   fillPolygon,
   fillRectangle,
   fillRoundedRectangle,
+  fillStar,
   strokeLine,
 } from '../graphics/shapes';
+import { drawText } from '../graphics/text';
+import { ENEMY_TYPES } from './waves';
 
 const SNOW = '#EEF5FF';
 const SNOW_SHADE = '#A9C2F0';
+export const FLAME_PERIOD_FRAMES = 40;
 const SIDES = [-1, 1];
 
 /** Draws a fox about 36 pixels wide at `scale` 1. Its tail trails the vector `gaze`. */
@@ -53,8 +58,9 @@ export const drawFox = (
 
 const drawFlame = (context, { frame, color, ...transform }) =>
   drawTransformed(context, transform, () => {
-    const tipX = Math.sin(frame / 6) * 5;
-    const tipY = -58 + Math.sin(frame / 3.7) * 3;
+    const angle = (frame / FLAME_PERIOD_FRAMES) * FULL_TURN;
+    const tipX = Math.sin(angle) * 5;
+    const tipY = -58 + Math.sin(angle * 2) * 3;
     context.fillStyle = color;
     context.beginPath();
     context.moveTo(tipX, tipY);
@@ -78,7 +84,7 @@ export const drawCampfire = (context, { frame, strength, ...transform }) =>
       drawFlame(context, { frame, color: COLORS.coral });
       drawFlame(context, { frame: frame + 5, color: COLORS.amber, scale: 0.76 });
       drawFlame(context, { frame: frame + 11, color: '#FFD9A0', scale: 0.48 });
-      drawEyes(context, { y: -12, spacing: 6.5, frame, mood: strength > 0.5 ? 'happy' : 'awake' });
+      drawEyes(context, { y: -12, spacing: 6.5, mood: strength > 0.5 ? 'happy' : 'awake' });
     });
   });
 
@@ -143,8 +149,7 @@ const ENEMY_RENDERERS = {
     drawSnowman(context, color);
     fillPolygon(context, [-10, -23, -7, -36, 7, -36, 10, -23], COLORS.night);
   },
-  owl: (context, color, ageFrames) => {
-    const wingY = Math.sin(ageFrames / 4) * 12;
+  owl: (context, color, wingY) => {
     SIDES.forEach((side) =>
       fillPolygon(context, [0, -9, side * 29, wingY - 4, side * 8, 9], SNOW_SHADE),
     );
@@ -166,24 +171,63 @@ const ENEMY_RENDERERS = {
     }),
 };
 
-export const drawEnemy = (context, { type, ageFrames, isFlashing = false, ...transform }) =>
-  drawTransformed(context, transform, () =>
-    ENEMY_RENDERERS[type](context, isFlashing ? COLORS.amber : SNOW, ageFrames),
-  );
+const drawEnemy = (context, { type, wingY = 0, isFlashing = false, ...transform }) =>
+  drawTransformed(context, transform, () => {
+    const { radius } = ENEMY_TYPES[type];
+    if (type !== 'owl') fillEllipse(context, 0, radius, radius, radius / 3, COLORS.shadow);
+    ENEMY_RENDERERS[type](context, isFlashing ? COLORS.amber : SNOW, wingY);
+  });
+
+export const ENEMY_SPRITES = {
+  snowball: { draw: drawEnemy, width: 27, height: 36 },
+  hare: { draw: drawEnemy, width: 27, height: 60 },
+  snowman: { draw: drawEnemy, width: 54, height: 75 },
+  boulder: { draw: drawEnemy, width: 54, height: 72 },
+  owl: { draw: drawEnemy, width: 60, height: 39 },
+  king: { draw: drawEnemy, width: 135, height: 192 },
+};
+export const FOX_SPRITE = { draw: drawFox, width: 60, height: 57 };
+export const CAMPFIRE_SPRITE = { draw: drawCampfire, width: 69, height: 132 };
+export const EMBER_SPRITE = {
+  draw: (context, { radius }) => fillStar(context, 0, 0, radius, COLORS.amber, 4),
+  width: 24,
+  height: 24,
+};
+export const ICE_SPRITE = {
+  draw: (context) => fillStar(context, 0, 0, 11, '#9AF0FF', 6),
+  width: 24,
+  height: 24,
+};
+export const SPARK_SPRITE = {
+  width: 15,
+  height: 15,
+  draw: (context) => {
+    fillCircle(context, 0, 0, 7, COLORS.coral);
+    fillCircle(context, 0, 0, 4.5, '#FFD9A0');
+  },
+};
+export const WARNING_SPRITE = {
+  width: 33,
+  height: 33,
+  draw: (context) => {
+    fillCircle(context, 0, 0, 15, COLORS.coral);
+    drawText(context, '!', { x: 0, y: 1, color: COLORS.night });
+  },
+};
 
 /** Draws the foxes and campfire of the title screen and the box art, about 280 pixels wide. */
 export const drawKeyArt = (context, { frame, ...transform }) =>
   drawTransformed(context, transform, () => {
     drawPine(context, { x: -128, y: 50, scale: 1.9, color: '#1B2560' });
     drawPine(context, { x: 132, y: 50, scale: 1.6, color: '#1B2560' });
-    drawEnemy(context, { type: 'snowman', x: -92, y: -22, scale: 1.7, rotation: -0.15 });
+    drawEnemy(context, { type: 'snowman', x: -92, y: -12, scale: 1.7, rotation: -0.15 });
     drawEnemy(context, {
       type: 'owl',
       x: 112,
       y: -66,
       scale: 1.4,
       rotation: 0.2,
-      ageFrames: frame / 2,
+      wingY: Math.sin(frame / 8) * 12,
     });
     fillEllipse(context, 0, 82, 148, 38, `${COLORS.coral}44`);
     fillEllipse(context, 0, 80, 100, 24, `${COLORS.amber}44`);

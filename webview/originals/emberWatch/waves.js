@@ -5,13 +5,13 @@ export const ENEMY_TYPES = {
   snowman: { radius: 17, health: 6, speed: 0.6, damage: 7, points: 30, packSize: 1 },
   boulder: { radius: 26, health: 7, speed: 0.42, damage: 18, points: 30, packSize: 1 },
   owl: { radius: 14, health: 3, speed: 1.5, damage: 5, points: 20, packSize: 2 },
-  king: { radius: 44, health: 80, speed: 0.11, damage: 100, points: 500, packSize: 1 },
+  king: { radius: 44, health: 70, speed: 0.09, damage: 100, points: 500, packSize: 1 },
 };
 
 // One player meets a pack every `intervalFrames`. The packs take the `types` in turn.
 export const WAVES = [
-  { hintName: 'snowballHint', intervalFrames: 250, types: ['snowball'] },
-  { hintName: 'hareHint', intervalFrames: 210, types: ['hare', 'snowball'] },
+  { hintName: 'snowballHint', intervalFrames: 270, types: ['snowball'] },
+  { hintName: 'hareHint', intervalFrames: 190, types: ['hare', 'snowball'] },
   { hintName: 'snowmanHint', intervalFrames: 180, types: ['snowman', 'snowball', 'hare'] },
   {
     hintName: 'boulderHint',
@@ -42,6 +42,6 @@ export const WAVES = [
 ];
 
 // Each further fox adds this share of enemies.
-const LOAD_PER_EXTRA_PLAYER = 0.75;
+const LOAD_PER_EXTRA_PLAYER = 0.9;
 
 export const getLoadFactor = (state) => 1 + LOAD_PER_EXTRA_PLAYER * (state.foxes.length - 1);

@@ -3,7 +3,7 @@ import { easeOutBack } from '../engine/math';
 import { RESULT_LOCK_FRAMES } from '../engine/scenes';
 import { COLORS, PLAYER_COLORS } from './colors';
 import { drawLandscape } from './drawLandscape';
-import { drawTransformed, fillCircle, fillRoundedRectangle, fillStar, strokeArc } from './shapes';
+import { drawTransformed, fillCircle, fillRoundedRectangle, fillStar } from './shapes';
 import { drawText, formatText } from './text';
 
 export const CENTER_X = SCREEN_WIDTH / 2;
@@ -107,20 +107,6 @@ export const drawLobby = ({ context, strings }, state, { drawCharacter, vacantLa
   }
   const prompt = state.joinedPorts.length > 0 ? strings.start : strings.join;
   drawPrompt(context, prompt, { frame: state.frame, x: MARGIN_X + 160, y: 396 });
-};
-
-/** Draws a player's number in a ring, which closes as `charge` of the action reaches 1. */
-export const drawPlayerBadge = (context, { x, y, port, charge }) => {
-  const isReady = charge === 1;
-  fillCircle(context, x, y, 12, isReady ? COLORS.cream : COLORS.night);
-  if (!isReady)
-    strokeArc(context, { x, y, radius: 11, end: charge, width: 3, color: COLORS.cream });
-  drawText(context, String(port + 1), {
-    x,
-    y: y + 1,
-    size: 16,
-    color: isReady ? COLORS.night : COLORS.cream,
-  });
 };
 
 /** Draws a heading that springs in over the first frames of `ageFrames`. */

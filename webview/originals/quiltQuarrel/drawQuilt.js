@@ -1,30 +1,31 @@
 import { DIRECTION_VECTORS, SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/constants';
 import { easeOutBack } from '../engine/math';
 import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
-import { drawPlayerBadge } from '../graphics/screens';
-import {
-  drawTransformed,
-  fillCircle,
-  fillRectangle,
-  fillRoundedRectangle,
-  fillStar,
-  strokeArc,
-  strokeLine,
-} from '../graphics/shapes';
-import { BASKETS, CELLS, COLUMN_COUNT, NO_OWNER, ROW_COUNT } from './board';
+import { getIdleMood } from '../graphics/drawEyes';
+import { drawPlayerBadge } from '../graphics/drawPlayerBadge';
+import { fillRectangle, fillRoundedRectangle, fillStar } from '../graphics/shapes';
+import { BASKETS, CELLS, COLUMN_COUNT, ROW_COUNT } from './board';
 import { DASH_COOLDOWN_FRAMES, FRAMES_PER_CELL } from './cats';
-import { drawButtonToken, drawCat, drawPatch, drawVacuum, PATCH_SIZE } from './sprites';
+import {
+  BASKET_SPRITE,
+  BUTTON_SPRITE,
+  CAT_SPRITE,
+  FABRIC_COLOR,
+  PATCH_SIZE,
+  TILE_SPRITE,
+  VACUUM_SPRITE,
+} from './sprites';
 
 const LEFT = 60;
 const TOP = 88;
-const RIPPLE_FRAMES = 12;
+const RIPPLE_FRAMES = 8;
 
 export const getScreenPosition = ({ x, y }) => ({
   x: LEFT + (x + 0.5) * PATCH_SIZE,
   y: TOP + (y + 0.5) * PATCH_SIZE,
 });
 
-const drawFabric = (context) => {
+export const drawFabric = (context) => {
   const [, , midground, foreground] = PALETTES.dusk;
   const width = COLUMN_COUNT * PATCH_SIZE;
   const height = ROW_COUNT * PATCH_SIZE;
@@ -35,26 +36,16 @@ const drawFabric = (context) => {
   context.lineWidth = 1.5;
   context.strokeRect(LEFT - 6, TOP - 6, width + 12, height + 12);
   context.setLineDash([]);
-  CELLS.forEach(({ x, y }) => {
-    const color = (x + y) % 2 === 0 ? '#261E50' : '#2B2258';
-    fillRectangle(
-      context,
-      LEFT + x * PATCH_SIZE,
-      TOP + y * PATCH_SIZE,
-      PATCH_SIZE,
-      PATCH_SIZE,
-      color,
-    );
-  });
+  fillRectangle(context, LEFT, TOP, width, height, FABRIC_COLOR);
 };
 
 const drawRipple = (context, state) =>
   state.claimFrames.forEach((claimFrame, index) => {
     const progress = (state.frame - claimFrame) / RIPPLE_FRAMES;
     if (progress < 0 || progress >= 1) return;
-    drawTransformed(context, { ...getScreenPosition(CELLS[index]), opacity: 1 - progress }, () =>
-      fillRectangle(context, -13, -13, 26, 26, COLORS.cream),
-    );
+    const { x, y } = getScreenPosition(CELLS[index]);
+    const size = 24 * (1 - progress);
+    fillRectangle(context, x - size / 2, y - size / 2, size, size, COLORS.cream);
   });
 
 const getCatPosition = ({ x, y, direction, stepProgress }) => {
@@ -64,68 +55,66 @@ const getCatPosition = ({ x, y, direction, stepProgress }) => {
 };
 
 const drawThread = (context, cat) => {
-  if (cat.thread.length === 0) return;
   const points = [
     ...cat.thread.map((index) => getScreenPosition(CELLS[index])),
     getCatPosition(cat),
   ];
-  const coordinates = points.flatMap(({ x, y }) => [x, y]);
-  strokeLine(context, coordinates, 11, COLORS.night);
-  strokeLine(context, coordinates, 7, PLAYER_COLORS[cat.port]);
-  points.forEach(({ x, y }) => fillRectangle(context, x - 2, y - 2, 4, 4, COLORS.cream));
+  const fillSegments = (width, color) =>
+    points.slice(1).forEach((end, index) => {
+      const start = points[index];
+      const left = Math.min(start.x, end.x) - width / 2;
+      const top = Math.min(start.y, end.y) - width / 2;
+      fillRectangle(
+        context,
+        left,
+        top,
+        Math.abs(end.x - start.x) + width,
+        Math.abs(end.y - start.y) + width,
+        color,
+      );
+    });
+  fillSegments(12, COLORS.night);
+  fillSegments(7, PLAYER_COLORS[cat.port]);
 };
 
-const drawPlayer = (context, state, cat) => {
+const drawPlayer = (view, state, cat) => {
   const { x, y } = getCatPosition(cat);
   const { frame } = state;
   const isStunned = cat.stunFrames > 0;
-  drawCat(context, {
-    x,
-    y: y - (cat.direction ? Math.abs(Math.sin(frame / 4)) * 3 : 0),
+  const appearance = {
     color: PLAYER_COLORS[cat.port],
-    gaze: DIRECTION_VECTORS[cat.direction],
-    mood: isStunned ? 'dizzy' : 'awake',
-    frame: frame + cat.port * 47,
-    rotation: isStunned ? Math.sin(frame / 5) * 0.3 : 0,
     squash: cat.dashFrames > 0 ? 0.14 : 0,
+    gaze: DIRECTION_VECTORS[cat.direction],
+    mood: isStunned ? 'dizzy' : getIdleMood(frame + cat.port * 47),
+  };
+  view.drawSprite(CAT_SPRITE, appearance, {
+    x: x + (isStunned ? Math.sin(frame / 4) * 4 : 0),
+    y: y - (cat.direction ? Math.abs(Math.sin(frame / 4)) * 3 : 0),
   });
-  if (isStunned) fillStar(context, x + Math.cos(frame / 6) * 20, y - 24, 7, COLORS.cream);
+  if (isStunned) fillStar(view.context, x + Math.cos(frame / 6) * 20, y - 24, 7, COLORS.cream);
   if (state.joinedPorts.includes(cat.port)) {
     const charge = 1 - cat.cooldownFrames / DASH_COOLDOWN_FRAMES;
-    drawPlayerBadge(context, { x, y: y - 33, port: cat.port, charge });
+    drawPlayerBadge(view, { x, y: y - 33, port: cat.port, charge });
   }
 };
 
-// A patch is drawn into the cached background, which only changes when a loop is sewn.
-const drawPatches = (context, owners) => {
-  owners.forEach((port, index) => {
-    if (port !== NO_OWNER) drawPatch(context, { ...getScreenPosition(CELLS[index]), port });
-  });
-  BASKETS.map(getScreenPosition).forEach(({ x, y }, port) => {
-    fillCircle(context, x, y, 31, '#A88F6A');
-    strokeArc(context, { x, y, radius: 27, width: 2, color: '#E8DCC4' });
-    fillCircle(context, x, y, 23, PLAYER_COLORS[port]);
-    fillCircle(context, x, y, 23, COLORS.shadow);
-  });
-};
-
-export const drawQuilt = ({ context, drawBackground }, state) => {
-  drawBackground(state.owners.join(), (background) => {
-    drawFabric(background);
-    drawPatches(background, state.owners);
-  });
+/** Draws the patches and everything on them, over a background from drawFabric. */
+export const drawQuilt = (view, state) => {
+  const { context, drawSprite, drawTiles } = view;
+  const { frame, owners } = state;
+  drawTiles(owners, (drawTile, index) =>
+    drawTile(TILE_SPRITE, { port: owners[index] }, getScreenPosition(CELLS[index])),
+  );
+  BASKETS.forEach((basket, port) => drawSprite(BASKET_SPRITE, { port }, getScreenPosition(basket)));
   drawRipple(context, state);
   state.cats.forEach((cat) => drawThread(context, cat));
   state.buttons.forEach((button) => {
-    const ageFrames = state.frame - button.startFrame;
-    drawButtonToken(context, {
-      ...getScreenPosition(button),
-      scale: easeOutBack(ageFrames / 20),
-      rotation: ageFrames / 30,
-    });
+    const { x, y } = getScreenPosition(button);
+    const scale = easeOutBack((frame - button.startFrame) / 20);
+    drawSprite(BUTTON_SPRITE, {}, { x, y: y + Math.sin(frame / 10) * 2, scale });
   });
   state.vacuums.forEach((vacuum) =>
-    drawVacuum(context, { ...getScreenPosition(vacuum), frame: state.frame }),
+    drawSprite(VACUUM_SPRITE, { brushTurn: (frame % 10) / 20 }, getScreenPosition(vacuum)),
   );
-  state.cats.forEach((cat) => drawPlayer(context, state, cat));
+  state.cats.forEach((cat) => drawPlayer(view, state, cat));
 };

@@ -2,6 +2,7 @@ import { FRAMES_PER_SECOND } from '../engine/constants';
 import { easeOutBack } from '../engine/math';
 import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
 import { drawLandscape } from '../graphics/drawLandscape';
+import { drawNumber } from '../graphics/drawNumber';
 import {
   CENTER_X,
   drawBestScore,
@@ -16,7 +17,7 @@ import { fillPolygon, fillRoundedRectangle } from '../graphics/shapes';
 import { drawText, formatText } from '../graphics/text';
 import { countPatches } from './board';
 import { SKILLS } from './computerPlayer';
-import { drawQuilt } from './drawQuilt';
+import { drawFabric, drawQuilt } from './drawQuilt';
 import { COUNTDOWN_FRAMES, getTotals, ROUND_FRAMES, ROUNDS, WARNING_FRAMES } from './rules';
 import { drawCat, drawKeyArt } from './sprites';
 
@@ -48,25 +49,19 @@ const drawTitle = (view, state) => {
 };
 
 const drawMatch = (view, state, remainingFrames) => {
-  const { context } = view;
-  drawQuilt(view, state);
-  SCORE_POSITIONS_X.forEach((x, port) => {
-    drawCat(context, { x, y: 50, scale: 0.85, color: PLAYER_COLORS[port] });
-    drawText(context, String(countPatches(state.owners, port)), {
-      x: x + 30,
-      y: 49,
-      size: 30,
-      align: 'left',
-    });
+  view.drawBackground('quilt', (background) => {
+    drawFabric(background);
+    SCORE_POSITIONS_X.forEach((x, port) =>
+      drawCat(background, { x, y: 50, scale: 0.85, color: PLAYER_COLORS[port] }),
+    );
+    fillRoundedRectangle(background, CENTER_X - 44, 26, 88, 42, 21, COLORS.night);
   });
+  SCORE_POSITIONS_X.forEach((x, port) =>
+    drawNumber(view, countPatches(state.owners, port), { x: x + 30, y: 49, align: 'left' }),
+  );
   const color = remainingFrames <= WARNING_FRAMES ? COLORS.coral : COLORS.cream;
-  fillRoundedRectangle(context, CENTER_X - 44, 26, 88, 42, 21, color);
-  drawText(context, String(Math.ceil(remainingFrames / FRAMES_PER_SECOND)), {
-    x: CENTER_X,
-    y: 48,
-    size: 28,
-    color: COLORS.night,
-  });
+  drawNumber(view, Math.ceil(remainingFrames / FRAMES_PER_SECOND), { x: CENTER_X, y: 47, color });
+  drawQuilt(view, state);
 };
 
 const drawCountdown = (view, state) => {

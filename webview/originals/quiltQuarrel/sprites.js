@@ -1,3 +1,4 @@
+import { FULL_TURN } from '../engine/math';
 import { COLORS, PLAYER_COLORS } from '../graphics/colors';
 import { drawEyes } from '../graphics/drawEyes';
 import {
@@ -10,8 +11,10 @@ import {
   strokeArc,
   strokeLine,
 } from '../graphics/shapes';
+import { NO_OWNER } from './board';
 
 export const PATCH_SIZE = 28;
+export const FABRIC_COLOR = '#241C4C';
 const PATCH_COLORS = ['#B04A40', '#B97F2C', '#3B8C88', '#7760B4'];
 
 // A different motif for each port tells the patches apart without colour vision.
@@ -25,7 +28,7 @@ const MOTIF_RENDERERS = [
   (context, x, y, color) => fillPolygon(context, [x, y - 6, x + 7, y + 6, x - 7, y + 6], color),
 ];
 
-export const drawPatch = (context, { x, y, port }) => {
+const drawPatch = (context, { x, y, port }) => {
   const size = PATCH_SIZE - 2;
   fillRoundedRectangle(context, x - size / 2, y - size / 2, size, size, 4, PATCH_COLORS[port]);
   MOTIF_RENDERERS[port](context, x, y, `${PLAYER_COLORS[port]}AA`);
@@ -63,24 +66,54 @@ export const drawCat = (context, { color, mood, frame, gaze = { x: 0, y: 0 }, ..
     drawEyes(context, { y: -1.5, spacing: 8.5, mood, frame });
   });
 
-export const drawButtonToken = (context, transform) =>
-  drawTransformed(context, transform, () => {
+export const CAT_SPRITE = { draw: drawCat, width: 51, height: 51 };
+
+// Opaque to its edges, so that it replaces the tile under it completely.
+export const TILE_SPRITE = {
+  width: PATCH_SIZE,
+  height: PATCH_SIZE,
+  draw: (context, { port }) => {
+    fillRectangle(context, -PATCH_SIZE, -PATCH_SIZE, PATCH_SIZE * 2, PATCH_SIZE * 2, FABRIC_COLOR);
+    if (port === NO_OWNER) fillRoundedRectangle(context, -13, -13, 26, 26, 4, '#2B2258');
+    else drawPatch(context, { x: 0, y: 0, port });
+  },
+};
+
+export const BASKET_SPRITE = {
+  width: 63,
+  height: 63,
+  draw: (context, { port }) => {
+    fillCircle(context, 0, 0, 31, '#A88F6A');
+    context.setLineDash([4, 6]);
+    strokeArc(context, { x: 0, y: 0, radius: 27, width: 3, color: '#E8DCC4' });
+    fillCircle(context, 0, 0, 23, PATCH_COLORS[port]);
+  },
+};
+
+export const BUTTON_SPRITE = {
+  width: 33,
+  height: 33,
+  draw: (context) => {
     fillCircle(context, 0, 2, 14, COLORS.shadow);
     fillCircle(context, 0, 0, 13, COLORS.cream);
     strokeArc(context, { x: 0, y: 0, radius: 9.5, width: 1.5, color: COLORS.amber });
     [-3, 3].forEach((x) => [-3, 3].forEach((y) => fillCircle(context, x, y, 1.7, COLORS.navy)));
-  });
+  },
+};
 
-export const drawVacuum = (context, { frame, ...transform }) =>
-  drawTransformed(context, transform, () => {
-    const brushX = Math.cos(frame / 3) * 26;
-    const brushY = Math.sin(frame / 3) * 26;
+export const VACUUM_SPRITE = {
+  width: 57,
+  height: 57,
+  draw: (context, { brushTurn }) => {
+    const brushX = Math.cos(brushTurn * FULL_TURN) * 26;
+    const brushY = Math.sin(brushTurn * FULL_TURN) * 26;
     strokeLine(context, [-brushX, -brushY, brushX, brushY], 3, COLORS.cream);
     fillCircle(context, 0, 0, 21, COLORS.night);
     fillCircle(context, 0, 0, 19, COLORS.grey);
     fillRoundedRectangle(context, -13, -8, 26, 14, 7, COLORS.night);
     [-1, 1].forEach((side) => strokeLine(context, [side * 8, -3, side * 3, 0], 3, COLORS.coral));
-  });
+  },
+};
 
 /** Draws the cats and quilt of the title screen and the box art, about 280 pixels wide. */
 export const drawKeyArt = (context, { frame, ...transform }) =>

@@ -1,26 +1,30 @@
-import { interpolate, clamp } from '../engine/math';
-import { COLORS, PALETTES } from '../graphics/colors';
+import { clamp, FULL_TURN, interpolate } from '../engine/math';
+import { PALETTES } from '../graphics/colors';
+import { getIdleMood } from '../graphics/drawEyes';
 import { drawLandscape } from '../graphics/drawLandscape';
-import { fillEllipse, fillRoundedRectangle } from '../graphics/shapes';
+import { fillRoundedRectangle } from '../graphics/shapes';
 import { ARROW_DIRECTIONS, HEDGE, HEDGEHOGS, isAsleep, MUD, PUMPKIN } from './garden';
 import LEVELS from './levels.json';
 import { LEVELS_PER_CHAPTER } from './progress';
 import { CURL_FRAMES, FRAMES_PER_CELL, getStopFrame } from './rules';
 import {
+  CURLED_SPRITE,
   drawArrow,
   drawBed,
-  drawCurledHedgehog,
   drawHedge,
-  drawHedgehog,
   drawMud,
-  drawPumpkin,
-  drawSleeper,
+  drawSnore,
+  HEDGEHOG_SPRITE,
+  PUMPKIN_SPRITE,
+  SLEEPER_SPRITE,
 } from './sprites';
 
 export const GARDEN_CENTER = { x: 356, y: 252 };
 const GARDEN_SIZE = { width: 580, height: 408 };
 const SPRITE_SIZE = 64;
 const MAXIMUM_CELL_SIZE = 92;
+// A rolling piece turns in steps, each of which is one cached bitmap.
+const POSES_PER_TURN = 12;
 // The evening darkens from one chapter to the next.
 const CHAPTER_PALETTES = [
   PALETTES.meadow,
@@ -93,7 +97,7 @@ const getPositionOnPath = (path, stepCount) => {
   };
 };
 
-const drawPiece = (context, state, piece, index) => {
+const drawPiece = ({ context, drawSprite }, state, piece, index) => {
   const { rows } = LEVELS[state.levelIndex];
   const { roll } = state;
   const { kind } = piece;
@@ -104,38 +108,35 @@ const drawPiece = (context, state, piece, index) => {
   const stepCount = hasMoved
     ? clamp((roll.frame - CURL_FRAMES) / FRAMES_PER_CELL, 0, path.length - 1)
     : 0;
-  const transform = getCellTransform(rows, getPositionOnPath(path, stepCount));
-  if (!isRolling && isAsleep(rows, piece)) {
-    drawSleeper(context, { ...transform, kind, frame });
-    return;
-  }
-  const { x, y, scale } = transform;
-  fillEllipse(context, x, y + 23 * scale, 22 * scale, 6 * scale, COLORS.shadow);
+  const { x, y, scale } = getCellTransform(rows, getPositionOnPath(path, stepCount));
   // A piece squashes as it sets off and as it lands.
   const framesFromContact = hasMoved
     ? Math.min(roll.frame, Math.abs(roll.frame - getStopFrame(path)))
     : Infinity;
-  const squash = Math.max(0, 0.18 - framesFromContact * 0.04);
-  const rotation = isRolling ? stepCount * 1.7 : 0;
-  if (kind === PUMPKIN) drawPumpkin(context, { ...transform, rotation, squash });
-  else if (isRolling) drawCurledHedgehog(context, { ...transform, kind, rotation, squash });
-  else
-    drawHedgehog(context, {
-      ...transform,
-      kind,
-      frame,
-      squash: squash + Math.sin(frame / 20) * 0.02,
-    });
+  const squash = Math.max(0, 0.18 - framesFromContact * 0.05);
+
+  if (isRolling || kind === PUMPKIN) {
+    const pose = isRolling ? Math.round(stepCount * FRAMES_PER_CELL) % POSES_PER_TURN : 0;
+    const appearance = { kind, scale, rotation: (pose / POSES_PER_TURN) * FULL_TURN };
+    drawSprite(kind === PUMPKIN ? PUMPKIN_SPRITE : CURLED_SPRITE, appearance, { x, y, squash });
+  } else if (isAsleep(rows, piece)) {
+    drawSprite(SLEEPER_SPRITE, { kind, scale }, { x, y, squash });
+    drawSnore(context, { x, y, scale, frame });
+  } else {
+    drawSprite(
+      HEDGEHOG_SPRITE,
+      { kind, scale, mood: getIdleMood(frame) },
+      { x, y: y + Math.sin(frame / 20) * 1.5, squash },
+    );
+  }
 };
 
-export const drawGarden = ({ context, drawBackground }, state) => {
-  const { levelIndex } = state;
-  drawBackground(`garden ${levelIndex}`, (background) => {
-    drawLandscape(background, {
-      palette: CHAPTER_PALETTES[Math.floor(levelIndex / LEVELS_PER_CHAPTER)],
-    });
-    drawLawn(background, LEVELS[levelIndex].rows);
-    fillRoundedRectangle(background, 684, 34, 228, 440, 24, COLORS.scrim);
+export const drawGarden = (context, levelIndex) => {
+  drawLandscape(context, {
+    palette: CHAPTER_PALETTES[Math.floor(levelIndex / LEVELS_PER_CHAPTER)],
   });
-  state.pieces.forEach((piece, index) => drawPiece(context, state, piece, index));
+  drawLawn(context, LEVELS[levelIndex].rows);
 };
+
+export const drawPieces = (view, state) =>
+  state.pieces.forEach((piece, index) => drawPiece(view, state, piece, index));

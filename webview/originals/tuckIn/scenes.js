@@ -3,6 +3,7 @@ import { easeOutBack } from '../engine/math';
 import { RESULT_LOCK_FRAMES } from '../engine/scenes';
 import { COLORS, PALETTES } from '../graphics/colors';
 import { drawLandscape } from '../graphics/drawLandscape';
+import { drawNumber } from '../graphics/drawNumber';
 import {
   CENTER_X,
   drawButton,
@@ -15,12 +16,12 @@ import {
 } from '../graphics/screens';
 import { drawTransformed, fillRoundedRectangle, fillStar, strokeArc } from '../graphics/shapes';
 import { drawText, formatText } from '../graphics/text';
-import { drawGarden, GARDEN_CENTER } from './drawGarden';
-import { HEDGEHOGS } from './garden';
+import { drawGarden, drawPieces, GARDEN_CENTER, getCellTransform } from './drawGarden';
+import { HEDGEHOGS, isAsleep } from './garden';
 import LEVELS from './levels.json';
 import { getStars, isUnlocked, LEVELS_PER_CHAPTER, MAXIMUM_STARS } from './progress';
 import { MENU_ITEMS } from './rules';
-import { drawArrow, drawBed, drawKeyArt, drawSleeper } from './sprites';
+import { drawArrow, drawBed, drawKeyArt, drawSleeper, drawSnore } from './sprites';
 
 const PANEL = { left: 706, center: 798, right: 890 };
 const EMPTY_STAR_COLOR = '#4F6773';
@@ -44,10 +45,19 @@ const drawStars = (
   }
 };
 
-const drawLevel = (view, state) => {
-  const { context, strings } = view;
-  drawGarden(view, state);
-  drawText(context, formatText(strings.level, { number: state.levelIndex + 1 }), {
+const drawMenu = (context, strings, focusedIndex) =>
+  MENU_ITEMS.forEach(({ name }, index) =>
+    drawButton(context, strings[name], {
+      x: PANEL.center,
+      y: 216 + index * 54,
+      width: 196,
+      isFocused: index === focusedIndex,
+    }),
+  );
+
+const drawPanel = (context, strings, { levelIndex, scene }) => {
+  fillRoundedRectangle(context, 684, 34, 228, 440, 24, COLORS.surface);
+  drawText(context, formatText(strings.level, { number: levelIndex + 1 }), {
     x: PANEL.center,
     y: 70,
     size: 32,
@@ -60,63 +70,61 @@ const drawLevel = (view, state) => {
     color: COLORS.grey,
     maximumWidth: 130,
   });
-  drawText(context, String(state.history.length), {
-    x: PANEL.right,
-    y: 120,
-    size: 26,
-    align: 'right',
-  });
   drawStars(context, { x: PANEL.left + 35, y: 156, radius: 11, count: MAXIMUM_STARS });
-  drawText(context, String(LEVELS[state.levelIndex].minimumMoveCount), {
+  drawText(context, String(LEVELS[levelIndex].minimumMoveCount), {
     x: PANEL.right,
     y: 156,
     size: 26,
     align: 'right',
   });
+  if (scene !== 'play') return;
+  drawTransformed(context, { opacity: 0.6 }, () => drawMenu(context, strings, null));
+  drawText(context, strings.menuHelp, { x: PANEL.center, y: 498, size: 20, maximumWidth: 228 });
+};
+
+const drawLevel = (view, state) => {
+  const { strings, drawBackground } = view;
+  drawBackground(`${state.scene} ${state.levelIndex}`, (background) => {
+    drawGarden(background, state.levelIndex);
+    drawPanel(background, strings, state);
+  });
+  drawPieces(view, state);
+  drawNumber(view, state.history.length, { x: PANEL.right, y: 120, size: 26, align: 'right' });
 };
 
 const getMessage = (strings, { hint, levelIndex }) => {
   if (hint) return hint === 'noSolution' ? strings.noSolution : strings.hintUsed;
-  return strings[LEVELS[levelIndex].tipName] ?? '';
+  return strings[LEVELS[levelIndex].tipName];
+};
+
+const drawHint = (context, { levelIndex, pieces, hint, frame }) => {
+  const { rows } = LEVELS[levelIndex];
+  const vector = DIRECTION_VECTORS[hint];
+  const offset = 0.55 + Math.sin(frame / 8) * 0.08;
+  pieces
+    .filter((piece) => !isAsleep(rows, piece))
+    .forEach(({ x, y }) => {
+      const position = getCellTransform(rows, {
+        x: x + vector.x * offset,
+        y: y + vector.y * offset,
+      });
+      drawArrow(context, { ...position, scale: 0.7, direction: hint, color: COLORS.amber });
+    });
 };
 
 const drawPlay = (view, state) => {
   const { context, strings } = view;
   drawLevel(view, state);
-  if (state.menuIndex === null) {
-    drawText(context, strings.menuHelp, { x: PANEL.center, y: 498, size: 20, maximumWidth: 228 });
-  }
-  drawTransformed(context, { opacity: state.menuIndex === null ? 0.55 : 1 }, () =>
-    MENU_ITEMS.forEach(({ name }, index) =>
-      drawButton(context, strings[name], {
-        x: PANEL.center,
-        y: 216 + index * 54,
-        width: 196,
-        isFocused: index === state.menuIndex,
-      }),
-    ),
-  );
-  drawText(context, getMessage(strings, state), {
-    x: GARDEN_CENTER.x,
-    y: 498,
-    color: COLORS.amber,
-    maximumWidth: 616,
-  });
-  const vector = DIRECTION_VECTORS[state.hint];
-  if (vector) {
-    const offset = Math.sin(state.frame / 8) * 12;
-    const position = {
-      x: GARDEN_CENTER.x + vector.x * offset,
-      y: GARDEN_CENTER.y + vector.y * offset,
-    };
-    drawArrow(context, {
-      ...position,
-      scale: 1.8,
-      opacity: 0.9,
-      direction: state.hint,
+  if (state.menuIndex !== null) drawMenu(context, strings, state.menuIndex);
+  const message = getMessage(strings, state);
+  if (message)
+    drawText(context, message, {
+      x: GARDEN_CENTER.x,
+      y: 498,
       color: COLORS.amber,
+      maximumWidth: 616,
     });
-  }
+  if (state.hint in DIRECTION_VECTORS) drawHint(context, state);
 };
 
 const drawSolved = (view, state) => {
@@ -201,7 +209,9 @@ const drawEnding = (view, state) => {
   HEDGEHOGS.forEach((kind, index) => {
     const bed = { kind, x: CENTER_X + (index - 1) * 190, y: 368, scale: 2.2 };
     drawBed(context, bed);
-    drawSleeper(context, { ...bed, frame: state.frame + index * 37 });
+    const frame = state.frame + index * 37;
+    drawSleeper(context, { ...bed, frame });
+    drawSnore(context, { ...bed, frame });
   });
   drawContinuePrompt(view, state);
 };

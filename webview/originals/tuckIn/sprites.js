@@ -18,6 +18,7 @@ const STYLES_BY_KIND = {
   b: { color: '#5C9BE6', pointCount: 8, innerRatio: 1 },
   c: { color: PLAYER_COLORS[1], pointCount: 2, innerRatio: 0.75 },
 };
+const SNORE_FRAMES = 110;
 const FUR = '#FFD9A0';
 
 const drawSymbol = (context, kind, x, y, radius) => {
@@ -31,7 +32,7 @@ const drawSpines = (context) => {
 };
 
 /** The sprites of this file fit a cell of 64 pixels at `scale` 1. */
-export const drawHedgehog = (context, { kind, mood, frame, ...transform }) =>
+const drawHedgehog = (context, { kind, mood, frame, ...transform }) =>
   drawTransformed(context, transform, () => {
     const { color } = STYLES_BY_KIND[kind];
     drawSpines(context);
@@ -49,7 +50,7 @@ export const drawHedgehog = (context, { kind, mood, frame, ...transform }) =>
     drawSymbol(context, kind, 0, -18, 5.5);
   });
 
-export const drawCurledHedgehog = (context, { kind, ...transform }) =>
+const drawCurledHedgehog = (context, { kind, ...transform }) =>
   drawTransformed(context, transform, () => {
     drawSpines(context);
     fillCircle(context, 0, 0, 12, STYLES_BY_KIND[kind].color);
@@ -70,7 +71,7 @@ export const drawBed = (context, { kind, ...transform }) =>
     drawSymbol(context, kind, 0, 15, 9);
   });
 
-export const drawSleeper = (context, { kind, frame, ...transform }) =>
+export const drawSleeper = (context, { kind, frame = 0, ...transform }) =>
   drawTransformed(context, transform, () => {
     drawHedgehog(context, {
       kind,
@@ -80,20 +81,27 @@ export const drawSleeper = (context, { kind, frame, ...transform }) =>
       squash: Math.sin(frame / 25) * 0.03,
     });
     drawBlanket(context, kind, 13);
-    const progress = (frame % 110) / 110;
-    drawTransformed(
-      context,
-      { x: -20 - progress * 8, y: -22 - progress * 18, opacity: Math.sin(progress * Math.PI) },
-      () => drawText(context, 'z', { x: 0, y: 0, size: 18 }),
-    );
   });
 
-export const drawPumpkin = (context, transform) =>
+/** Draws the letter that floats up from a sleeping hedgehog. */
+export const drawSnore = (context, { frame, ...transform }) =>
+  drawTransformed(context, transform, () => {
+    const progress = (frame % SNORE_FRAMES) / SNORE_FRAMES;
+    context.globalAlpha *= Math.sin(progress * Math.PI);
+    drawText(context, 'z', { x: -20 - progress * 8, y: -22 - progress * 18, size: 18 });
+  });
+
+const drawPumpkin = (context, transform) =>
   drawTransformed(context, transform, () => {
     strokeLine(context, [0, -14, 1, -22, 6, -24], 5, '#E9F0B0');
     [-1, 1].forEach((side) => fillEllipse(context, side * 11, 3, 15, 19, '#D9692C'));
     fillEllipse(context, 0, 3, 12, 21, '#F08A3C');
   });
+
+export const HEDGEHOG_SPRITE = { draw: drawHedgehog, width: 58, height: 64 };
+export const CURLED_SPRITE = { draw: drawCurledHedgehog, width: 56, height: 56 };
+export const SLEEPER_SPRITE = { draw: drawSleeper, width: 56, height: 70 };
+export const PUMPKIN_SPRITE = { draw: drawPumpkin, width: 54, height: 54 };
 
 export const drawHedge = (context, transform) =>
   drawTransformed(context, transform, () => {

@@ -29,6 +29,9 @@ export const EMBER_SKILLS = {
   expert: { reactionFrames: 5, flareEnemyCount: 2, safeDistance: 50 },
 };
 
+// Makes a fox leave an enemy to a friend who is nearer to it.
+const COVERED_PENALTY = 300;
+
 const getDirection = (origin, target) => {
   const [deltaX, deltaY] = [target.x - origin.x, target.y - origin.y];
   if (Math.abs(deltaX) > Math.abs(deltaY)) return deltaX > 0 ? 'right' : 'left';
@@ -46,9 +49,14 @@ const chooseFoxControl = (state, fox, { flareEnemyCount, safeDistance }) => {
 
   const getArrivalFrames = (enemy) =>
     getDistance(enemy, FIRE) / Math.max(0.6, ENEMY_TYPES[enemy.type].speed);
+  const isCovered = (enemy) =>
+    findMinimum(state.foxes, (other) => getDistance(other, enemy)) !== fox;
   const enemy = findMinimum(
     state.enemies,
-    (candidate) => getArrivalFrames(candidate) + getGap(candidate),
+    (candidate) =>
+      getArrivalFrames(candidate) +
+      getGap(candidate) +
+      (isCovered(candidate) ? COVERED_PENALTY : 0),
   );
   if (enemy && getGap(enemy) > throwRange * 0.8) return getDirection(fox, enemy);
 
