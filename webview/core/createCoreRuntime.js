@@ -22,6 +22,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
   const mainLoopGate = createMainLoopGate();
   const loggedMessages = new Set();
   let hasStarted = false;
+  let hasCrashed = false;
   let isMuted = false;
   let currentScaling = 'sharp';
 
@@ -30,9 +31,17 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
     mainLoopGate.stop(error);
     if (hasStarted) onError(error);
   };
-  const handleCrash = (reason) => stop(new PageError('coreCrashed', String(reason)));
-  window.addEventListener('error', ({ message }) => handleCrash(message));
-  canvas.addEventListener('webglcontextlost', () => handleCrash('The WebGL context was lost'));
+  const handleCrash = (reason) => {
+    hasCrashed = true;
+    stop(new PageError('coreCrashed', String(reason)));
+  };
+  window.addEventListener('error', ({ message }) => {
+    // Chromium reports a delayed resize notification as an error.
+    if (!message.startsWith('ResizeObserver')) handleCrash(message);
+  });
+  canvas.addEventListener('webglcontextlost', () =>
+    stop(new PageError('coreCrashed', 'The WebGL context was lost')),
+  );
 
   const handleLogLine = (line) => {
     [CONTENT_FAILURE_LOG, STATE_LOAD_LOG, STATE_FAILURE_LOG]
@@ -72,13 +81,13 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
 
   const readBatterySave = () => {
     // A crashed core's memory must not replace the last good save.
-    if (mainLoopGate.isStopped()) return null;
+    if (hasCrashed) return null;
     core._cmd_savefiles();
     return fileSystem.readFile(getSavePath());
   };
 
   const saveState = async () => {
-    if (mainLoopGate.isStopped()) throw new Error('The core has stopped');
+    if (hasCrashed) throw new Error('The core has crashed');
     const info = getStateInfo();
     const [sizeBytes, pointer, isSaved] = info.split('|').map(Number);
     if (isSaved !== 1) throw new Error(`save_state_info returned "${info}"`);

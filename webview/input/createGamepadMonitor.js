@@ -56,6 +56,7 @@ export const createGamepadMonitor = (emitEvent) => {
 
   const removeDevice = (device) => {
     devices.delete(getDeviceKey(device));
+    if (capture?.press?.device === device) capture.press = null;
     listener?.onControls(getDeviceKey(device), 0, {});
     const portIndex = portTable.findPortIndex(device);
     if (portIndex < 0) return;

@@ -32,7 +32,7 @@ export const createPortTable = (portHints) => {
       // Port 1 is filled first whatever the hints say, or a one-player game could not be played.
       (entry, portIndex) => !entry && (portIndex === 0 || isHinted(portIndex, id)),
       (entry) => !entry,
-      (entry) => !entry.isConnected,
+      (entry) => !entry?.isConnected,
     );
 
   /** Moves the gamepad that only stood in on port 1 to its own port. */

@@ -6,6 +6,7 @@ const LANDSCAPE = { width: 600, height: 384 };
 // On a tablet, larger controls would be out of a thumb's reach.
 const MAX_SCALE = 1.2;
 
+const THUMB_AREA_WIDTH = 170;
 const PAD_SIZE = 148;
 const SMALL_PAD_SIZE = 104;
 const HOTKEY_SIZE = 44;
@@ -130,8 +131,9 @@ const fitPicture = (area, aspectRatio) => {
 /** Returns the boxes of the picture and the touch controls, each with `x` and `y` at its centre. */
 export const computeLayout = ({ width, height, insets, traits, hasControls }) => {
   const aspectRatio = traits.system === 'original' ? 16 / 9 : 4 / 3;
-  const screen = { left: 0, top: 0, width, height };
-  if (!hasControls) return { picture: fitPicture(screen, aspectRatio), controls: [] };
+  if (!hasControls) {
+    return { picture: fitPicture({ left: 0, top: 0, width, height }, aspectRatio), controls: [] };
+  }
 
   const safeArea = {
     left: insets.left,
@@ -156,6 +158,10 @@ export const computeLayout = ({ width, height, insets, traits, hasControls }) =>
     width: control.width * scale,
     height: control.height * scale,
   }));
-  const pictureArea = isPortrait ? { ...safeArea, height: pictureAreaHeight } : screen;
+  // A 4:3 picture leaves the sides free. A wide one shrinks, or thumbs would cover its edges.
+  const gutter = traits.system === 'original' ? THUMB_AREA_WIDTH * scale : 0;
+  const pictureArea = isPortrait
+    ? { ...safeArea, height: pictureAreaHeight }
+    : { ...safeArea, left: safeArea.left + gutter, width: safeArea.width - 2 * gutter };
   return { picture: fitPicture(pictureArea, aspectRatio), controls, scale };
 };

@@ -76,6 +76,8 @@ const PROGRAM = [
   cpu.storeWord(t0, GPU_DRAW),
   cpu.setWord(GPU_DRAW, 0),
   cpu.setWord(GPU_DRAW, (240 << 16) | 320),
+  // A white square, whose edges show how the picture is scaled.
+  [0x02ffffff, (88 << 16) | 128, (64 << 16) | 64].map((value) => cpu.setWord(GPU_DRAW, value)),
 
   cpu.countFrame(STATUS_BLOCK),
   repeat(STATUS.size, (offset) =>
