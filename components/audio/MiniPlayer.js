@@ -1,0 +1,3 @@
+const MiniPlayer = () => null;
+
+export default MiniPlayer;

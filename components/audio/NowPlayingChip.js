@@ -1,0 +1,3 @@
+const NowPlayingChip = () => null;
+
+export default NowPlayingChip;

@@ -1,0 +1,94 @@
+import { useRef } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { createStylesHook } from '../../styles/createStylesHook';
+import { MINIMUM_TOUCH_SIZE, RADII } from '../../styles/metrics';
+import FocusableView from '../focus/FocusableView';
+import Icon from '../Icon';
+import ThemedText from '../ThemedText';
+
+/**
+ * The D-pad stops on the frame, and OK opens the keyboard, so that passing a field never opens it.
+ * A search field (`isSearch`) shows its label as the placeholder. Other props go to the TextInput.
+ */
+const TextField = ({
+  label,
+  errorText,
+  isSearch = false,
+  isPreferred = false,
+  isDisabled = false,
+  style,
+  ...inputProps
+}) => {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const inputRef = useRef(null);
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isSearch && (
+        <ThemedText variant="metadata" color="secondaryText">
+          {label}
+        </ThemedText>
+      )}
+      <FocusableView
+        role="none"
+        accessible={false}
+        isPreferred={isPreferred}
+        isDisabled={isDisabled}
+        pressedScale={1}
+        style={[styles.frame, Boolean(errorText) && styles.invalidFrame]}
+        focusedStyle={styles.focusedFrame}
+        onPress={() => inputRef.current.focus()}
+      >
+        {isSearch && <Icon name="search-outline" size={20} color="secondaryText" />}
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          editable={!isDisabled}
+          placeholder={isSearch ? label : undefined}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.accent}
+          enterKeyHint={isSearch ? 'search' : 'done'}
+          autoCorrect={false}
+          disableFullscreenUI
+          style={styles.input}
+          {...inputProps}
+        />
+      </FocusableView>
+      {Boolean(errorText) && (
+        <ThemedText role="alert" variant="metadata" color="accentText">
+          {errorText}
+        </ThemedText>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors, typography, isTv }) => ({
+  field: { gap: 6 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    borderRadius: RADII.card,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.control,
+  },
+  invalidFrame: { borderColor: colors.accentText },
+  focusedFrame: { borderColor: colors.focus },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: isTv ? 40 : MINIMUM_TOUCH_SIZE - 4,
+    padding: 0,
+    fontFamily: typography.label.fontFamily,
+    fontSize: typography.label.fontSize,
+    color: colors.text,
+  },
+}));
+
+export default TextField;

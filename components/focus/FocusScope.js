@@ -1,0 +1,25 @@
+import { useContext, useEffect, useState } from 'react';
+
+import { useTheme } from '../../context/ThemeContext';
+import { createFocusScope } from './createFocusManager';
+import { FocusGroupContext, FocusManagerContext, FocusScopeContext } from './focusContexts';
+
+/** A screen or a dialog. In the TV layout it takes focus when it becomes active. */
+const FocusScope = ({ isActive = true, children }) => {
+  const focusManager = useContext(FocusManagerContext);
+  const ownsFocus = useTheme().isTv && isActive;
+  const [scope] = useState(createFocusScope);
+
+  useEffect(
+    () => (ownsFocus ? focusManager.activateScope(scope) : undefined),
+    [focusManager, scope, ownsFocus],
+  );
+
+  return (
+    <FocusScopeContext value={scope}>
+      <FocusGroupContext value={null}>{children}</FocusGroupContext>
+    </FocusScopeContext>
+  );
+};
+
+export default FocusScope;

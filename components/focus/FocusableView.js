@@ -1,0 +1,124 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Animated, Pressable } from 'react-native';
+
+import { DURATIONS_MS } from '../../styles/metrics';
+import { useFocusTarget } from './useFocusTarget';
+import { useScaleAnimation } from './useScaleAnimation';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESSED_SCALE = 0.97;
+const DISABLED_STYLE = { opacity: 0.45 };
+const PRESS_ACTIONS = [{ name: 'activate' }];
+const PRESS_AND_LONG_PRESS_ACTIONS = [...PRESS_ACTIONS, { name: 'longpress' }];
+
+/**
+ * The one primitive for touch, the remote and TalkBack. `children` may be a function of
+ * `isFocused`. A disabled view stays focusable, so that focus is never lost when it is disabled.
+ * `isPreferred` makes it the first to get focus on its screen. `ref.focus()` moves focus to it.
+ */
+const FocusableView = ({
+  ref,
+  label,
+  role = 'button',
+  isPreferred = false,
+  isReturnTarget = false,
+  isDisabled = false,
+  isFocusable = true,
+  focusedScale = 1,
+  pressedScale = PRESSED_SCALE,
+  style,
+  focusedStyle,
+  onPress,
+  onLongPress,
+  onFocus,
+  onBlur,
+  children,
+  ...pressableProps
+}) => {
+  const { viewRef, isFocused, focus, reportFocus, reportBlur, reportPress } = useFocusTarget({
+    isPreferred,
+    isReturnTarget,
+  });
+  const [isPressed, setIsPressed] = useState(false);
+  const restingScale = isFocused ? focusedScale : 1;
+  const scale = useScaleAnimation(
+    isPressed && !isDisabled ? restingScale * pressedScale : restingScale,
+    isPressed ? DURATIONS_MS.press : DURATIONS_MS.focus,
+  );
+  const isPressPendingRef = useRef(false);
+
+  useImperativeHandle(ref, () => ({ focus }));
+
+  const runAction = (action) => {
+    if (!isDisabled) {
+      reportPress();
+      action?.();
+    }
+  };
+
+  const handlePressIn = () => {
+    isPressPendingRef.current = true;
+    setIsPressed(true);
+  };
+
+  // A box that does not report as a television follows each OK with a click, also after a long
+  // press, so only the first action after a press-in counts.
+  const completePress = (action) => {
+    if (isPressPendingRef.current) {
+      isPressPendingRef.current = false;
+      runAction(action);
+    }
+  };
+
+  // A long press that opens a dialog sends its key-up to the dialog's window.
+  const handleLongPress = () => {
+    setIsPressed(false);
+    completePress(onLongPress);
+  };
+
+  const handleFocus = () => {
+    reportFocus();
+    onFocus?.();
+  };
+
+  const handleBlur = () => {
+    reportBlur();
+    setIsPressed(false);
+    onBlur?.();
+  };
+
+  return (
+    <AnimatedPressable
+      ref={viewRef}
+      role={role}
+      aria-label={label}
+      aria-disabled={isDisabled}
+      focusable={isFocusable}
+      tabIndex={isFocusable ? 0 : -1}
+      // On a television, Pressable drops TalkBack's click, so the actions are declared.
+      accessibilityActions={onLongPress ? PRESS_AND_LONG_PRESS_ACTIONS : PRESS_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        runAction(nativeEvent.actionName === 'longpress' ? onLongPress : onPress)
+      }
+      scrollSnapAlign="center"
+      onPressIn={handlePressIn}
+      onPressOut={() => setIsPressed(false)}
+      onPress={() => completePress(onPress)}
+      onLongPress={onLongPress && handleLongPress}
+      onFocus={handleFocus}
+      onBlur={handleBlur}
+      style={[
+        style,
+        isDisabled && DISABLED_STYLE,
+        isFocused && focusedStyle,
+        { transform: [{ scale }] },
+      ]}
+      {...pressableProps}
+    >
+      {typeof children === 'function' ? children(isFocused) : children}
+    </AnimatedPressable>
+  );
+};
+
+export default FocusableView;

@@ -1,0 +1,42 @@
+import { useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
+
+import {
+  FocusGroupContext,
+  FocusManagerContext,
+  FocusRequestContext,
+  FocusScopeContext,
+} from './focusContexts';
+
+/** Registers one view with the focus manager, and returns its focus state and event handlers. */
+export const useFocusTarget = ({ isPreferred, isReturnTarget }) => {
+  const focusManager = useContext(FocusManagerContext);
+  const scope = useContext(FocusScopeContext);
+  const group = useContext(FocusGroupContext);
+  const completeFocusRequest = useContext(FocusRequestContext);
+  const viewRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [target] = useState(() => ({ scope, group, viewRef, setIsFocused, hasNativeFocus: false }));
+
+  // A layout effect unregisters the target before Android's blur event for the removed view.
+  useLayoutEffect(() => focusManager.registerTarget(target), [focusManager, target]);
+
+  useEffect(() => {
+    focusManager.updateTarget(target, { isPreferred, isReturnTarget });
+  }, [focusManager, target, isPreferred, isReturnTarget]);
+
+  useEffect(() => {
+    if (completeFocusRequest) {
+      focusManager.focusTarget(target);
+      completeFocusRequest();
+    }
+  }, [focusManager, target, completeFocusRequest]);
+
+  return {
+    viewRef,
+    isFocused,
+    focus: () => focusManager.focusTarget(target),
+    reportFocus: () => focusManager.reportFocus(target),
+    reportBlur: () => focusManager.reportBlur(target),
+    reportPress: () => focusManager.reportPress(target),
+  };
+};

@@ -1,0 +1,3 @@
+const MatchProgress = () => null;
+
+export default MatchProgress;

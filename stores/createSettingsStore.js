@@ -1,0 +1,28 @@
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const DEFAULT_SETTINGS = {
+  layout: 'automatic',
+  appearance: 'system',
+  // Null follows the device.
+  language: null,
+  autoplayNext: true,
+  librarySort: 'title',
+  subtitleSize: 'medium',
+  subtitleLanguage: null,
+  audioLanguage: null,
+};
+
+/** Returns a store of the user's settings, loaded from and saved to `settingsAdapter`. */
+export const createSettingsStore = async (settingsAdapter) => {
+  const store = createStore(
+    persist(() => DEFAULT_SETTINGS, {
+      name: 'settings',
+      version: 1,
+      storage: createJSONStorage(() => settingsAdapter),
+      skipHydration: true,
+    }),
+  );
+  await store.persist.rehydrate();
+  return store;
+};
