@@ -1,0 +1,1 @@
+export const GAMES_MIGRATION = 'SELECT 1';

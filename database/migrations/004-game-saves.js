@@ -1,0 +1,1 @@
+export const GAME_SAVES_MIGRATION = 'SELECT 1';

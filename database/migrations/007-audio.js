@@ -1,0 +1,1 @@
+export const AUDIO_MIGRATION = 'SELECT 1';

@@ -1,0 +1,37 @@
+import Constants from 'expo-constants';
+import { AndroidHaptics, performAndroidHapticsAsync } from 'expo-haptics';
+
+import { createDeviceAppFiles } from './createDeviceAppFiles';
+import { createDeviceAudio } from './createDeviceAudio';
+import { createDeviceDatabase } from './createDeviceDatabase';
+import { createDeviceDisplay } from './createDeviceDisplay';
+import { createDeviceFocus } from './createDeviceFocus';
+import { createDeviceHttp } from './createDeviceHttp';
+import { createDeviceNetwork } from './createDeviceNetwork';
+import { createDeviceRemote } from './createDeviceRemote';
+import { createDeviceSecureStore } from './createDeviceSecureStore';
+import { createDeviceSettingsStore } from './createDeviceSettingsStore';
+import { createDeviceSharing } from './createDeviceSharing';
+import { createDeviceStorage } from './createDeviceStorage';
+import { createDeviceVideo } from './createDeviceVideo';
+import GameView from './GameView';
+
+/** Android's capabilities, as docs/adapters.md describes them. */
+export const createDeviceAdapters = () => ({
+  appFiles: createDeviceAppFiles(),
+  audio: createDeviceAudio(),
+  buildSettings: Constants.expoConfig.extra,
+  database: createDeviceDatabase(),
+  display: createDeviceDisplay(),
+  focus: createDeviceFocus(),
+  GameView,
+  haptics: { playKeyPress: () => performAndroidHapticsAsync(AndroidHaptics.Virtual_Key) },
+  http: createDeviceHttp(),
+  network: createDeviceNetwork(),
+  remote: createDeviceRemote(),
+  secureStore: createDeviceSecureStore(),
+  settingsStore: createDeviceSettingsStore(),
+  sharing: createDeviceSharing(),
+  storage: createDeviceStorage(),
+  video: createDeviceVideo(),
+});

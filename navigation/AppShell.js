@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+
+import Toast from '../components/status/Toast';
+import { useAdapters } from '../context/AdaptersContext';
+import { ThemeProvider } from '../context/ThemeContext';
+import { useSetting } from '../hooks/useSetting';
+import RootNavigator from './RootNavigator';
+import SystemBars from './SystemBars';
+
+/** The screens, and what is drawn over all of them. */
+const AppShell = () => {
+  const { display } = useAdapters();
+  const [layout] = useSetting('layout');
+  const [appearance] = useSetting('appearance');
+
+  useEffect(() => display.hideSplashScreen(), [display]);
+
+  return (
+    <ThemeProvider layout={layout} appearance={appearance}>
+      <SystemBars />
+      <RootNavigator />
+      <Toast />
+    </ThemeProvider>
+  );
+};
+
+export default AppShell;

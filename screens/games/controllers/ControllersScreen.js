@@ -1,0 +1,3 @@
+const ControllersScreen = () => null;
+
+export default ControllersScreen;

@@ -1,0 +1,3 @@
+const CoreManagerScreen = () => null;
+
+export default CoreManagerScreen;

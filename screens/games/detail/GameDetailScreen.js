@@ -1,0 +1,3 @@
+const GameDetailScreen = () => null;
+
+export default GameDetailScreen;

@@ -1,0 +1,3 @@
+const GamesLibraryScreen = () => null;
+
+export default GamesLibraryScreen;

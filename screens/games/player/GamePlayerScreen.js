@@ -1,0 +1,3 @@
+const GamePlayerScreen = () => null;
+
+export default GamePlayerScreen;

@@ -1,0 +1,4 @@
+import { ROUTES } from '../../navigation/routeNames';
+import HomeScreen from './HomeScreen';
+
+export const HOME_SCREENS = [{ name: ROUTES.home, component: HomeScreen }];

@@ -1,0 +1,1 @@
+export const useFavouriteStationRows = () => ({ query: { data: [] }, rows: [] });

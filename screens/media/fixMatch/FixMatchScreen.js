@@ -1,0 +1,3 @@
+const FixMatchScreen = () => null;
+
+export default FixMatchScreen;

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../../components/controls/IconButton';
+import Screen from '../../../components/layout/Screen';
+import GridSkeleton from '../../../components/lists/GridSkeleton';
+import VirtualGrid from '../../../components/lists/VirtualGrid';
+import MatchProgress from '../../../components/media/MatchProgress';
+import QueryView from '../../../components/status/QueryView';
+import { useDriveMonitor } from '../../../hooks/useDriveMonitor';
+import { ROUTES } from '../../../navigation/routeNames';
+import LibraryCard from './LibraryCard';
+import LibraryToolbar from './LibraryToolbar';
+import { useLibrary } from './useLibrary';
+
+const MediaLibraryScreen = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const gridRef = useRef(null);
+  const { libraryQuery, changeQuery, countQuery, countText, emptyStatus, hasTitles } = useLibrary();
+  useDriveMonitor();
+
+  return (
+    <Screen
+      title={t('areas.media')}
+      subtitle={countText}
+      actions={
+        hasTitles && (
+          <>
+            <MatchProgress />
+            <IconButton
+              icon="bookmark-outline"
+              iconSize={22}
+              label={t('watchlist.title')}
+              onPress={() => navigation.navigate(ROUTES.watchlist)}
+            />
+          </>
+        )
+      }
+    >
+      {hasTitles && (
+        <LibraryToolbar
+          libraryQuery={libraryQuery}
+          canJump={countQuery.data > 0}
+          onChange={changeQuery}
+          onJump={(index) => gridRef.current?.focusIndex(index)}
+        />
+      )}
+      <QueryView
+        query={countQuery}
+        emptyStatus={emptyStatus}
+        skeleton={<GridSkeleton shape="poster" />}
+      >
+        {(titleCount) => (
+          <VirtualGrid
+            // Another query starts at the top.
+            key={JSON.stringify(libraryQuery)}
+            ref={gridRef}
+            shape="poster"
+            itemCount={titleCount}
+            renderItem={(index) => <LibraryCard libraryQuery={libraryQuery} index={index} />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default MediaLibraryScreen;

@@ -1,0 +1,3 @@
+const PlayerScreen = () => null;
+
+export default PlayerScreen;

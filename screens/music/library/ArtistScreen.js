@@ -1,0 +1,3 @@
+const ArtistScreen = () => null;
+
+export default ArtistScreen;

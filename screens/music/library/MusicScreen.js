@@ -1,0 +1,3 @@
+const MusicScreen = () => null;
+
+export default MusicScreen;

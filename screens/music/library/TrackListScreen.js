@@ -1,0 +1,3 @@
+const TrackListScreen = () => null;
+
+export default TrackListScreen;

@@ -1,0 +1,3 @@
+const NowPlayingScreen = () => null;
+
+export default NowPlayingScreen;

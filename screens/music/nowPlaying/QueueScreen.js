@@ -1,0 +1,3 @@
+const QueueScreen = () => null;
+
+export default QueueScreen;

@@ -1,0 +1,3 @@
+const RadioSection = () => null;
+
+export default RadioSection;

@@ -1,0 +1,3 @@
+const StationListScreen = () => null;
+
+export default StationListScreen;

@@ -1,0 +1,3 @@
+const RecipesBrowseScreen = () => null;
+
+export default RecipesBrowseScreen;

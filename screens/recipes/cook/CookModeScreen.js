@@ -1,0 +1,3 @@
+const CookModeScreen = () => null;
+
+export default CookModeScreen;

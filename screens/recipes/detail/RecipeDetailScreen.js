@@ -1,0 +1,3 @@
+const RecipeDetailScreen = () => null;
+
+export default RecipeDetailScreen;

@@ -1,0 +1,3 @@
+const FridgeMatchScreen = () => null;
+
+export default FridgeMatchScreen;

@@ -1,0 +1,3 @@
+const GroceryListScreen = () => null;
+
+export default GroceryListScreen;

@@ -1,0 +1,3 @@
+const KeysScreen = () => null;
+
+export default KeysScreen;

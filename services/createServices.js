@@ -1,0 +1,57 @@
+import { openDatabase } from '../database/openDatabase';
+import { createSettingsStore } from '../stores/createSettingsStore';
+import { createToastStore } from '../stores/createToastStore';
+import { createAudioService } from './audio/createAudioService';
+import { createGameServices } from './games/createGameServices';
+import { createMediaServices } from './media/createMediaServices';
+import { createMusicServices } from './music/createMusicServices';
+import { createRecipeServices } from './recipes/createRecipeServices';
+import { createSourceService } from './sources/createSourceService';
+
+/**
+ * Creates everything that outlives a screen. Creating it reads only the database version and the
+ * settings; `start` begins the background work, once Home has drawn.
+ */
+export const createServices = async (adapters) => {
+  const [database, settingsStore] = await Promise.all([
+    openDatabase(adapters.database),
+    createSettingsStore(adapters.settingsStore),
+  ]);
+  const toastStore = createToastStore();
+  const dependencies = { adapters, database, settingsStore, toastStore };
+
+  const areas = {
+    audio: createAudioService(dependencies),
+    games: createGameServices(dependencies),
+    media: createMediaServices(dependencies),
+    music: createMusicServices(dependencies),
+    recipes: createRecipeServices(dependencies),
+  };
+  const sources = createSourceService({
+    database,
+    storage: adapters.storage,
+    handlers: {
+      video: areas.media.scanHandler,
+      games: areas.games.scanHandler,
+      music: areas.music.scanHandler,
+    },
+  });
+
+  return {
+    ...areas,
+    database,
+    settingsStore,
+    toastStore,
+    sources,
+    start: () =>
+      Promise.all([
+        sources.scanAllSources(),
+        ...Object.values(areas).map((area) => area.start?.()),
+      ]),
+    stop: async () => {
+      await sources.stop();
+      await Promise.all(Object.values(areas).map((area) => area.stop?.()));
+      await database.close();
+    },
+  };
+};
