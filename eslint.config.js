@@ -6,8 +6,7 @@ const TOOLING_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
 
 // Each layer imports only from the layers after it.
 const LAYERS = [
-  ['navigation'],
-  ['screens'],
+  ['screens', 'navigation'],
   ['components', 'queries', 'hooks', 'context', 'styles'],
   ['services', 'stores'],
   ['database', 'api'],
@@ -21,8 +20,14 @@ const createZone = (targets, sources, message) => ({
   message,
 });
 
-const layerZones = LAYERS.slice(1).map((layer, index) =>
-  createZone(layer, LAYERS.slice(0, index + 1).flat(), 'A layer imports only from lower layers.'),
+// Shared components and hooks navigate, so they may read the route names.
+const layerZones = LAYERS.slice(1).flatMap((layer, index) =>
+  LAYERS.slice(0, index + 1)
+    .flat()
+    .map((directory) => ({
+      ...createZone(layer, [directory], 'A layer imports only from lower layers.'),
+      except: index === 0 && directory === 'navigation' ? ['./routeNames.js'] : [],
+    })),
 );
 const featureZones = FEATURES.map((feature) =>
   createZone(

@@ -1,5 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 
+const { METRO_PORT } = require('./dev/ports');
 const { getChromiumLaunchOptions } = require('./test/support/chromium');
 
 module.exports = defineConfig({
@@ -10,5 +11,15 @@ module.exports = defineConfig({
   expect: { timeout: 20_000 },
   workers: 2,
   reporter: 'list',
-  use: { launchOptions: getChromiumLaunchOptions() },
+  use: { baseURL: `http://localhost:${METRO_PORT}`, launchOptions: getChromiumLaunchOptions() },
+  webServer: {
+    command: 'npm run dev',
+    // Waiting for the bundle keeps its first, slow build out of a test's timeout.
+    url: `http://localhost:${METRO_PORT}/dev/index.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+    // CI turns off Metro's file watching and its interactive menu.
+    env: { CI: '1' },
+    reuseExistingServer: !process.env.CI,
+    timeout: 600_000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
+  },
 });
