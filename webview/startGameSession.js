@@ -5,7 +5,6 @@ import { getSystemProfile } from './core/systemProfiles';
 import { createBatterySaveWatcher } from './createBatterySaveWatcher';
 import { createInputRouter } from './input/createInputRouter';
 import { watchKeys } from './input/watchKeys';
-import { createOriginalRuntime } from './originals/createOriginalRuntime';
 import { describeFailure, rethrowAs } from './PageError';
 import { readBytes } from './readUri';
 import { createGameSurface } from './touch/createGameSurface';
@@ -27,6 +26,12 @@ const describeGame = (game) => {
   return { system, hasStick, canFastForward: true, canRewind };
 };
 
+// Imported on demand, so that a core does not wait for the original games to initialise.
+const loadOriginalRuntime = async (parameters) => {
+  const { createOriginalRuntime } = await import('./originals/createOriginalRuntime');
+  return createOriginalRuntime(parameters);
+};
+
 /** Starts a core or an original game, and returns the handlers of the commands that need one. */
 export const startGameSession = async (parameters) => {
   const { game, labels, batterySaveUri, stateUri, gamepadMonitor, emitEvent } = parameters;
@@ -44,7 +49,7 @@ export const startGameSession = async (parameters) => {
     : null;
   const runtime =
     game.kind === 'original'
-      ? await createOriginalRuntime({ ...game, container, batterySave })
+      ? await loadOriginalRuntime({ ...game, container, batterySave })
       : await createCoreRuntime({
           game,
           container,

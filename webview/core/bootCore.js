@@ -49,9 +49,7 @@ export const bootCore = async ({ game, batterySave, moduleOptions, onReadError }
           fileSystem.writeFile(path, formatSettings(profile.coreOptions)),
       },
     }),
-    profile.usesDiscs
-      ? loadDiscs(game.files)
-      : loadCartridge(game.files[0], profile.cartridgeExtensions),
+    profile.usesDiscs ? loadDiscs(game.files) : loadCartridge(game.files[0], profile),
     game.bios && readUserFile(game.bios),
   ]);
 

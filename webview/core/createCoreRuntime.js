@@ -64,10 +64,9 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
     },
   });
   if (loggedMessages.has(CONTENT_FAILURE_LOG)) {
-    const error = createInvalidRomError(game.files[0].name, CONTENT_FAILURE_LOG);
-    stop(error);
-    throw error;
+    stop(createInvalidRomError(game.files[0].name, CONTENT_FAILURE_LOG));
   }
+  mainLoopGate.throwIfStopped();
 
   const getStateInfo = core.cwrap('save_state_info', 'string', []);
   const queueStateLoad = core.cwrap('load_state', 'number', ['string', 'number']);

@@ -33,5 +33,8 @@ export const createMainLoopGate = () => {
       steps = [];
     },
     isStopped: () => failure !== null,
+    throwIfStopped: () => {
+      if (failure) throw failure;
+    },
   };
 };

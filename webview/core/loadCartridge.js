@@ -42,14 +42,14 @@ export const unzipCartridge = (zipName, zipBytes, extensions) => {
 };
 
 /** Returns a cartridge's one entry for the core's file system: `[{ path, bytes }]`. */
-export const loadCartridge = async (file, extensions) => {
+export const loadCartridge = async (file, { cartridgeExtensions, isPlausibleRom }) => {
   checkFileSize(file, MAX_CARTRIDGE_MEGABYTES);
   const fileBytes = await readUserFile(file);
   const { name, bytes } =
     getExtension(file.name) === 'zip'
-      ? unzipCartridge(file.name, fileBytes, extensions)
+      ? unzipCartridge(file.name, fileBytes, cartridgeExtensions)
       : { name: file.name, bytes: fileBytes };
-  if (bytes.length === 0) throw createInvalidRomError(file.name, `${name} is empty`);
+  if (!isPlausibleRom(bytes)) throw createInvalidRomError(file.name, `${name} has no ROM header`);
   // The name is kept because cores read a region tag such as "(Europe)" from it.
   return [{ path: getBaseName(name), bytes }];
 };

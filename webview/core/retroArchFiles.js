@@ -41,6 +41,9 @@ export const getRetroArchFiles = ({ canRewind }) => ({
     sort_savefiles_enable: false,
     system_directory: SYSTEM_DIRECTORY,
     aspect_ratio_index: ASPECT_RATIO_INDEX_4_3,
+    // The file system is discarded with the page, and writing these delays the start.
+    config_save_on_exit: false,
+    history_list_enable: false,
     video_vsync: true,
     video_smooth: false,
     // Snug shows its own messages.

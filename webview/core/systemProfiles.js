@@ -1,4 +1,5 @@
 import { CORES } from '../../services/games/page/cores';
+import { isPlausibleGenesisRom, isPlausibleSnesRom } from './cartridgeHeaders';
 
 // Device numbers are libretro subclass ids, in port order. Null keeps a port's standard pad.
 const DUALSHOCK_DEVICES = [517, 517, 517, 517];
@@ -11,11 +12,13 @@ const PROFILES = {
   },
   snes: {
     cartridgeExtensions: ['sfc', 'smc', 'fig', 'swc'],
+    isPlausibleRom: isPlausibleSnesRom,
     canRewind: true,
     fourPlayerAdapter: { devices: [null, 257] },
   },
   genesis: {
     cartridgeExtensions: ['md', 'gen', 'smd', 'bin'],
+    isPlausibleRom: isPlausibleGenesisRom,
     canRewind: true,
     fourPlayerAdapter: { devices: [1025, 1025] },
   },
@@ -35,6 +38,7 @@ export const getSystemProfile = ({ core, hasFourPlayerAdapter, hasAnalogControll
     usesDiscs: false,
     hasStick: false,
     canRewind: false,
+    isPlausibleRom: (bytes) => bytes.length > 0,
     devices: [],
     coreOptions: {},
     ...profile,

@@ -24,12 +24,17 @@ const createRecord = (name, sector, sizeBytes, isDirectory = false) => {
   return record;
 };
 
-const writeSectorHeader = (disc, sector) => {
+/** Returns a sector's minute, second and frame, in binary-coded decimal. */
+export const getSectorAddress = (sector) => {
   const position = sector + LEAD_IN_SECTORS;
   const seconds = Math.floor(position / SECTORS_PER_SECOND);
   const address = [Math.floor(seconds / 60), seconds % 60, position % SECTORS_PER_SECOND];
+  return address.map(toDecimalDigits);
+};
+
+const writeSectorHeader = (disc, sector) => {
   const syncPattern = [0, ...Array(10).fill(0xff), 0];
-  disc.set([...syncPattern, ...address.map(toDecimalDigits), 2], sector * SECTOR_SIZE);
+  disc.set([...syncPattern, ...getSectorAddress(sector), 2], sector * SECTOR_SIZE);
 };
 
 const writeData = (disc, firstSector, bytes) => {

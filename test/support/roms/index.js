@@ -4,6 +4,7 @@ import { buildNesRom } from './buildNesRom';
 import { buildCueSheet, buildPs1Disc } from './buildPs1Disc';
 import { buildSnesRom } from './buildSnesRom';
 
+export { buildChd, buildPbp } from './discContainers';
 export { parseRomStatus } from './romStatus';
 export { buildCueSheet, buildGenesisRom, buildN64Rom, buildNesRom, buildPs1Disc, buildSnesRom };
 
