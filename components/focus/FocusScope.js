@@ -8,7 +8,8 @@ import { FocusGroupContext, FocusManagerContext, FocusScopeContext } from './foc
 const FocusScope = ({ isActive = true, children }) => {
   const focusManager = useContext(FocusManagerContext);
   const ownsFocus = useTheme().isTv && isActive;
-  const [scope] = useState(createFocusScope);
+  const parentScope = useContext(FocusScopeContext);
+  const [scope] = useState(() => createFocusScope(parentScope));
 
   useEffect(
     () => (ownsFocus ? focusManager.activateScope(scope) : undefined),

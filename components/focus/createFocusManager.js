@@ -18,7 +18,8 @@ const selectTarget = ({ targets: targetSet, lastTarget, returnTarget }) => {
   );
 };
 
-export const createFocusScope = () => ({
+export const createFocusScope = (parentScope) => ({
+  depth: parentScope ? parentScope.depth + 1 : 0,
   targets: new Set(),
   lastTarget: null,
   returnTarget: null,
@@ -97,6 +98,8 @@ export const createFocusManager = (requestFocus) => {
 
     activateScope: (scope) => {
       activeScopes.push(scope);
+      // A dialog that mounts with its screen is activated first, and must still be on top.
+      activeScopes.sort((first, second) => first.depth - second.depth);
       restoreFocus();
       return () => {
         activeScopes.splice(activeScopes.indexOf(scope), 1);

@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import App from '../../App';
@@ -42,7 +42,7 @@ export const setUpApp = () => {
   };
 
   const quit = async () => {
-    cleanup();
+    await cleanupAsync();
     await act(() => database.closed);
   };
 
