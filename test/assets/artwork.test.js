@@ -3,17 +3,12 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import { getLuminance } from '../support/getContrastRatio';
+
 const ASSETS_DIRECTORY = path.join(__dirname, '..', '..', 'assets');
 const CREAM_CHANNELS = [0xff, 0xf5, 0xe8];
 const TITLE_HEIGHT_RATIO = 0.45;
 const MINIMUM_CONTRAST_RATIO = 4.5;
-
-const LINEAR_VALUES = Array.from({ length: 256 }, (_, value) =>
-  value <= 10 ? value / 255 / 12.92 : ((value / 255 + 0.055) / 1.055) ** 2.4,
-);
-
-const getLuminance = (red, green, blue) =>
-  0.2126 * LINEAR_VALUES[red] + 0.7152 * LINEAR_VALUES[green] + 0.0722 * LINEAR_VALUES[blue];
 
 /** Returns the lowest contrast ratio of cream with the title area of the tile at `filePath`. */
 const measureTitleContrast = async (filePath) => {

@@ -46,6 +46,12 @@ export const setUpApp = () => {
     await act(() => database.closed);
   };
 
+  // The app's services and queries run on real I/O, so updates arrive between a test's steps by
+  // design. Tests wait for what the user sees, as they would in a browser.
+  beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  });
+
   afterEach(async () => {
     if (database) {
       await quit();

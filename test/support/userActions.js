@@ -73,3 +73,14 @@ export const setAppState = (state) =>
     AppState.currentState = state;
     DeviceEventEmitter.emit('appStateDidChange', { app_state: state });
   });
+
+/** The labels of the controls that match `pattern`, in the order shown. */
+export const listControlLabels = (pattern) =>
+  screen
+    .queryAllByLabelText(pattern)
+    .filter(({ props }) => CONTROL_ROLES.includes(props.role))
+    .map(({ props }) => props.accessibilityLabel);
+
+/** Waits until `device` reports focus on the control labelled `label`, in the TV layout. */
+export const expectFocus = (device, label) =>
+  waitFor(() => expect(device.adapters.focus.getFocusedLabel()).toMatch(label));
