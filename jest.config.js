@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
   'win-guid',
   'media-typer',
   'content-type',
+  'srt-parser-2',
   'p-queue',
   'p-timeout',
 ];

@@ -5,6 +5,7 @@ import { createAudioService } from './audio/createAudioService';
 import { createGameServices } from './games/createGameServices';
 import { createMediaServices } from './media/createMediaServices';
 import { createMusicServices } from './music/createMusicServices';
+import { createPlaybackService } from './playback/createPlaybackService';
 import { createRecipeServices } from './recipes/createRecipeServices';
 import { createSourceService } from './sources/createSourceService';
 
@@ -25,6 +26,7 @@ export const createServices = async (adapters) => {
     games: createGameServices(dependencies),
     media: createMediaServices(dependencies),
     music: createMusicServices(dependencies),
+    playback: createPlaybackService(dependencies),
     recipes: createRecipeServices(dependencies),
   };
   const sources = createSourceService({
