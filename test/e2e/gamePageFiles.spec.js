@@ -19,6 +19,13 @@ const ignoreRangeHeaders = (page) =>
     XMLHttpRequest.prototype.setRequestHeader = () => undefined;
   });
 
+const writeTwoDiscGame = (library) =>
+  library.writeFiles({
+    'Saga.m3u': 'One.bin\nTwo.bin',
+    'One.bin': buildPs1Disc(),
+    'Two.bin': buildPs1Disc(),
+  });
+
 test('reports a bad ROM and never shows the menu of RetroArch', async ({ player, library }) => {
   const files = await library.writeFiles({ 'Broken.nes': 'This is not a game.' });
 
@@ -99,11 +106,7 @@ for (const [name, wrapDisc] of [
 }
 
 test('names a disc whose drive goes during the game', async ({ player, library }) => {
-  const files = await library.writeFiles({
-    'Saga.m3u': 'One.bin\nTwo.bin',
-    'One.bin': buildPs1Disc(),
-    'Two.bin': buildPs1Disc(),
-  });
+  const files = await writeTwoDiscGame(library);
   await player.play('pcsx_rearmed', { files });
   await rm(fileURLToPath(files[2].uri));
 
@@ -127,6 +130,18 @@ test('swaps the discs of a playlist saved on Windows', async ({ player, library 
     discIndex: 0,
   });
   expect(await player.client.swapDisc({ discIndex: 1 })).toEqual({ discIndex: 1 });
+});
+
+test('continues on the disc that a state was saved on', async ({ player, openPlayer, library }) => {
+  const files = await writeTwoDiscGame(library);
+  await player.play('pcsx_rearmed', { files });
+  await player.client.swapDisc({ discIndex: 1 });
+  const stateUri = await library.storeBytes((await player.client.saveState()).bytes);
+  await player.page.close();
+
+  const result = await (await openPlayer()).play('pcsx_rearmed', { files, stateUri });
+
+  expect(result).toMatchObject({ discIndex: 1, isStateRejected: false });
 });
 
 test('reads a disc image only in ranges', async ({ player }) => {

@@ -73,7 +73,7 @@ test('rejects a state whose content the core refuses', async ({ player, library 
   await player.play('snes9x');
   await player.client.pause();
   const content = gunzipSync((await player.client.saveState()).bytes);
-  const uri = await library.storeBytes(gzipSync(content.fill(7, content.indexOf('\n') + 1)));
+  const uri = await library.storeBytes(gzipSync(content.fill(7, content.indexOf('RASTATE'))));
 
   await expect(player.client.loadState({ uri })).rejects.toMatchObject({ code: 'stateRejected' });
 });

@@ -85,17 +85,30 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
     return fileSystem.readFile(getSavePath());
   };
 
+  // A core without discs returns -1 from both.
+  const getDiscCount = () => Math.max(0, core._get_disk_count());
+  const getDiscIndex = () => Math.max(0, core._get_current_disk());
+
+  const swapDisc = (discIndex) => {
+    if (discIndex === getDiscIndex()) return;
+    if (discIndex >= getDiscCount()) throw new Error(`No disc has index ${discIndex}`);
+    core._set_current_disk(discIndex);
+  };
+
   const saveState = async () => {
     if (hasCrashed) throw new Error('The core has crashed');
     const info = getStateInfo();
     const [sizeBytes, pointer, isSaved] = info.split('|').map(Number);
     if (isSaved !== 1) throw new Error(`save_state_info returned "${info}"`);
     const state = core.HEAPU8.slice(pointer, pointer + sizeBytes);
-    return encodeStateFile(game.core.name, state);
+    return encodeStateFile(game.core.name, { discIndex: getDiscIndex(), state });
   };
 
   const loadState = async (fileBytes) => {
-    fileSystem.writeFile(STATE_PATH, await decodeStateFile(game.core.name, fileBytes));
+    const { discIndex, state } = await decodeStateFile(game.core.name, fileBytes);
+    const previousDiscIndex = getDiscIndex();
+    swapDisc(discIndex);
+    fileSystem.writeFile(STATE_PATH, state);
     loggedMessages.clear();
     queueStateLoad(STATE_PATH, 0);
     let tickCount = 0;
@@ -104,6 +117,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
     );
     core.FS.unlink(STATE_PATH);
     if (!loggedMessages.has(STATE_LOAD_LOG) || loggedMessages.has(STATE_FAILURE_LOG)) {
+      swapDisc(previousDiscIndex);
       throw new Error(`${game.core.name} rejected the state`);
     }
     await thumbnailSource.refresh();
@@ -142,12 +156,8 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
     },
     setFastForward: (isEnabled) => core._toggle_fastforward(Number(isEnabled)),
     setRewind: (isEnabled) => core._toggle_rewind(Number(isEnabled)),
-    // A core without discs returns -1 from both.
-    getDiscCount: () => Math.max(0, core._get_disk_count()),
-    getDiscIndex: () => Math.max(0, core._get_current_disk()),
-    swapDisc: (discIndex) => {
-      if (discIndex >= core._get_disk_count()) throw new Error(`No disc has index ${discIndex}`);
-      core._set_current_disk(discIndex);
-    },
+    getDiscCount,
+    getDiscIndex,
+    swapDisc,
   };
 };

@@ -54,7 +54,7 @@ export const SYSTEM_BUTTON_LABELS = {
     rightStickRight: 'C▶',
   },
   ps1: { b: '✕', a: '○', y: '□', x: '△', l: 'L1', r: 'R1', l2: 'L2', r2: 'R2' },
-  original: { a: 'A' },
+  original: { a: 'OK' },
 };
 
 /** Returns the `labels` parameter of the `start` command. */
