@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import ThemedText from '../../../components/ThemedText';
+import { useAdapters } from '../../../context/AdaptersContext';
+import { useBackKey } from '../../../hooks/useBackKey';
+import { useGamePage } from '../../../hooks/useGamePage';
+import { BRAND_COLORS } from '../../../styles/colors';
+import CapturePrompt from '../controllers/CapturePrompt';
+import { useControllers } from '../controllers/useControllers';
+import GameFailure from './GameFailure';
+import KeepAwake from './KeepAwake';
+import PauseMenu from './PauseMenu';
+import { useGameSession } from './useGameSession';
+
+/** While the game runs, the page is the only focusable view, so that it gets every key. */
+const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
+  const { t } = useTranslation();
+  const { GameView } = useAdapters();
+  const page = useGamePage();
+  const controllers = useControllers(page);
+  const session = useGameSession({ page, gameId, slot });
+  const { status, error, isPaused, game } = useStore(session.store);
+  const { requestFocus } = page;
+  const isRunning = status === 'running';
+  const isPlaying = isRunning && !isPaused;
+
+  useBackKey(session.pause, isPlaying);
+
+  useEffect(() => {
+    if (isPlaying) requestFocus();
+  }, [isPlaying, requestFocus]);
+
+  if (status === 'failed') {
+    return (
+      <GameFailure
+        gameId={gameId}
+        slot={slot}
+        error={error}
+        hasStarted={Boolean(game)}
+        onRelaunch={onRelaunch}
+        onExit={onExit}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.player}>
+      <GameView {...page.viewProps} style={styles.page} />
+      {!(isRunning && isPaused) && <KeepAwake />}
+      {!isRunning && (
+        <View role="progressbar" style={styles.loading}>
+          <ActivityIndicator size="large" color={BRAND_COLORS.coral} />
+          <ThemedText color="secondaryText">
+            {status === 'copying' ? t('gamePlayer.copying') : t('gamePlayer.starting')}
+          </ThemedText>
+        </View>
+      )}
+      {isRunning && isPaused && (
+        <PauseMenu session={session} controllers={controllers} onExit={onExit} />
+      )}
+      {controllers.isCapturing && (
+        <CapturePrompt capture={controllers.capture} onCancel={controllers.cancelCapture} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  player: { flex: 1, backgroundColor: BRAND_COLORS.black },
+  page: { flex: 1 },
+  loading: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 16,
+    backgroundColor: BRAND_COLORS.black,
+  },
+});
+
+export default GamePlayer;

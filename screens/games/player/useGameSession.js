@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAdapters } from '../../../context/AdaptersContext';
+import { useIsScreenActive } from '../../../context/ScreenContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { useAppStateChange } from '../../../hooks/useAppStateChange';
+import { createGameSession } from '../../../services/games/session/createGameSession';
+
+/** Starts a game on `page` (see useGamePage), and returns its session (see createGameSession). */
+export const useGameSession = ({ page, gameId, slot }) => {
+  const adapters = useAdapters();
+  const { audio, database, toastStore } = useServices();
+  const isScreenActive = useIsScreenActive();
+  const { isTv } = useTheme();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const [session] = useState(() =>
+    createGameSession({ client: page.client, adapters, database, toastStore, gameId }),
+  );
+  const displayOptions = useMemo(
+    () => ({ hasTouchControls: !isTv, insets: { top, right, bottom, left } }),
+    [isTv, top, right, bottom, left],
+  );
+
+  const startGame = useEffectEvent(() => {
+    audio.pause();
+    session.start(slot, displayOptions);
+  });
+  useEffect(() => {
+    startGame();
+    return session.stop;
+  }, [session]);
+
+  useEffect(() => {
+    session.setDisplayOptions(displayOptions);
+  }, [session, displayOptions]);
+
+  useEffect(() => {
+    if (page.hasCrashed) session.reportCrash();
+  }, [session, page.hasCrashed]);
+
+  useEffect(() => {
+    if (!isScreenActive) session.suspend();
+  }, [session, isScreenActive]);
+
+  useAppStateChange((isForeground) => !isForeground && session.suspend());
+
+  return session;
+};
