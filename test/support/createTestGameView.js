@@ -23,8 +23,8 @@ export const createTestGameView = () => {
   };
   const overrides = {};
   const gamepads = [];
-  const requestFocus = jest.fn();
   const pages = [];
+  const requestFocus = jest.fn(() => Object.assign(pages.at(-1), { hasHadFocus: true }));
   globalThis.navigator ??= {};
   navigator.getGamepads = () => gamepads;
 
@@ -90,7 +90,12 @@ export const createTestGameView = () => {
     connectGamepad,
     isMounted: () => pages.length > 0,
     /** Resolves to the running game (see startCounterGame), whose fields a test may change. */
-    findGame: () => waitFor(() => pages.at(-1).getSession().game),
+    findGame: () =>
+      waitFor(() => {
+        // The app gives the page the focus once it knows that the game runs.
+        expect(pages.at(-1).hasHadFocus).toBe(true);
+        return pages.at(-1).getSession().game;
+      }),
     /** The page's periodic check for a changed battery save. */
     checkBatterySave: () => act(() => pages.at(-1).getSession().handlers.flushBatterySave()),
     emitEvent: (name, fields) => act(() => pages.at(-1).emitEvent(name, fields)),
