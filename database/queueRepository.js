@@ -1,0 +1,39 @@
+const writePosition = (transaction, { queue, positionSec, repeatMode }) =>
+  transaction.run(
+    `REPLACE INTO play_queue_position (id, queue_index, position_sec, repeat_mode)
+     VALUES (1, ?, ?, ?)`,
+    [queue.index, positionSec, repeatMode],
+  );
+
+/** `playback` is `{ queue, positionSec, repeatMode }`. Writes all of it but the queue's entries. */
+export const saveQueuePosition = (database, playback) =>
+  database.write(['play_queue_position'], (transaction) => writePosition(transaction, playback));
+
+export const saveQueue = (database, playback) =>
+  database.write(['play_queue', 'play_queue_position'], async (transaction) => {
+    const { trackIds, order, unshuffledOrder } = playback.queue;
+    await transaction.run(
+      'REPLACE INTO play_queue (id, track_ids, play_order, unshuffled_order) VALUES (1, ?, ?, ?)',
+      [trackIds, order, unshuffledOrder].map((array) => array && JSON.stringify(array)),
+    );
+    await writePosition(transaction, playback);
+  });
+
+/** Returns the saved `{ queue, positionSec, repeatMode }`, or null. */
+export const loadQueue = async (database) => {
+  const row = await database.getFirst(
+    'SELECT * FROM play_queue JOIN play_queue_position USING (id)',
+  );
+  return (
+    row && {
+      queue: {
+        trackIds: JSON.parse(row.track_ids),
+        order: JSON.parse(row.play_order),
+        unshuffledOrder: JSON.parse(row.unshuffled_order),
+        index: row.queue_index,
+      },
+      positionSec: row.position_sec,
+      repeatMode: row.repeat_mode,
+    }
+  );
+};

@@ -1,0 +1,91 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Artwork from '../../../components/artwork/Artwork';
+import BackButton from '../../../components/layout/BackButton';
+import PageScrollView from '../../../components/layout/PageScrollView';
+import Screen from '../../../components/layout/Screen';
+import ThemedText from '../../../components/ThemedText';
+import { useTheme } from '../../../context/ThemeContext';
+import { usePagePadding } from '../../../hooks/usePagePadding';
+import { applyOpacity } from '../../../styles/colors';
+import { createStylesHook } from '../../../styles/createStylesHook';
+import { MINIMUM_TOUCH_SIZE, RADII } from '../../../styles/metrics';
+import { getTilePalette } from '../../../styles/tilePalettes';
+import NowPlayingPanel from './NowPlayingPanel';
+
+const TV_COVER_SIZE = 290;
+// The height that the header, the text and the controls need, apart from the cover.
+const PHONE_RESERVED_HEIGHTS = { portrait: 440, landscape: 130 };
+const MINIMUM_COVER_SIZE = 140;
+
+/** The cover above the controls in a portrait window, and beside them in a landscape one. */
+const NowPlayingLayout = ({ nowPlaying }) => {
+  const { t } = useTranslation();
+  const { colors, isTv, isLandscape } = useTheme();
+  const padding = usePagePadding();
+  const styles = useStyles();
+  const tint = getTilePalette(nowPlaying.artwork.seed).midground;
+
+  const background = (
+    <LinearGradient
+      colors={[applyOpacity(tint, 0.8), applyOpacity(colors.background, 0)]}
+      start={{ x: 0, y: 0 }}
+      end={isLandscape ? { x: 0.6, y: 0 } : { x: 0, y: 0.65 }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+
+  return (
+    <Screen background={background} hasMiniPlayer={false}>
+      <View style={[styles.header, padding.horizontal, { paddingTop: padding.top }]}>
+        {!isTv && (
+          <>
+            <BackButton icon="chevron-down" />
+            <ThemedText variant="heading" style={styles.title}>
+              {t('audio.nowPlaying')}
+            </ThemedText>
+          </>
+        )}
+      </View>
+      <PageScrollView contentStyle={styles.content}>
+        <Artwork shape="square" style={styles.cover} {...nowPlaying.artwork} />
+        <NowPlayingPanel nowPlaying={nowPlaying} style={styles.panel} />
+      </PageScrollView>
+    </Screen>
+  );
+};
+
+const getCoverSize = ({ isTv, isLandscape, window }) => {
+  if (isTv) {
+    return TV_COVER_SIZE;
+  }
+  const fittingSize = isLandscape
+    ? Math.min(window.height - PHONE_RESERVED_HEIGHTS.landscape, window.width / 3)
+    : Math.min(window.height - PHONE_RESERVED_HEIGHTS.portrait, window.width - 48);
+  return Math.max(MINIMUM_COVER_SIZE, fittingSize);
+};
+
+const useStyles = createStylesHook((theme) => ({
+  header: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -12 },
+  title: { flex: 1, marginRight: MINIMUM_TOUCH_SIZE, textAlign: 'center' },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    ...(theme.isLandscape
+      ? { flexDirection: 'row', gap: theme.isTv ? 44 : 24 }
+      : { justifyContent: 'space-evenly', gap: 12 }),
+  },
+  cover: {
+    width: getCoverSize(theme),
+    height: getCoverSize(theme),
+    marginLeft: theme.isTv ? 24 : 0,
+    borderRadius: RADII.large,
+  },
+  panel: theme.isLandscape
+    ? { flex: 1, marginRight: theme.isTv ? 24 : 0 }
+    : { alignSelf: 'stretch', paddingHorizontal: 8 },
+}));
+
+export default NowPlayingLayout;
