@@ -6,12 +6,14 @@ import { ThemeProvider } from '../context/ThemeContext';
 import { useSetting } from '../hooks/useSetting';
 import RootNavigator from './RootNavigator';
 import SystemBars from './SystemBars';
+import { useAudioKeys } from './useAudioKeys';
 
 /** The screens, and what is drawn over all of them. */
 const AppShell = () => {
   const { display } = useAdapters();
   const [layout] = useSetting('layout');
   const [appearance] = useSetting('appearance');
+  useAudioKeys();
 
   useEffect(() => display.hideSplashScreen(), [display]);
 

@@ -11,6 +11,8 @@ const DEFAULT_SETTINGS = {
   subtitleSize: 'medium',
   subtitleLanguage: null,
   audioLanguage: null,
+  // { code, name }, or null for every country.
+  radioCountry: null,
 };
 
 /** Returns a store of the user's settings, loaded from and saved to `settingsAdapter`. */

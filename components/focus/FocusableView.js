@@ -15,13 +15,15 @@ const PRESS_AND_LONG_PRESS_ACTIONS = [...PRESS_ACTIONS, { name: 'longpress' }];
 /**
  * The one primitive for touch, the remote and TalkBack. `children` may be a function of
  * `isFocused`. A disabled view stays focusable, so that focus is never lost when it is disabled.
- * `isPreferred` makes it the first to get focus on its screen. `ref.focus()` moves focus to it.
+ * `isPreferred` makes it the first to get focus on its screen, and `isLastResort` the last.
+ * `isReturnTarget` lets Back return to a view outside any screen. `ref.focus()` moves focus to it.
  */
 const FocusableView = ({
   ref,
   label,
   role = 'button',
   isPreferred = false,
+  isLastResort = false,
   isReturnTarget = false,
   isDisabled = false,
   isFocusable = true,
@@ -38,6 +40,7 @@ const FocusableView = ({
 }) => {
   const { viewRef, isFocused, focus, reportFocus, reportBlur, reportPress } = useFocusTarget({
     isPreferred,
+    isLastResort,
     isReturnTarget,
   });
   const [isPressed, setIsPressed] = useState(false);

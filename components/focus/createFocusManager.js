@@ -14,6 +14,7 @@ const selectTarget = ({ targets: targetSet, lastTarget, returnTarget }) => {
     [returnTarget, lastTarget].find((target) => target?.isMounted) ??
     findSuccessor(targets, lastTarget) ??
     targets.find((target) => target.isPreferred) ??
+    targets.find((target) => !target.isLastResort) ??
     targets[0]
   );
 };

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { NativeModules, Platform } from 'react-native';
 
 import { documentPickerModule, intentLauncherModule, permissionsModule } from './activityModules';
+import { audioModule } from './audioModule';
 import { APPLICATION_ID, fakeDevice, resetFakeDevice } from './fakeDevice';
 import { fileAccessModule } from './fileAccessModule';
 import { fileSystemModule, legacyFileSystemModule } from './fileSystemModules';
@@ -15,6 +16,7 @@ import { sqliteModule } from './sqliteModule';
 
 const EXPO_MODULES = {
   ExpoApplication: { applicationId: APPLICATION_ID },
+  ExpoAudio: audioModule,
   ExpoDocumentPicker: documentPickerModule,
   ExpoIntentLauncher: intentLauncherModule,
   ExponentFileSystem: legacyFileSystemModule,
