@@ -1,3 +1,48 @@
-const PlayerScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import FullScreen from '../../../components/layout/FullScreen';
+import QueryView from '../../../components/status/QueryView';
+import { DarkThemeProvider, useTheme } from '../../../context/ThemeContext';
+import { usePlayable } from '../../../queries/playerQueries';
+import { BRAND_COLORS } from '../../../styles/colors';
+import RetryablePlayback from './RetryablePlayback';
+
+const PlayerScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { isTv } = useTheme();
+  const { itemId, isStartingOver } = route.params;
+  const playableQuery = usePlayable(itemId);
+
+  return (
+    <DarkThemeProvider>
+      <View style={styles.screen}>
+        <FullScreen isLandscape={!isTv} />
+        <QueryView
+          query={playableQuery}
+          emptyStatus={{
+            illustration: 'drive',
+            title: t('media.missingTitle'),
+            message: t('media.missingMessage'),
+            actions: [{ label: t('common.back'), onPress: () => navigation.goBack() }],
+          }}
+        >
+          {(playable) => (
+            <RetryablePlayback
+              key={playable.item.id}
+              playable={playable}
+              isStartingOver={isStartingOver}
+              onReload={playableQuery.refetch}
+            />
+          )}
+        </QueryView>
+      </View>
+    </DarkThemeProvider>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: BRAND_COLORS.black },
+});
 
 export default PlayerScreen;
