@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
   'media-typer',
   'content-type',
   'srt-parser-2',
+  'iconv-lite',
   'p-queue',
   'p-timeout',
 ];
