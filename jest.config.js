@@ -18,7 +18,6 @@ const TRANSFORMED_PACKAGES = [
   'media-typer',
   'content-type',
   'srt-parser-2',
-  'iconv-lite',
   'p-queue',
   'p-timeout',
 ];
