@@ -1,6 +1,8 @@
 export const ROUTES = {
   tabs: 'Tabs',
   home: 'Home',
+  search: 'Search',
+  timeFit: 'TimeFit',
 
   mediaLibrary: 'MediaLibrary',
   titleDetail: 'TitleDetail',
@@ -30,4 +32,10 @@ export const ROUTES = {
   settings: 'Settings',
   sources: 'Sources',
   keys: 'Keys',
+  storage: 'Storage',
+  backup: 'Backup',
+  systemCheck: 'SystemCheck',
+  privacy: 'Privacy',
+  about: 'About',
+  licences: 'Licences',
 };
