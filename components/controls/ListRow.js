@@ -9,7 +9,7 @@ import ThemedText from '../ThemedText';
 
 /**
  * A row of a list, menu or settings page. `leading` replaces the icon, as a thumbnail does.
- * `renderTrailing(isFocused)` draws after the value, in place of `trailingIcon`.
+ * `renderLeading(isFocused)` and `renderTrailing(isFocused)` draw content that follows focus.
  */
 const ListRow = ({
   title,
@@ -17,6 +17,7 @@ const ListRow = ({
   value,
   icon,
   leading,
+  renderLeading,
   trailingIcon,
   renderTrailing,
   titleColor = 'text',
@@ -38,6 +39,7 @@ const ListRow = ({
         const getColor = (restingColor) => (isFocused ? 'onFocus' : restingColor);
         return (
           <>
+            {renderLeading?.(isFocused)}
             {leading ?? (icon && <Icon name={icon} size={22} color={getColor(titleColor)} />)}
             <View style={styles.texts}>
               <ThemedText
