@@ -37,7 +37,8 @@ const INITIAL_STATE = {
 };
 
 /** One attempt to play `item` from `startSec`. Nothing happens until `open`. See docs/player.md. */
-export const createPlaybackSession = (dependencies, { item, startSec, ...trackOptions }) => {
+export const createPlaybackSession = (dependencies, options) => {
+  const { item, startSec, sidecarTracks, isDefaultAudioKept } = options;
   const { adapters, database, toastStore } = dependencies;
   const { showError, showToast } = toastStore.getState();
   const store = createStore(() => ({ ...INITIAL_STATE, positionSec: startSec }));
@@ -97,7 +98,7 @@ export const createPlaybackSession = (dependencies, { item, startSec, ...trackOp
     } else {
       setState({ positionSec: 0 });
     }
-    applyPreferences(media, trackOptions);
+    applyPreferences(media, { sidecarTracks, isDefaultAudioKept });
     if (!media.isPictureSupported) {
       showToast(i18next.t('player.pictureUnsupported'));
     }
@@ -128,8 +129,11 @@ export const createPlaybackSession = (dependencies, { item, startSec, ...trackOp
 
     // A headset, a call or the media session can pause and resume too.
     onPlayingChange: (isPlaying) => {
-      const { isPaused, isBuffering } = getState();
-      if (isReady() && !isBuffering && isPlaying === isPaused) {
+      const { isPaused, isBuffering, player } = getState();
+      if (isPlaying && !isReady()) {
+        // The media session answers Play by restarting a file that has ended or failed.
+        player.pause();
+      } else if (isReady() && !isBuffering && isPlaying === isPaused) {
         externalToggleAtMs = Date.now();
         setState({ isPaused: !isPlaying });
         saveProgress();

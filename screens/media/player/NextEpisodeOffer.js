@@ -19,6 +19,7 @@ import { joinDetails } from '../../../utils/joinDetails';
 
 // Long enough to find the remote.
 const COUNTDOWN_SEC = 10;
+const PLAY_KEYS = ['play', 'playPause', 'next'];
 
 const useCountdown = (isRunning, onFinish) => {
   const [remainingSec, setRemainingSec] = useState(COUNTDOWN_SEC);
@@ -52,7 +53,7 @@ const NextEpisodeOffer = ({ session, episode, onPlay, onDecline }) => {
   const remainingSec = useCountdown(isCounting, onPlay);
 
   useBackKey(onDecline);
-  useRemoteKeys(({ key }) => key === 'next' && onPlay());
+  useRemoteKeys(({ key }) => PLAY_KEYS.includes(key) && onPlay());
 
   return (
     <ScrollView focusable={false} style={styles.page} contentContainerStyle={styles.content}>

@@ -12,17 +12,11 @@ import PlayerOverlay from './PlayerOverlay';
 import { usePlaybackSession } from './usePlaybackSession';
 
 /** One attempt to play an item: the picture, and what its status calls for. */
-const Playback = ({ playable, startSec, isRetry, onRetry }) => {
-  const { item, nextEpisode, sidecarTracks } = playable;
+const Playback = ({ attempt, onRetry }) => {
+  const { item, nextEpisode } = attempt;
   const navigation = useNavigation();
   const { VideoSurface } = useAdapters().video;
-  // The remembered audio language may be what the device failed to decode.
-  const session = usePlaybackSession({
-    item,
-    startSec,
-    sidecarTracks,
-    isDefaultAudioKept: isRetry,
-  });
+  const session = usePlaybackSession(attempt);
   const player = useStore(session.store, (state) => state.player);
   const status = useStore(session.store, (state) => state.status);
   const failure = useStore(session.store, (state) => state.failure);
@@ -46,7 +40,7 @@ const Playback = ({ playable, startSec, isRetry, onRetry }) => {
       <PlaybackFailure
         failure={failure}
         item={item}
-        onRetry={() => onRetry(session.store.getState().positionSec)}
+        onRetry={() => onRetry(session.store.getState())}
         onOpenInOtherPlayer={session.openInOtherPlayer}
         onLeave={() => leave()}
       />

@@ -87,7 +87,7 @@ const PlayerOverlay = ({ session, item, onPlayNext, onLeave }) => {
           onPlayNext={onPlayNext}
         />
       )}
-      <SubtitleText session={session} isRaised={controls.isVisible} />
+      <SubtitleText session={session} isRaised={controls.isVisible} isMenuOpen={isMenuOpen} />
       {isBuffering && (isTv || !controls.isVisible) && (
         <View style={styles.spinner}>
           <LoadingView />

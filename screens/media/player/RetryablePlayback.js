@@ -10,30 +10,23 @@ import Playback from './Playback';
 const RetryablePlayback = ({ playable, isStartingOver, onReload }) => {
   const { sources } = useServices();
   const { showError } = useToast();
-  const [isReloading, setIsReloading] = useState(false);
-  const [retrySec, setRetrySec] = useState(null);
-  const { item } = playable;
-  const resumeSec = !isStartingOver && isResumable(item) ? item.positionSec : 0;
+  // Null while a retry is being prepared.
+  const [attempt, setAttempt] = useState({
+    ...playable,
+    startSec: !isStartingOver && isResumable(playable.item) ? playable.item.positionSec : 0,
+  });
 
-  // A drive that was plugged in again may have another mount point.
-  const retryFrom = async (positionSec) => {
-    setRetrySec(positionSec);
-    setIsReloading(true);
+  const retry = async ({ positionSec, failure }) => {
+    setAttempt(null);
+    // A drive that was plugged in again may have another mount point.
     await sources.refreshReachability().catch(showError);
-    await onReload();
-    setIsReloading(false);
+    const { data } = await onReload();
+    // The remembered audio language may be what the device failed to decode.
+    const isDefaultAudioKept = failure === 'unsupported';
+    setAttempt(data && { ...data, startSec: positionSec, isDefaultAudioKept });
   };
 
-  return isReloading ? (
-    <LoadingView />
-  ) : (
-    <Playback
-      playable={playable}
-      startSec={retrySec ?? resumeSec}
-      isRetry={retrySec !== null}
-      onRetry={retryFrom}
-    />
-  );
+  return attempt ? <Playback attempt={attempt} onRetry={retry} /> : <LoadingView />;
 };
 
 export default RetryablePlayback;

@@ -19,7 +19,7 @@ const selectText = ({ cues, positionSec, subtitleDelayMs }) =>
   getCueText(cues, positionSec * 1000 - subtitleDelayMs);
 
 /** Draws sidecar subtitles, and renders only when the cue changes. `isRaised` clears the controls. */
-const SubtitleText = ({ session, isRaised }) => {
+const SubtitleText = ({ session, isRaised, isMenuOpen }) => {
   const { isTv, toDp } = useTheme();
   const styles = useStyles();
   const [size] = useSetting('subtitleSize');
@@ -28,7 +28,7 @@ const SubtitleText = ({ session, isRaised }) => {
 
   return (
     text !== '' && (
-      <View style={[styles.area, isRaised && styles.raised]}>
+      <View style={[styles.area, isRaised && styles.raised, isMenuOpen && styles.besideMenu]}>
         <ThemedText
           variant="heading"
           color={BRAND_COLORS.white}
@@ -43,7 +43,7 @@ const SubtitleText = ({ session, isRaised }) => {
   );
 };
 
-const useStyles = createStylesHook(({ isTv }) => ({
+const useStyles = createStylesHook(({ isLandscape, isTv }) => ({
   area: {
     position: 'absolute',
     left: '8%',
@@ -53,6 +53,8 @@ const useStyles = createStylesHook(({ isTv }) => ({
     pointerEvents: 'none',
   },
   raised: { bottom: isTv ? 144 : 72 },
+  // Clear of the sheet, so that size and delay can be judged while they are set.
+  besideMenu: isLandscape ? { left: 16, right: 396 } : { bottom: '50%' },
   // React Native cannot outline text, so a backing keeps it readable on a bright picture.
   text: {
     paddingHorizontal: 10,
