@@ -1,0 +1,91 @@
+import { ALBUM_COVER, TRACK_SOURCE_JOIN } from './trackRepository';
+
+const ALBUM_TRACKS = 'tracks.album_id = albums.id AND tracks.is_present = 1';
+const IS_ALBUM_PRESENT = `EXISTS (SELECT 1 FROM tracks WHERE ${ALBUM_TRACKS})`;
+
+const ALBUM_COLUMNS = `albums.id, albums.title, albums.artist, albums.year, ${ALBUM_COVER} AS cover,
+  EXISTS (SELECT 1 FROM tracks ${TRACK_SOURCE_JOIN} WHERE ${ALBUM_TRACKS} AND is_reachable)
+    AS isReachable`;
+
+const MUSIC_DIRECTORIES = `FROM sources CROSS JOIN source_files ON source_id = sources.id
+  WHERE kind = 'music' AND is_present AND role = 'primary' GROUP BY sources.id, directory`;
+
+const getCount = async (database, sql) => (await database.getFirst(sql, [])).count;
+
+export const countAlbums = (database) =>
+  getCount(database, `SELECT count(*) AS count FROM albums WHERE ${IS_ALBUM_PRESENT}`);
+
+export const listAlbums = (database, { offset, limit }) =>
+  database.getAll(
+    `SELECT ${ALBUM_COLUMNS} FROM albums WHERE ${IS_ALBUM_PRESENT}
+     ORDER BY sort_title, id LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+
+/** An album that was listed from its path gets another id from its tags; both ids find it. */
+export const getAlbum = (database, albumId) =>
+  database.getFirst(
+    `SELECT ${ALBUM_COLUMNS} FROM albums WHERE id = coalesce(
+       (SELECT album_id FROM tracks WHERE album_id = ? AND is_present = 1),
+       (SELECT album_id FROM tracks WHERE directory_id = ? AND is_present)
+     )`,
+    [albumId, albumId],
+  );
+
+export const listArtistAlbums = (database, artistKey) =>
+  database.getAll(
+    `SELECT ${ALBUM_COLUMNS} FROM albums
+     WHERE id IN (SELECT album_id FROM tracks WHERE is_present = 1 AND listed_artist_key = ?)
+     ORDER BY year NULLS LAST, sort_title, id`,
+    [artistKey],
+  );
+
+export const getArtistName = async (database, artistKey) =>
+  (
+    await database.getFirst(
+      'SELECT listed_artist AS name FROM tracks WHERE is_present = 1 AND listed_artist_key = ?',
+      [artistKey],
+    )
+  )?.name;
+
+export const countArtists = (database) =>
+  getCount(
+    database,
+    'SELECT count(DISTINCT listed_artist_key) AS count FROM tracks WHERE is_present = 1',
+  );
+
+/** `albumId`, `cover` and `isReachable` describe one of the artist's tracks. */
+export const listArtists = (database, { offset, limit }) =>
+  database.getAll(
+    `SELECT artistKey, listed_artist AS name, albumCount, trackCount, album_id AS albumId,
+       ${ALBUM_COVER} AS cover, is_reachable AS isReachable
+     FROM (
+       SELECT listed_artist_key AS artistKey, count(DISTINCT album_id) AS albumCount,
+         count(*) AS trackCount, min(file_id) AS first_file_id
+       FROM tracks WHERE is_present = 1
+       GROUP BY listed_artist_key ORDER BY listed_artist_key LIMIT ? OFFSET ?
+     ) CROSS JOIN tracks ON file_id = first_file_id ${TRACK_SOURCE_JOIN}
+     CROSS JOIN albums ON albums.id = album_id ORDER BY artistKey`,
+    [limit, offset],
+  );
+
+export const countDirectories = (database) =>
+  getCount(database, `SELECT count(*) AS count FROM (SELECT 1 ${MUSIC_DIRECTORIES})`);
+
+/** Lists the directories that hold tracks, source by source. */
+export const listDirectories = (database, { offset, limit }) =>
+  database.getAll(
+    `SELECT sources.id AS sourceId, directory, label AS sourceLabel, is_reachable AS isReachable,
+       count(*) AS trackCount
+     ${MUSIC_DIRECTORIES} ORDER BY sources.id, directory LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+
+/** `durationSec` is null unless the length of every track is known. */
+export const summarizeTracks = (database, trackIds) =>
+  database.getFirst(
+    `SELECT iif(count(duration_sec) = count(*), sum(duration_sec), NULL) AS durationSec,
+       count(DISTINCT coalesce(disc_number, 1)) AS discCount
+     FROM tracks WHERE file_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(trackIds.map(Number))],
+  );

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getTrackArtwork } from '../../../components/audio/describeAudio';
+import Card from '../../../components/cards/Card';
+import { ROUTES } from '../../../navigation/routeNames';
+
+/** Without `album` it is a skeleton. */
+const AlbumCard = ({ album, ...cardProps }) => {
+  const navigation = useNavigation();
+  const albumProps = album && {
+    artwork: getTrackArtwork({ cover: album.cover, albumId: album.id }),
+    title: album.title,
+    isUnreachable: !album.isReachable,
+    onPress: () => navigation.navigate(ROUTES.trackList, { albumId: album.id }),
+  };
+  return <Card shape="square" {...albumProps} {...cardProps} />;
+};
+
+export default AlbumCard;
