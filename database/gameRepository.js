@@ -1,3 +1,4 @@
+import { listInitials } from './listInitials';
 import { HOME_ROW_LIMIT } from './mediaQueries';
 
 /** The tables that reads of games depend on. */
@@ -30,7 +31,7 @@ const selectGames = async (database, { where, order = 'row_id', limit = '-1', pa
   const rows = await database.getAll(
     `SELECT games.id, games.system, games.title, games.edition,
        games.original_game_id AS originalGameId, games.last_played_at AS lastPlayedAt,
-       iif(sources.is_reachable, box_art.location, NULL) AS boxArt,
+       iif(sources.is_reachable AND box_art.is_present, box_art.location, NULL) AS boxArt,
        (SELECT thumb_path FROM save_states WHERE game_id = games.id AND thumb_path IS NOT NULL
         ORDER BY created_at DESC LIMIT 1) AS thumbnailPath,
        sources.is_reachable AS isReachable, sources.label AS sourceLabel
@@ -57,14 +58,28 @@ export const getGame = async (database, id) => {
 export const listOriginalGames = (database) =>
   selectGames(database, { where: 'system IS NULL', parameters: [] });
 
-/** Returns a page of the user's own games in title order. A null `system` means every system. */
-export const listGames = (database, system, { offset, limit }) =>
-  selectGames(database, {
-    where: `${system ? 'system = ? AND' : ''} ${HAS_COPY}`,
+// A null `system` means every system.
+const buildFilter = (system) => ({
+  where: system ? `system = ? AND ${HAS_COPY}` : HAS_COPY,
+  parameters: system ? [system] : [],
+});
+
+/** Returns a page of the user's own games in title order. */
+export const listGames = (database, system, { offset, limit }) => {
+  const { where, parameters } = buildFilter(system);
+  return selectGames(database, {
+    where,
     order: 'sort_title, games.id',
     limit: '? OFFSET ?',
-    parameters: system ? [system, limit, offset] : [limit, offset],
+    parameters: [...parameters, limit, offset],
   });
+};
+
+/** Returns each `{ initial, offset }` in the order of `listGames`. */
+export const listGameInitials = (database, system) => {
+  const { where, parameters } = buildFilter(system);
+  return listInitials(database, { from: `games WHERE ${where}`, parameters });
+};
 
 export const listRecentGames = (database) =>
   selectGames(database, {

@@ -1,4 +1,7 @@
-import { CORE_TABLES, getCore } from '../database/coreRepository';
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '../context/ServicesContext';
+import { CORE_TABLES, getBios, getCore, getCoresBySystem } from '../database/coreRepository';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 /** The data is null when `system` has no core, or is null itself. */
@@ -8,3 +11,23 @@ export const useCore = (system) =>
     tables: CORE_TABLES,
     load: (database) => getCore(database, system),
   });
+
+/** The data is `{ coresBySystem, bios }`. */
+export const useCoresAndBios = () =>
+  useDatabaseQuery({
+    key: ['coresAndBios'],
+    tables: CORE_TABLES,
+    load: async (database) => ({
+      coresBySystem: await getCoresBySystem(database),
+      bios: await getBios(database),
+    }),
+  });
+
+export const useCoreActions = () => {
+  const { cores } = useServices().games;
+  return {
+    removeCore: useMutation({ mutationFn: cores.removeCore }).mutate,
+    importBios: useMutation({ mutationFn: cores.importBios }).mutate,
+    removeBios: useMutation({ mutationFn: cores.removeBios }).mutate,
+  };
+};

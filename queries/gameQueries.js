@@ -4,6 +4,7 @@ import {
   countGamesBySystem,
   GAME_TABLES,
   getGame,
+  listGameInitials,
   listGames,
   listOriginalGames,
   listRecentGames,
@@ -54,4 +55,12 @@ export const useGameAtIndex = (system, index) =>
     tables: GAME_TABLES,
     loadPage: (database, page) => listGames(database, system, page),
     index,
+  });
+
+export const useGameInitials = (system) =>
+  useDatabaseQuery({
+    key: ['gameInitials', system],
+    tables: GAME_TABLES,
+    load: (database) => listGameInitials(database, system),
+    gcTime: 0,
   });

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 
 import { getSystemName } from '../../utils/gameSystems';
+import { joinDetails } from '../../utils/joinDetails';
 
 /** Artwork props. Boxes come in every shape, so box art is never cropped. */
 export const getGameArtwork = (game) => ({
@@ -14,3 +15,11 @@ export const getGameArtwork = (game) => ({
 /** Returns a game's system, or "Original game". */
 export const getGameSystemLabel = (game) =>
   game.isOriginal ? i18next.t('games.original') : getSystemName(game.system);
+
+/** The edition tells apart two regions or revisions of one game. */
+export const getGameCardProps = (game) => ({
+  artwork: getGameArtwork(game),
+  title: game.title,
+  detail: joinDetails(getGameSystemLabel(game), game.edition),
+  isUnreachable: !game.isReachable,
+});

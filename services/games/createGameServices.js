@@ -1,1 +1,7 @@
-export const createGameServices = () => ({});
+import { createCoreService } from './cores/createCoreService';
+import { createGameScanHandler } from './library/createGameScanHandler';
+
+export const createGameServices = (dependencies) => ({
+  cores: createCoreService(dependencies),
+  scanHandler: createGameScanHandler(),
+});

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Thumbnail from '../../../components/artwork/Thumbnail';
+import ListRow from '../../../components/controls/ListRow';
+import { useCoreActions } from '../../../queries/coreQueries';
+import { isPublishedCore } from '../../../services/games/cores/publishedCores';
+import { getRecommendedCoreFileName } from '../../../services/games/page/cores';
+import { createStylesHook } from '../../../styles/createStylesHook';
+import InstalledFileMenu from './InstalledFileMenu';
+
+const CoreRow = ({ system, core, isHighlighted, onAdd }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { removeCore } = useCoreActions();
+  const [menuStep, setMenuStep] = useState(null);
+
+  const stateProps = core
+    ? {
+        detail: core.name,
+        value: isPublishedCore(core) ? t('cores.installed') : t('cores.unverified'),
+        trailingIcon: 'checkmark-circle',
+        onPress: () => setMenuStep('options'),
+      }
+    : {
+        detail: t('cores.missingDetail', { fileName: getRecommendedCoreFileName(system.id) }),
+        detailColor: isHighlighted ? 'warningText' : undefined,
+        value: t('cores.missing'),
+        trailingIcon: 'add-circle-outline',
+        onPress: onAdd,
+      };
+
+  return (
+    <>
+      <ListRow
+        title={system.name}
+        leading={<Thumbnail motif="game" seed={system.name} paletteSeed={system.id} />}
+        isPreferred={isHighlighted}
+        aria-selected={isHighlighted}
+        style={isHighlighted && styles.highlighted}
+        {...stateProps}
+      />
+      <InstalledFileMenu
+        step={menuStep}
+        texts={{
+          title: system.name,
+          replace: t('cores.replace'),
+          remove: t('cores.remove'),
+          removeTitle: t('cores.removeTitle', { system: system.name }),
+          removeMessage: t('cores.removeMessage', { system: system.name }),
+        }}
+        onChangeStep={setMenuStep}
+        onReplace={onAdd}
+        onRemove={() => removeCore(system.id)}
+      />
+    </>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  highlighted: { backgroundColor: colors.control },
+}));
+
+export default CoreRow;
