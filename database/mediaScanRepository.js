@@ -1,3 +1,5 @@
+import { clearProviderMetadata } from './providerMetadataRepository';
+
 /** The tables that a video scan writes, beside `source_files`. */
 export const MEDIA_SCAN_TABLES = ['titles', 'media_items', 'playback_states', 'watchlist_entries'];
 
@@ -30,9 +32,10 @@ export const saveVideos = async (transaction, videos) => {
   const addedAt = Date.now();
   await transaction.run(
     `INSERT INTO titles
-       (id, type, parsed_title, title, sort_title, parsed_year, year, part, parsed_country, added_at)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 2, value ->> 3, value ->> 4,
-       value ->> 4, iif(value ->> 1 = 'film', value ->> 5, NULL), value ->> 6, ?
+       (id, type, parsed_title, title, parsed_sort_title, sort_title, parsed_year, year, part,
+        parsed_country, added_at)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 2, value ->> 3, value ->> 3,
+       value ->> 4, value ->> 4, iif(value ->> 1 = 'film', value ->> 5, NULL), value ->> 6, ?
      FROM json_each(?) WHERE true ON CONFLICT DO NOTHING`,
     [
       addedAt,
@@ -67,10 +70,10 @@ export const saveVideos = async (transaction, videos) => {
     ],
   );
   await transaction.run(
-    `INSERT INTO media_files (file_id, item_id, height_px)
-     SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) WHERE true
+    `INSERT INTO media_files (file_id, item_id, height_px, stem)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?) WHERE true
      ON CONFLICT DO NOTHING`,
-    [serializeRows(newVideos, ({ id, media }) => [id, media.itemId, media.heightPx])],
+    [serializeRows(newVideos, ({ id, media }) => [id, media.itemId, media.heightPx, media.stem])],
   );
 };
 
@@ -111,12 +114,17 @@ export const transferUserData = async (transaction, moves) => {
      FROM moves WHERE title_id = old_title_id AND NOT is_old_title_present`,
     parameters,
   );
-  await transaction.run(
+  const rematchedTitles = await transaction.getAll(
     `${ITEM_MOVES}
      UPDATE titles SET match_id = old_match_id, match_type = old_match_type,
-       match_status = 'manual', metadata_fetched_at = NULL
+       match_status = 'manual', needs_lookup = 0
      FROM moves WHERE id = new_title_id AND old_match_status = 'manual'
-       AND match_status <> 'manual' AND NOT is_old_title_present`,
+       AND match_status <> 'manual' AND NOT is_old_title_present
+     RETURNING id`,
     parameters,
+  );
+  await clearProviderMetadata(
+    transaction,
+    rematchedTitles.map((title) => title.id),
   );
 };

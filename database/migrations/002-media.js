@@ -6,6 +6,7 @@ export const MEDIA_MIGRATION = `
     id TEXT NOT NULL UNIQUE,
     type TEXT NOT NULL CHECK (type IN ('film', 'show')),
     parsed_title TEXT NOT NULL,
+    parsed_sort_title TEXT,
     parsed_year INTEGER,
     parsed_country TEXT,
     part INTEGER,
@@ -22,8 +23,13 @@ export const MEDIA_MIGRATION = `
     match_status TEXT NOT NULL DEFAULT 'unmatched'
       CHECK (match_status IN ('unmatched', 'matched', 'manual')),
     metadata_fetched_at INTEGER,
+    metadata_language TEXT,
+    needs_lookup INTEGER NOT NULL DEFAULT 1,
+    needs_images INTEGER NOT NULL DEFAULT 0,
     added_at INTEGER NOT NULL,
-    is_present INTEGER NOT NULL DEFAULT 1
+    is_present INTEGER NOT NULL DEFAULT 1,
+    local_metadata TEXT NOT NULL DEFAULT '{}',
+    provider_metadata TEXT NOT NULL DEFAULT '{}'
   );
   CREATE INDEX titles_by_title ON titles (type, sort_title) WHERE is_present;
   CREATE INDEX titles_by_added_at ON titles (type, added_at DESC, sort_title) WHERE is_present;
@@ -55,16 +61,31 @@ export const MEDIA_MIGRATION = `
     still_path TEXT,
     metadata_fetched_at INTEGER,
     added_at INTEGER NOT NULL,
-    is_present INTEGER NOT NULL DEFAULT 1
+    is_present INTEGER NOT NULL DEFAULT 1,
+    local_metadata TEXT NOT NULL DEFAULT '{}',
+    provider_metadata TEXT NOT NULL DEFAULT '{}'
   );
   CREATE INDEX media_items_in_play_order ON media_items (title_id, season_order, episode, part);
 
   CREATE TABLE media_files (
     file_id INTEGER PRIMARY KEY REFERENCES source_files (id),
     item_id TEXT NOT NULL REFERENCES media_items (id),
-    height_px INTEGER
+    height_px INTEGER,
+    stem TEXT
   );
   CREATE INDEX media_files_by_item ON media_files (item_id);
+
+  CREATE TABLE media_sidecars (
+    file_id INTEGER PRIMARY KEY REFERENCES source_files (id),
+    kind TEXT NOT NULL CHECK (kind IN ('nfo', 'poster', 'backdrop', 'still')),
+    -- The media_files.stem of the video beside it; null when it describes its directory.
+    video_stem TEXT,
+    nfo TEXT
+  );
+  CREATE INDEX media_sidecars_by_stem ON media_sidecars (video_stem);
+
+  -- Sources whose files have changed since their sidecars were last applied.
+  CREATE TABLE changed_video_sources (source_id TEXT PRIMARY KEY REFERENCES sources (id));
 
   CREATE TABLE playback_states (
     item_id TEXT PRIMARY KEY REFERENCES media_items (id),
@@ -84,6 +105,12 @@ export const MEDIA_MIGRATION = `
     added_at INTEGER NOT NULL
   );
   CREATE INDEX watchlist_entries_in_order ON watchlist_entries (sort_order);
+
+  CREATE TRIGGER record_video_source_change
+  AFTER UPDATE OF source_id, location, is_present ON source_files BEGIN
+    INSERT INTO changed_video_sources SELECT id FROM sources
+    WHERE id = new.source_id AND kind = 'video' ON CONFLICT DO NOTHING;
+  END;
 
   CREATE TRIGGER update_item_presence AFTER UPDATE OF is_present ON source_files
   WHEN new.is_present <> old.is_present BEGIN

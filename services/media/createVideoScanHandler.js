@@ -4,10 +4,12 @@ import {
   saveVideos,
   transferUserData,
 } from '../../database/mediaScanRepository';
+import { saveSidecars } from '../../database/sidecarRepository';
 import { isHiddenName } from '../../utils/isIgnoredDirectory';
 import { isIgnoredMediaFile } from '../../utils/isIgnoredMediaFile';
 import { getSourceDirectoryNames } from '../sources/sourcePaths';
 import { getLocalFilmId, identifyVideo } from './identifyVideo';
+import { readSidecars } from './readSidecars';
 
 const COMPANION_PATTERN = /\.(nfo|jpe?g|png|webp|srt|vtt)$/i;
 // A source may be a season's directory, and then its parent names the show.
@@ -67,9 +69,18 @@ const separateSameNamedFilms = async (files, { database, source }) => {
 export const createVideoScanHandler = ({ onScanCompleted } = {}) => ({
   tables: MEDIA_SCAN_TABLES,
   getFileRole,
-  prepareBatch: (files, context) =>
-    separateSameNamedFilms(identifyFiles(files, context.source), context),
-  writeBatch: (transaction, files) => saveVideos(transaction, files.filter(isVideo)),
+  prepareBatch: async (files, context) => {
+    const readableFiles = await readSidecars(files, context.storage);
+    return separateSameNamedFilms(identifyFiles(readableFiles, context.source), context);
+  },
+  writeBatch: async (transaction, files, { source }) => {
+    await saveVideos(transaction, files.filter(isVideo));
+    await saveSidecars(
+      transaction,
+      source.id,
+      files.filter((file) => file.sidecar),
+    );
+  },
   writeMoves: transferUserData,
   onScanCompleted,
 });

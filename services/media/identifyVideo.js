@@ -7,6 +7,7 @@ import { splitMediaPath } from '../../utils/mediaPath/splitMediaPath';
 import { tokenizeName } from '../../utils/mediaPath/tokenizeName';
 import { EDITION_TAGS, SCENE_TAGS } from '../../utils/mediaPath/vocabulary';
 import { parseMediaPath } from '../../utils/parseMediaPath';
+import { getVideoStem } from '../../utils/parseSidecarName';
 import { getComparableTitle, getSortTitle } from '../../utils/titleKeys';
 
 const HEIGHT_PATTERN = /(?:^|\D)(\d{3,4})[pi](?![a-z])/i;
@@ -79,6 +80,7 @@ export const identifyVideo = (file, { sourceId, pathPrefix, currentYear }) => {
       ? getEpisodeIds(file, parsed)
       : getFilmIds(file, parsed, sourceId)),
     sortTitle: getSortTitle(parsed.title),
+    stem: getVideoStem(file.name),
     heightPx: height ? Number(height) : null,
   };
 };

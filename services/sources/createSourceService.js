@@ -43,7 +43,7 @@ export const createSourceService = ({ database, storage, handlers }) => {
     await Promise.allSettled(overlappingSources.map(({ id }) => earlierScans.get(id)?.result));
   };
 
-  const performScan = async (sourceId, signal, earlierScans) => {
+  const performScan = async (sourceId, { signal, isAutomatic }, earlierScans) => {
     await waitForOverlappingScans(sourceId, earlierScans);
     const source = await findActiveSource(sourceId);
     if (!source || signal.aborted) {
@@ -54,24 +54,24 @@ export const createSourceService = ({ database, storage, handlers }) => {
       handler: handlers[source.kind],
       source,
       signal,
+      isAutomatic,
       onProgress: (fileCount) => setScanFileCount(scanStore, sourceId, fileCount),
     });
     const { fileCount } = await getSource(database, sourceId);
     return { outcome, fileCount };
   };
 
-  const scanSource = (sourceId) => {
+  const scanSource = (sourceId, { isAutomatic = false } = {}) => {
     if (isStopped || removingSourceIds.has(sourceId)) {
       return Promise.resolve({ outcome: 'cancelled', fileCount: 0 });
     }
     if (!scansBySourceId.has(sourceId)) {
       const controller = new AbortController();
-      const result = performScan(sourceId, controller.signal, new Map(scansBySourceId)).finally(
-        () => {
-          scansBySourceId.delete(sourceId);
-          clearScanFileCount(scanStore, sourceId);
-        },
-      );
+      const options = { signal: controller.signal, isAutomatic };
+      const result = performScan(sourceId, options, new Map(scansBySourceId)).finally(() => {
+        scansBySourceId.delete(sourceId);
+        clearScanFileCount(scanStore, sourceId);
+      });
       scansBySourceId.set(sourceId, { controller, result });
       setScanFileCount(scanStore, sourceId, 0);
     }
@@ -98,7 +98,7 @@ export const createSourceService = ({ database, storage, handlers }) => {
   /** Scans one source at a time. One that fails does not keep the others from their scan. */
   const scanAllSources = async () => {
     for (const source of await listActiveSources()) {
-      await scanSource(source.id).catch(reportScanError);
+      await scanSource(source.id, { isAutomatic: true }).catch(reportScanError);
     }
   };
 
@@ -114,7 +114,7 @@ export const createSourceService = ({ database, storage, handlers }) => {
     if (hasChanged && !scansBySourceId.has(sourceId)) {
       await setSourceStatus(database, sourceId, status);
       if (status === 'idle') {
-        scanSource(sourceId).catch(reportScanError);
+        scanSource(sourceId, { isAutomatic: true }).catch(reportScanError);
       }
     }
   };

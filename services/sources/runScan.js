@@ -91,14 +91,22 @@ const scanFiles = async ({ handler, context, rootEntries, onProgress }) => {
 };
 
 /** Scans one source with `handler`, keeps its status up to date, and returns the outcome. */
-export const runScan = async ({ database, storage, handler, source, signal, onProgress }) => {
+export const runScan = async ({
+  database,
+  storage,
+  handler,
+  source,
+  signal,
+  isAutomatic,
+  onProgress,
+}) => {
   const located = await locateSource({ database, storage }, source);
   if (located.failure) {
     await setSourceStatus(database, source.id, located.failure);
     return located.failure;
   }
 
-  const context = { database, storage, source: located.source, signal };
+  const context = { database, storage, source: located.source, signal, isAutomatic };
   let outcome;
   await setSourceStatus(database, source.id, 'scanning');
   try {

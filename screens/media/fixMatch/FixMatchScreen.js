@@ -1,3 +1,29 @@
-const FixMatchScreen = () => null;
+import { useTranslation } from 'react-i18next';
+
+import Screen from '../../../components/layout/Screen';
+import QueryView from '../../../components/status/QueryView';
+import { useMatchState } from '../../../queries/metadataQueries';
+import MatchEditor from './MatchEditor';
+
+/** Route parameters: `titleId`, of a film or a whole show. */
+const FixMatchScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const titleQuery = useMatchState(route.params.titleId);
+  const title = titleQuery.data;
+
+  return (
+    <Screen
+      title={t('media.fixMatch')}
+      subtitle={title?.type === 'film' ? title.fileName : title?.title}
+    >
+      <QueryView
+        query={titleQuery}
+        emptyStatus={{ illustration: 'media', title: t('media.missingTitle') }}
+      >
+        {() => <MatchEditor title={title} />}
+      </QueryView>
+    </Screen>
+  );
+};
 
 export default FixMatchScreen;

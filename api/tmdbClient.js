@@ -1,0 +1,76 @@
+import { toEpisodeRecord, toTitleRecord } from './tmdbRecords';
+
+const FALLBACK_LANGUAGE = 'en-US';
+
+// A film's `year` matches any of its release dates, but a show's would match any episode's.
+const ENDPOINTS = {
+  film: { resource: 'movie', yearParameter: 'year', findField: 'movie_results' },
+  show: { resource: 'tv', yearParameter: 'first_air_date_year', findField: 'tv_results' },
+};
+
+/**
+ * TMDB's calls with one `key` and `language`, over `request` from createTmdbTransport. A `type` is
+ * 'film' or 'show'. `signal` cancels every call.
+ */
+export const createTmdbClient = (request, { key, language, signal }) => {
+  const getBody = (path, params) => request(path, { language, ...params }, { key, signal });
+  // TMDB leaves untranslated text empty.
+  const lacksTranslation = (record) => !language.startsWith('en') && record.overview === '';
+
+  const fetchTitle = async (type, id, params) => {
+    const body = await getBody(`/${ENDPOINTS[type].resource}/${id}`, params);
+    return body && toTitleRecord(type, body);
+  };
+
+  const fetchEpisodes = async (showId, season, params) => {
+    const body = await getBody(`/tv/${showId}/season/${season}`, params);
+    return (body?.episodes ?? []).map(toEpisodeRecord);
+  };
+
+  return {
+    /** Rejects unless TMDB accepts the key. */
+    checkKey: () => getBody('/configuration'),
+
+    searchTitles: async (type, { title, year }) => {
+      const { resource, yearParameter } = ENDPOINTS[type];
+      const body = await getBody(`/search/${resource}`, {
+        query: title,
+        [yearParameter]: year ?? undefined,
+      });
+      return (body?.results ?? []).map((row) => toTitleRecord(type, row));
+    },
+
+    /** Returns TMDB's id for `imdbId`, or null. */
+    findIdByImdbId: async (type, imdbId) => {
+      const body = await getBody(`/find/${imdbId}`, { external_source: 'imdb_id' });
+      return body?.[ENDPOINTS[type].findField]?.[0]?.id ?? null;
+    },
+
+    /** Returns a title's details, or null for an unknown `id`. */
+    getTitle: async (type, id) => {
+      const record = await fetchTitle(type, id);
+      if (!record || !lacksTranslation(record)) {
+        return record;
+      }
+      const english = await fetchTitle(type, id, { language: FALLBACK_LANGUAGE });
+      return { ...record, overview: english?.overview ?? '' };
+    },
+
+    /** Returns the episodes of a season, and none for an unknown one. */
+    listEpisodes: async (showId, season) => {
+      const records = await fetchEpisodes(showId, season);
+      if (!records.some(lacksTranslation)) {
+        return records;
+      }
+      const englishRecords = await fetchEpisodes(showId, season, { language: FALLBACK_LANGUAGE });
+      return records.map((record) => {
+        const english = englishRecords.find(({ episode }) => episode === record.episode) ?? record;
+        return {
+          ...record,
+          title: record.title || english.title,
+          overview: record.overview || english.overview,
+        };
+      });
+    },
+  };
+};

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import Thumbnail from '../../../components/artwork/Thumbnail';
+import ListRow from '../../../components/controls/ListRow';
+import { useTheme } from '../../../context/ThemeContext';
+import { useCandidateThumbnail } from '../../../queries/metadataQueries';
+import { joinDetails } from '../../../utils/joinDetails';
+
+const CandidateRow = ({ candidate, isCurrent, isSaving, onPress }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const thumbnail = useCandidateThumbnail(candidate);
+  const { type, title, year, overview } = candidate;
+  const heading = joinDetails(title, year, type === 'film' ? t('fixMatch.film') : t('media.show'));
+
+  return (
+    <ListRow
+      label={joinDetails(heading, isCurrent && t('fixMatch.current'))}
+      title={heading}
+      detail={overview}
+      leading={<Thumbnail shape="poster" image={thumbnail} kind="film" seed={title} />}
+      trailingIcon={isCurrent && !isSaving ? 'checkmark-circle' : undefined}
+      renderTrailing={() => isSaving && <ActivityIndicator color={colors.accent} />}
+      aria-busy={isSaving}
+      onPress={onPress}
+    />
+  );
+};
+
+export default CandidateRow;

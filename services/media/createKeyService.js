@@ -1,0 +1,55 @@
+import { extractTmdbKey } from '../../api/tmdbCredentials';
+import { TmdbError } from '../../api/tmdbError';
+import { UserFacingError } from '../../utils/UserFacingError';
+
+const SECURE_STORE_KEY = 'tmdbKey';
+// Room for a note around the key. The rest of a longer file is not read.
+const MAX_KEY_FILE_SIZE_BYTES = 16_000;
+// Enough to tell two keys apart.
+const VISIBLE_CHARACTER_COUNT = 4;
+
+/** The user's TMDB key. `checkKey(key)` rejects unless TMDB accepts it. */
+export const createKeyService = ({ adapters: { secureStore, storage }, checkKey, onChange }) => {
+  const getKey = () => secureStore.getItem(SECURE_STORE_KEY);
+
+  /** Saves the key in `text` if TMDB accepts it. Text that is not a key is never sent. */
+  const saveKey = async (text) => {
+    const key = extractTmdbKey(text);
+    if (!key) {
+      throw new TmdbError('rejected');
+    }
+    await checkKey(key);
+    await secureStore.setItem(SECURE_STORE_KEY, key);
+    onChange();
+  };
+
+  return {
+    getKey,
+    saveKey,
+
+    /** Returns the end of the saved key, or null if there is none. */
+    getKeySuffix: async () => (await getKey())?.slice(-VISIBLE_CHARACTER_COUNT) ?? null,
+
+    testSavedKey: async () => saveKey((await getKey()) ?? ''),
+
+    importKeyFile: async ({ location, name }) => {
+      const bytes = await storage.readBytes(location, {
+        offset: 0,
+        length: MAX_KEY_FILE_SIZE_BYTES,
+      });
+      const key = extractTmdbKey(require('../../utils/decodeText').decodeText(bytes));
+      if (!key) {
+        throw new UserFacingError('The chosen file holds no TMDB key', {
+          messageKey: 'keys.noKeyInFile',
+          values: { name },
+        });
+      }
+      await saveKey(key);
+    },
+
+    clearKey: async () => {
+      await secureStore.removeItem(SECURE_STORE_KEY);
+      onChange();
+    },
+  };
+};

@@ -1,0 +1,35 @@
+import { parseSidecarName } from '../../utils/parseSidecarName';
+
+// An NFO with a full cast list is about 50 kB.
+export const MAX_NFO_SIZE_BYTES = 256_000;
+
+const readNfo = async (storage, { location, sizeBytes }) => {
+  if (sizeBytes > MAX_NFO_SIZE_BYTES) {
+    return {};
+  }
+  // A picked directory reports no sizes, so the read itself is limited too.
+  const bytes = await storage.readBytes(location, {
+    offset: 0,
+    length: sizeBytes ?? MAX_NFO_SIZE_BYTES,
+  });
+  // The XML parser and the encoding tables stay off the startup path.
+  return require('../../utils/parseNfo').parseNfo(bytes);
+};
+
+const readSidecar = async (file, storage) => {
+  const sidecar = file.role === 'companion' ? parseSidecarName(file.name) : null;
+  if (sidecar?.kind !== 'nfo') {
+    return { ...file, sidecar };
+  }
+  return readNfo(storage, file).then(
+    (nfo) => ({ ...file, sidecar: { ...sidecar, nfo } }),
+    () => null,
+  );
+};
+
+/**
+ * Returns `files` with a `sidecar` on each NFO and image. An NFO that cannot be read is left out,
+ * so that the next scan takes it for a new file and tries again.
+ */
+export const readSidecars = async (files, storage) =>
+  (await Promise.all(files.map((file) => readSidecar(file, storage)))).filter(Boolean);
