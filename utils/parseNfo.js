@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { decodeHTMLStrict } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
 
@@ -18,6 +19,15 @@ const parser = new XMLParser({
   // getText decodes entities, so that a file's own DOCTYPE entities are never expanded.
   processEntities: false,
 });
+
+// Invalid UTF-8 decodes to U+FFFD, and UTF-16 to NULs.
+const NOT_UTF8_PATTERN = /[\ufffd\0]/;
+
+/** Detecting an encoding takes several times as long as parsing, and nearly every NFO is UTF-8. */
+const decodeNfo = (bytes) => {
+  const text = Buffer.from(bytes).toString('utf8');
+  return NOT_UTF8_PATTERN.test(text) ? decodeText(bytes) : text;
+};
 
 const toList = (nodes) => [nodes ?? []].flat();
 
@@ -60,7 +70,7 @@ const parseElement = (xml, rootName) => {
  * other text, such as a release group's notes, has no `type` and gives at most a link's id.
  */
 export const parseNfo = (bytes) => {
-  const text = decodeText(bytes);
+  const text = decodeNfo(bytes);
   const rootMatch = ROOT_PATTERN.exec(text);
   if (!rootMatch) {
     return omitEmptyValues(parseLinkIds(text));

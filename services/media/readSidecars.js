@@ -3,28 +3,20 @@ import { parseSidecarName } from '../../utils/parseSidecarName';
 // An NFO with a full cast list is about 50 kB.
 export const MAX_NFO_SIZE_BYTES = 256_000;
 
-const readNfo = async (storage, { location, sizeBytes }) => {
-  if (sizeBytes > MAX_NFO_SIZE_BYTES) {
-    return {};
-  }
-  // A picked directory reports no sizes, so the read itself is limited too.
-  const bytes = await storage.readBytes(location, {
-    offset: 0,
-    length: sizeBytes ?? MAX_NFO_SIZE_BYTES,
-  });
-  // The XML parser and the encoding tables stay off the startup path.
-  return require('../../utils/parseNfo').parseNfo(bytes);
-};
-
 const readSidecar = async (file, storage) => {
   const sidecar = file.role === 'companion' ? parseSidecarName(file.name) : null;
   if (sidecar?.kind !== 'nfo') {
     return { ...file, sidecar };
   }
-  return readNfo(storage, file).then(
-    (nfo) => ({ ...file, sidecar: { ...sidecar, nfo } }),
-    () => null,
-  );
+  if (file.sizeBytes > MAX_NFO_SIZE_BYTES) {
+    return { ...file, sidecar: { ...sidecar, nfo: {} } };
+  }
+  // A picked directory reports no sizes, so the read itself is limited too.
+  const range = { offset: 0, length: file.sizeBytes ?? MAX_NFO_SIZE_BYTES };
+  const bytes = await storage.readBytes(file.location, range).catch(() => null);
+  // The XML parser and the encoding tables stay off the startup path.
+  const { parseNfo } = require('../../utils/parseNfo');
+  return bytes && { ...file, sidecar: { ...sidecar, nfo: parseNfo(bytes) } };
 };
 
 /**

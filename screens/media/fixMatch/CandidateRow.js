@@ -19,7 +19,7 @@ const CandidateRow = ({ candidate, isCurrent, isSaving, onPress }) => {
       label={joinDetails(heading, isCurrent && t('fixMatch.current'))}
       title={heading}
       detail={overview}
-      leading={<Thumbnail shape="poster" image={thumbnail} kind="film" seed={title} />}
+      leading={<Thumbnail shape="poster" image={thumbnail} seed={title} />}
       trailingIcon={isCurrent && !isSaving ? 'checkmark-circle' : undefined}
       renderTrailing={() => isSaving && <ActivityIndicator color={colors.accent} />}
       aria-busy={isSaving}
