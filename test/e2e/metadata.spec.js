@@ -32,6 +32,8 @@ test.describe('on a TV', () => {
     await expectFocus(page, CANDIDATE);
     await pressKeys(page, 'Enter');
 
-    await expect(page.getByRole('heading', { name: 'The Small Hours of Edith Vane' })).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: 'The Small Hours of Edith Vane' }),
+    ).toBeVisible();
   });
 });
