@@ -1,3 +1,23 @@
-const RecipeDetailScreen = () => null;
+import Dialog from '../../../components/overlay/Dialog';
+import { useTheme } from '../../../context/ThemeContext';
+import RecipeLoader from '../RecipeLoader';
+import PhoneRecipeLayout from './PhoneRecipeLayout';
+import TvRecipeLayout from './TvRecipeLayout';
+import { useRecipeDetail } from './useRecipeDetail';
+
+const RecipeDetail = ({ recipe }) => {
+  const Layout = useTheme().isTv ? TvRecipeLayout : PhoneRecipeLayout;
+  const { repeatDialog, ...layoutProps } = useRecipeDetail(recipe);
+  return (
+    <>
+      <Layout recipe={recipe} {...layoutProps} />
+      {repeatDialog && <Dialog {...repeatDialog} />}
+    </>
+  );
+};
+
+const RecipeDetailScreen = () => (
+  <RecipeLoader>{(recipe) => <RecipeDetail key={recipe.mealId} recipe={recipe} />}</RecipeLoader>
+);
 
 export default RecipeDetailScreen;

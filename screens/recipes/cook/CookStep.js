@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import FocusGroup from '../../../components/focus/FocusGroup';
+import FocusScrollView from '../../../components/focus/FocusScrollView';
+import PageScrollView from '../../../components/layout/PageScrollView';
+import ThemedText from '../../../components/ThemedText';
+import { useTheme } from '../../../context/ThemeContext';
+import { usePagePadding } from '../../../hooks/usePagePadding';
+import { createStylesHook } from '../../../styles/createStylesHook';
+import { RADII } from '../../../styles/metrics';
+import { createFont } from '../../../styles/typography';
+import { listMentionedIngredients } from '../../../utils/recipes/ingredientNames';
+import IngredientList from '../IngredientList';
+
+// A TV cannot scroll the step, so only a short one is set in the largest type.
+const MAXIMUM_SHORT_STEP_LENGTH = 150;
+
+/** One step in large type, with the amounts of the `ingredients` that it names. */
+const CookStep = ({ step, ingredients }) => {
+  const { t } = useTranslation();
+  const { isTv } = useTheme();
+  const padding = usePagePadding();
+  const styles = useStyles();
+  const stepIngredients = listMentionedIngredients(step, ingredients);
+  const textStyle = step.length <= MAXIMUM_SHORT_STEP_LENGTH ? styles.shortStep : styles.longStep;
+
+  const ingredientSection = stepIngredients.length > 0 && (
+    <>
+      <ThemedText variant="cardTitle" color="secondaryText" style={styles.ingredientHeading}>
+        {t('cook.stepIngredients')}
+      </ThemedText>
+      <IngredientList ingredients={stepIngredients} />
+    </>
+  );
+
+  if (!isTv) {
+    return (
+      <PageScrollView contentStyle={styles.page}>
+        <ThemedText aria-live="polite" style={textStyle}>
+          {step}
+        </ThemedText>
+        {ingredientSection}
+      </PageScrollView>
+    );
+  }
+  return (
+    <View style={[styles.columns, padding.horizontal]}>
+      <View style={styles.stepColumn}>
+        <ThemedText aria-live="polite" adjustsFontSizeToFit style={textStyle}>
+          {step}
+        </ThemedText>
+      </View>
+      {ingredientSection && (
+        <FocusGroup style={styles.ingredientPanel}>
+          <FocusScrollView contentContainerStyle={styles.ingredientContent}>
+            {ingredientSection}
+          </FocusScrollView>
+        </FocusGroup>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors, isTv }) => ({
+  page: { paddingTop: 12 },
+  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 28, paddingVertical: 6 },
+  stepColumn: { flex: 1, maxHeight: '100%' },
+  shortStep: { ...(isTv ? createFont(34, 44, 500) : createFont(28, 38, 500)), flexShrink: 1 },
+  longStep: { ...(isTv ? createFont(26, 34, 500) : createFont(24, 33, 500)), flexShrink: 1 },
+  ingredientPanel: {
+    width: 240,
+    maxHeight: '100%',
+    borderRadius: RADII.large,
+    backgroundColor: colors.surface,
+  },
+  ingredientContent: { paddingHorizontal: 18, paddingBottom: 14 },
+  ingredientHeading: { marginTop: isTv ? 14 : 24, marginBottom: 2 },
+}));
+
+export default CookStep;

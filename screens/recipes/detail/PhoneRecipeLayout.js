@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import IconButton from '../../../components/controls/IconButton';
+import PillButton from '../../../components/controls/PillButton';
+import FocusScrollView from '../../../components/focus/FocusScrollView';
+import BackButton from '../../../components/layout/BackButton';
+import DetailsLine from '../../../components/layout/DetailsLine';
+import Screen from '../../../components/layout/Screen';
+import SectionHeading from '../../../components/layout/SectionHeading';
+import ThemedText from '../../../components/ThemedText';
+import { usePagePadding } from '../../../hooks/usePagePadding';
+import { createStylesHook } from '../../../styles/createStylesHook';
+import { RADII } from '../../../styles/metrics';
+import IngredientList from '../IngredientList';
+import RecipePicture from '../RecipePicture';
+import ServingsStepper from './ServingsStepper';
+import StepList from './StepList';
+
+const PhoneRecipeLayout = ({
+  recipe,
+  ingredients,
+  detailsLine,
+  stepper,
+  cookButton,
+  listButton,
+  favouriteButton,
+  openCookMode,
+}) => {
+  const { t } = useTranslation();
+  const padding = usePagePadding();
+  const styles = useStyles();
+
+  return (
+    <Screen
+      footer={
+        <>
+          <PillButton label={t('recipes.addToList')} style={styles.listButton} {...listButton} />
+          <PillButton style={styles.cookButton} {...cookButton} />
+        </>
+      }
+    >
+      <FocusScrollView>
+        <RecipePicture recipe={recipe} style={styles.picture} />
+        <View style={[styles.panel, padding.horizontal]}>
+          <ThemedText role="heading" variant="hero">
+            {recipe.name}
+          </ThemedText>
+          <DetailsLine {...detailsLine} />
+          <View style={styles.ingredientHeader}>
+            <SectionHeading title={t('recipes.ingredients')} style={styles.ingredientHeading} />
+            <ServingsStepper {...stepper} />
+          </View>
+          <IngredientList ingredients={ingredients} />
+          <SectionHeading title={t('recipes.method')} style={styles.methodHeading} />
+          <StepList steps={recipe.steps} onSelect={openCookMode} />
+        </View>
+        <View style={[styles.floatingButtons, padding.horizontal, { top: padding.top }]}>
+          <BackButton variant="floating" />
+          <IconButton variant="floating" {...favouriteButton} />
+        </View>
+      </FocusScrollView>
+    </Screen>
+  );
+};
+
+const useStyles = createStylesHook(({ colors, window }) => ({
+  picture: { height: Math.min(400, window.height * 0.4) },
+  panel: {
+    gap: 4,
+    marginTop: -RADII.sheet,
+    paddingVertical: 20,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  ingredientHeader: { flexDirection: 'row', alignItems: 'center', marginTop: 10 },
+  ingredientHeading: { flex: 1 },
+  methodHeading: { marginTop: 8 },
+  floatingButtons: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  listButton: { flex: 2 },
+  cookButton: { flex: 3 },
+}));
+
+export default PhoneRecipeLayout;

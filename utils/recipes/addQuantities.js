@@ -1,0 +1,71 @@
+import { scaleMeasure } from '../scaleMeasure';
+import { findNumbers, formatAmount } from './findNumbers';
+import { normalizeFoodName } from './ingredientNames';
+import { isOpenMeasure } from './servings';
+
+const TERM_SEPARATOR = ' + ';
+
+// Each spelling is [dimension, size in the dimension's smallest unit].
+const UNITS = new Map(
+  [
+    ['g gr gram gramme', 'mass', 1],
+    ['kg kilo kilogram', 'mass', 1000],
+    ['ml millilitre milliliter', 'volume', 1],
+    ['l litre liter', 'volume', 1000],
+    ['tsp teaspoon', 'teaspoon', 1],
+    ['tb tbl tbsp tblsp tablespoon', 'tablespoon', 1],
+    ['oz ounce', 'ounce', 1],
+    ['lb pound', 'pound', 1],
+  ].flatMap(([spellings, dimension, size]) =>
+    spellings.split(' ').map((spelling) => [spelling, { dimension, size }]),
+  ),
+);
+
+/** Returns the parts of a term such as "2 tbsp", or null when it is not one number and a unit. */
+const parseTerm = (term) => {
+  const numbers = findNumbers(term);
+  if (numbers.length !== 1 || numbers[0].start > 0 || !scaleMeasure(term, 1).hasQuantity) {
+    return null;
+  }
+  const unitText = term.slice(numbers[0].end);
+  // A single letter keeps its case, because "T" and "t" are different spoons.
+  const unitName = /^ ?t$/i.test(unitText) ? unitText.trim() : normalizeFoodName(unitText);
+  const { dimension, size } = UNITS.get(unitName) ?? { dimension: `other ${unitName}`, size: 1 };
+  return { value: numbers[0].value, unitText, dimension, size };
+};
+
+/** Returns the one term that equals both, or null when there is none. */
+const addTerms = (firstTerm, secondTerm) => {
+  const first = parseTerm(firstTerm);
+  const second = parseTerm(secondTerm);
+  if (!first || !second) {
+    const isRepeat = firstTerm.toLowerCase() === secondTerm.toLowerCase();
+    const isOpen = isOpenMeasure(firstTerm) && !scaleMeasure(firstTerm, 1).hasQuantity;
+    return isRepeat && isOpen ? firstTerm : null;
+  }
+  if (first.dimension !== second.dimension) {
+    return null;
+  }
+  // The smaller unit loses nothing to rounding. Of equal units, the larger amount has the plural.
+  const [{ size, unitText }] = [first, second].sort(
+    (left, right) => left.size - right.size || right.value - left.value,
+  );
+  return formatAmount((first.value * first.size + second.value * second.size) / size) + unitText;
+};
+
+const splitTerms = (quantityText) => quantityText.split(TERM_SEPARATOR).filter(Boolean);
+
+/** Adds amounts of one unit, and lists the others: "2 tbsp" and "50g" give "2 tbsp + 50g". */
+export const addQuantities = (firstText, secondText) => {
+  const terms = splitTerms(firstText);
+  for (const newTerm of splitTerms(secondText)) {
+    const sums = terms.map((term) => addTerms(term, newTerm));
+    const index = sums.findIndex((sum) => sum !== null);
+    if (index === -1) {
+      terms.push(newTerm);
+    } else {
+      terms[index] = sums[index];
+    }
+  }
+  return terms.join(TERM_SEPARATOR);
+};
