@@ -9,7 +9,7 @@ import Illustration from '../artwork/Illustration';
 import PillButton from '../controls/PillButton';
 import Overlay from '../overlay/Overlay';
 import ThemedText from '../ThemedText';
-import { describeTimer, EXTENSION_SEC } from './describeTimer';
+import { EXTENSION_SEC, getTimerDetails } from './describeTimer';
 
 /**
  * Covers the screen while a timer is finished, until the user dismisses or extends it. Several
@@ -34,8 +34,11 @@ const TimerAlert = () => {
         <ThemedText role="heading" color="onWarning" style={[styles.text, styles.title]}>
           {t('timers.finished')}
         </ThemedText>
-        <ThemedText variant="title" color="onWarning" numberOfLines={3} style={styles.text}>
-          {describeTimer(timer)}
+        <ThemedText variant="title" color="onWarning" numberOfLines={2} style={styles.text}>
+          {timer.label}
+        </ThemedText>
+        <ThemedText variant="subtitle" color="onWarning" style={styles.text}>
+          {getTimerDetails(timer)}
         </ThemedText>
         <View style={styles.actions}>
           <PillButton

@@ -16,9 +16,11 @@ export const formatTimerLength = (durationSec) => {
 const describeStep = ({ stepIndex }) =>
   stepIndex !== null && i18next.t('timers.step', { number: stepIndex + 1 });
 
-/** Returns a line such as "Shakshuka · Step 2 · 10 min". */
-export const describeTimer = (timer) =>
-  joinDetails(timer.label, describeStep(timer), formatTimerLength(timer.durationSec));
+/** Returns a line such as "Step 2 · 10 min". */
+export const getTimerDetails = (timer) =>
+  joinDetails(describeStep(timer), formatTimerLength(timer.durationSec));
+
+export const describeTimer = (timer) => joinDetails(timer.label, getTimerDetails(timer));
 
 /** Returns "Step 2" for a timer of the recipe `currentMealId`, and otherwise its label. */
 export const getTimerCaption = (timer, currentMealId) =>

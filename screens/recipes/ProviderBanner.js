@@ -8,7 +8,7 @@ import { createStylesHook } from '../../styles/createStylesHook';
 import { getErrorText } from '../../utils/getErrorText';
 
 /** Says that only saved recipes are available. `provider` is the result of useRecipeProvider. */
-const ProviderBanner = ({ provider: { isOffline, error, retry } }) => {
+const ProviderBanner = ({ provider: { isOffline, isSyncing, error, retry } }) => {
   const { t } = useTranslation();
   const padding = usePagePadding();
   const styles = useStyles();
@@ -19,7 +19,7 @@ const ProviderBanner = ({ provider: { isOffline, error, retry } }) => {
   return (
     <FocusGroup style={[styles.row, padding.horizontal]}>
       <Banner text={isOffline ? t('recipes.offline') : getErrorText(error)} style={styles.banner} />
-      <Chip icon="refresh" label={t('common.retry')} onPress={retry} />
+      <Chip icon="refresh" label={t('common.retry')} isDisabled={isSyncing} onPress={retry} />
     </FocusGroup>
   );
 };

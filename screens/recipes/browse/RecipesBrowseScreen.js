@@ -23,7 +23,7 @@ const RecipesBrowseScreen = () => {
       title={t('areas.recipes')}
       subtitle={joinDetails(
         countQuery.data > 0 && t('recipes.count', { count: countQuery.data }),
-        provider.isSyncing && !provider.error && t('recipes.updating'),
+        provider.isSyncing && t('recipes.updating'),
       )}
     >
       <ProviderBanner provider={provider} />

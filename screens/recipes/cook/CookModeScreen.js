@@ -87,7 +87,12 @@ const CookMode = ({ recipe }) => {
         </ThemedText>
         <ProgressBar progress={(stepIndex + 1) / steps.length} style={styles.progressBar} />
       </View>
-      <CookStep key={stepIndex} step={steps[stepIndex] ?? ''} ingredients={ingredients} />
+      <CookStep
+        key={stepIndex}
+        recipe={recipe}
+        step={steps[stepIndex] ?? ''}
+        ingredients={ingredients}
+      />
       <StepTimers recipe={recipe} stepIndex={stepIndex} />
       {isIngredientSheetOpen && (
         <Sheet title={t('recipes.ingredients')} onClose={() => setIsIngredientSheetOpen(false)}>

@@ -12,12 +12,13 @@ import { RADII } from '../../../styles/metrics';
 import { createFont } from '../../../styles/typography';
 import { listMentionedIngredients } from '../../../utils/recipes/ingredientNames';
 import IngredientList from '../IngredientList';
+import RecipePicture from '../RecipePicture';
 
 // A TV cannot scroll the step, so only a short one is set in the largest type.
 const MAXIMUM_SHORT_STEP_LENGTH = 150;
 
-/** One step in large type, with the amounts of the `ingredients` that it names. */
-const CookStep = ({ step, ingredients }) => {
+/** One step in large type, with the amounts of the `ingredients` that it names, or else a picture. */
+const CookStep = ({ recipe, step, ingredients }) => {
   const { t } = useTranslation();
   const { isTv } = useTheme();
   const padding = usePagePadding();
@@ -34,13 +35,15 @@ const CookStep = ({ step, ingredients }) => {
     </>
   );
 
+  const picture = <RecipePicture recipe={recipe} style={styles.picture} />;
+
   if (!isTv) {
     return (
       <PageScrollView contentStyle={styles.page}>
         <ThemedText aria-live="polite" style={textStyle}>
           {step}
         </ThemedText>
-        {ingredientSection}
+        {ingredientSection || picture}
       </PageScrollView>
     );
   }
@@ -51,12 +54,14 @@ const CookStep = ({ step, ingredients }) => {
           {step}
         </ThemedText>
       </View>
-      {ingredientSection && (
+      {ingredientSection ? (
         <FocusGroup style={styles.ingredientPanel}>
           <FocusScrollView contentContainerStyle={styles.ingredientContent}>
             {ingredientSection}
           </FocusScrollView>
         </FocusGroup>
+      ) : (
+        picture
       )}
     </View>
   );
@@ -73,6 +78,10 @@ const useStyles = createStylesHook(({ colors, isTv }) => ({
     maxHeight: '100%',
     borderRadius: RADII.large,
     backgroundColor: colors.surface,
+  },
+  picture: {
+    borderRadius: RADII.large,
+    ...(isTv ? { width: 240, height: 240 } : { height: 220, marginTop: 24 }),
   },
   ingredientContent: { paddingHorizontal: 18, paddingBottom: 14 },
   ingredientHeading: { marginTop: isTv ? 14 : 24, marginBottom: 2 },

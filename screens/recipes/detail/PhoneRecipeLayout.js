@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from '../../../components/controls/IconButton';
 import PillButton from '../../../components/controls/PillButton';
@@ -28,6 +29,7 @@ const PhoneRecipeLayout = ({
   openCookMode,
 }) => {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const padding = usePagePadding();
   const styles = useStyles();
 
@@ -40,7 +42,7 @@ const PhoneRecipeLayout = ({
         </>
       }
     >
-      <FocusScrollView>
+      <FocusScrollView style={{ marginTop: insets.top }}>
         <RecipePicture recipe={recipe} style={styles.picture} />
         <View style={[styles.panel, padding.horizontal]}>
           <ThemedText role="heading" variant="hero">
@@ -55,7 +57,7 @@ const PhoneRecipeLayout = ({
           <SectionHeading title={t('recipes.method')} style={styles.methodHeading} />
           <StepList steps={recipe.steps} onSelect={openCookMode} />
         </View>
-        <View style={[styles.floatingButtons, padding.horizontal, { top: padding.top }]}>
+        <View style={[styles.floatingButtons, padding.horizontal]}>
           <BackButton variant="floating" />
           <IconButton variant="floating" {...favouriteButton} />
         </View>
@@ -79,6 +81,7 @@ const useStyles = createStylesHook(({ colors, window }) => ({
   methodHeading: { marginTop: 8 },
   floatingButtons: {
     position: 'absolute',
+    top: 8,
     left: 0,
     right: 0,
     flexDirection: 'row',

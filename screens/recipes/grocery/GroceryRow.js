@@ -63,7 +63,7 @@ const GroceryRow = ({ entry, isPreferred, onToggle, onEdit, onDelete }) => {
         }}
       </FocusableView>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         iconSize={19}
         color="secondaryText"
         label={t('grocery.edit', { name })}
