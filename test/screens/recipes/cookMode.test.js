@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { openRecipe, startRecipes } from '../../support/recipeActions';
 import { setUpApp } from '../../support/setUpApp';
 import { findControl, press, queryControl } from '../../support/userActions';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const startApp = setUpApp();
 
@@ -15,12 +17,16 @@ const startCooking = async () => {
   return device;
 };
 
-test('cook mode keeps the screen awake', async () => {
-  const activate = jest.spyOn(requireNativeModule('ExpoKeepAwake'), 'activate').mockClear();
+test('cook mode keeps the screen awake, and Recipe Detail does not', async () => {
+  useKeepAwake.mockClear();
+  await startRecipes(startApp, ['Shakshuka']);
+  await openRecipe('Shakshuka');
+  expect(useKeepAwake).not.toHaveBeenCalled();
 
-  await startCooking();
+  await press('Start cooking');
+  await screen.findByText('Step 1 of 4');
 
-  expect(activate).toHaveBeenCalledTimes(1);
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test('the step is remembered after a restart', async () => {
