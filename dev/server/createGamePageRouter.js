@@ -12,7 +12,7 @@ const BRIDGE_SCRIPT = `<script>
   addEventListener('message', ({ source, data }) => {
     if (source === parent) document.dispatchEvent(new MessageEvent('message', { data }));
   });
-  addEventListener('keydown', ({ key }) => {
+  addEventListener('keyup', ({ key }) => {
     if (key === 'Escape') parent.postMessage({ type: 'escape' }, '*');
   });
 </script>`;

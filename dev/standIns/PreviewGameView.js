@@ -24,7 +24,7 @@ export const createPreviewGameView = (pageUrl) => {
         if (source !== frameRef.current?.contentWindow) return;
         if (data.type === 'escape') {
           document.body.dispatchEvent(
-            new KeyboardEvent('keydown', { key: 'Escape', bubbles: true, cancelable: true }),
+            new KeyboardEvent('keyup', { key: 'Escape', bubbles: true, cancelable: true }),
           );
         } else {
           onMessage(data.text);
@@ -40,7 +40,7 @@ export const createPreviewGameView = (pageUrl) => {
           ref={frameRef}
           src={pageUrl}
           title="Game"
-          allow="autoplay; gamepad"
+          allow="autoplay; gamepad; screen-wake-lock"
           style={FRAME_STYLE}
         />
       </View>
