@@ -7,7 +7,7 @@ import ChipRow from '../../../components/controls/ChipRow';
 import OptionSheet from '../../../components/overlay/OptionSheet';
 import { joinDetails } from '../../../utils/joinDetails';
 import FilterSheet from './FilterSheet';
-import LetterSheet from './LetterSheet';
+import TitleLetterSheet from './TitleLetterSheet';
 
 const CATEGORY_KEYS = { films: 'media.films', shows: 'media.shows', unmatched: 'media.unmatched' };
 const SORT_KEYS = { title: 'media.sortTitle', added: 'media.sortAdded', year: 'media.sortYear' };
@@ -63,7 +63,7 @@ const LibraryToolbar = ({ libraryQuery, canJump, onChange, onJump }) => {
         <FilterSheet libraryQuery={libraryQuery} onChange={onChange} onClose={closeSheet} />
       )}
       {openSheet === 'letter' && (
-        <LetterSheet libraryQuery={libraryQuery} onJump={onJump} onClose={closeSheet} />
+        <TitleLetterSheet libraryQuery={libraryQuery} onJump={onJump} onClose={closeSheet} />
       )}
     </>
   );
