@@ -1,0 +1,17 @@
+import { nativeApplicationVersion } from 'expo-application';
+import { modelName, osVersion, platformApiLevel, totalMemory } from 'expo-device';
+import { Image } from 'expo-image';
+import { getLocales } from 'expo-localization';
+
+/** The `systemInfo` adapter. */
+export const createDeviceSystemInfo = () => ({
+  androidVersion: osVersion,
+  apiLevel: platformApiLevel,
+  appVersion: nativeApplicationVersion,
+  memoryBytes: totalMemory,
+  modelName,
+  getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
+  clearImageCache: async () => {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+});
