@@ -9,6 +9,7 @@ import { createPreviewVideo } from './preview/createPreviewVideo';
 import { createDisplayStandIn } from './standIns/createDisplayStandIn';
 import { createNetworkStandIn } from './standIns/createNetworkStandIn';
 import { createServerAdapters, STAND_IN_URL } from './standIns/createServerAdapters';
+import { createSystemInfoStandIn } from './standIns/createSystemInfoStandIn';
 import { createPreviewGameView } from './standIns/PreviewGameView';
 import { redirectToFakes } from './standIns/redirectToFakes';
 
@@ -49,6 +50,7 @@ export const createPreviewAdapters = () => {
     network,
     remote: createPreviewRemote(),
     sharing: createPreviewSharing(),
+    systemInfo: createSystemInfoStandIn(navigator.languages.map((tag) => tag.split('-')[0])),
     video: createPreviewVideo(),
   };
 };

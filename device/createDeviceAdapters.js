@@ -13,6 +13,7 @@ import { createDeviceSecureStore } from './createDeviceSecureStore';
 import { createDeviceSettingsStore } from './createDeviceSettingsStore';
 import { createDeviceSharing } from './createDeviceSharing';
 import { createDeviceStorage } from './createDeviceStorage';
+import { createDeviceSystemInfo } from './createDeviceSystemInfo';
 import { createDeviceVideo } from './createDeviceVideo';
 import GameView from './GameView';
 
@@ -33,5 +34,6 @@ export const createDeviceAdapters = () => ({
   settingsStore: createDeviceSettingsStore(),
   sharing: createDeviceSharing(),
   storage: createDeviceStorage(),
+  systemInfo: createDeviceSystemInfo(),
   video: createDeviceVideo(),
 });

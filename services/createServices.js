@@ -7,6 +7,7 @@ import { createMediaServices } from './media/createMediaServices';
 import { createMusicServices } from './music/createMusicServices';
 import { createPlaybackService } from './playback/createPlaybackService';
 import { createRecipeServices } from './recipes/createRecipeServices';
+import { createLanguageService } from './settings/createLanguageService';
 import { createSourceService } from './sources/createSourceService';
 
 /**
@@ -24,6 +25,7 @@ export const createServices = async (adapters) => {
   const areas = {
     audio: createAudioService(dependencies),
     games: createGameServices(dependencies),
+    language: createLanguageService(dependencies),
     media: createMediaServices(dependencies),
     music: createMusicServices(dependencies),
     playback: createPlaybackService(dependencies),

@@ -33,6 +33,7 @@ export const DARK_COLORS = {
   warning: BRAND_COLORS.amber,
   onWarning: BRAND_COLORS.midnight,
   warningText: BRAND_COLORS.amber,
+  successText: '#9ADBD0',
 };
 
 export const LIGHT_COLORS = {
@@ -55,6 +56,7 @@ export const LIGHT_COLORS = {
   warning: BRAND_COLORS.amber,
   onWarning: BRAND_COLORS.midnight,
   warningText: '#8A5A00',
+  successText: '#1F7A63',
 };
 
 /** Returns the six-digit `hexColor` with an `opacity` from 0 to 1. */

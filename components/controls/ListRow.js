@@ -23,6 +23,7 @@ const ListRow = ({
   titleColor = 'text',
   detailColor = 'secondaryText',
   titleLineCount = 2,
+  detailLineCount = 2,
   style,
   ...focusProps
 }) => {
@@ -50,7 +51,11 @@ const ListRow = ({
                 {title}
               </ThemedText>
               {Boolean(detail) && (
-                <ThemedText variant="caption" color={getColor(detailColor)} numberOfLines={2}>
+                <ThemedText
+                  variant="caption"
+                  color={getColor(detailColor)}
+                  numberOfLines={detailLineCount}
+                >
                   {detail}
                 </ThemedText>
               )}

@@ -14,6 +14,7 @@ import { createNetworkStandIn } from '../../dev/standIns/createNetworkStandIn';
 import { createNodeAppFiles } from '../../dev/standIns/createNodeAppFiles';
 import { createNodeDatabase } from '../../dev/standIns/createNodeDatabase';
 import { createNodeStorage } from '../../dev/standIns/createNodeStorage';
+import { createSystemInfoStandIn } from '../../dev/standIns/createSystemInfoStandIn';
 import { redirectToFakes } from '../../dev/standIns/redirectToFakes';
 import { createDeviceRemote } from '../../device/createDeviceRemote';
 import { createFocusStandIn } from './createFocusStandIn';
@@ -59,6 +60,7 @@ export const createTestDevice = async ({ files } = {}) => {
     settingsStore: createMemoryKeyValueStore(),
     sharing: { shareText: jest.fn(async () => {}) },
     storage,
+    systemInfo: createSystemInfoStandIn(),
     video: createTestVideo(),
   };
 
