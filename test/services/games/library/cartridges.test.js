@@ -114,3 +114,20 @@ describe('the id, on which saves are keyed,', () => {
     expect(newIds).toEqual([expect.not.stringMatching(oldIds[0])]);
   });
 });
+
+test('a listing without sizes, as the system picker gives, yields the same games', async () => {
+  await library.drive.writeFiles({ 'Browsed/A.nes': buildNesRom(), 'Picked/A.nes': buildNesRom() });
+  const source = await library.scanLocation(`${library.drive.location}/Browsed`, 'games');
+  const { listDirectory } = library.storage;
+  library.storage.listDirectory = async (location) =>
+    (await listDirectory(location)).map((entry) => ({
+      ...entry,
+      sizeBytes: null,
+      modifiedMs: null,
+    }));
+  const [{ id }] = await library.listGames();
+  await library.service.removeSource(source.id);
+  await library.scanLocation(`${library.drive.location}/Picked`, 'games');
+
+  expect(await library.listGames()).toMatchObject([{ id, sourceLabel: 'Picked' }]);
+});
