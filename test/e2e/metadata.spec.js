@@ -16,8 +16,7 @@ test.describe('on a TV', () => {
 
   test('a key is read from the drive, and a match is fixed with the remote', async ({ page }) => {
     await addSampleVideos(page);
-    await moveFocusTo(page, /^A Map of Rain/, 'ArrowDown');
-    await pressKeys(page, 'Enter');
+    await activate(page, /^Broken Reel/);
     await activate(page, 'Fix Match', 'ArrowRight');
     await activate(page, 'Add a key');
     await moveFocusTo(page, 'Test', 'ArrowDown');

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import i18next from 'i18next';
 
 import { DAY_MS } from '../../../services/media/runMatching';
@@ -167,6 +168,18 @@ describe('requests', () => {
     await app.scanFiles(MANY_FILMS);
 
     expect(app.takeApiPaths().length).toBeLessThan(10);
+  });
+
+  test('resume by themselves after a 429', async () => {
+    app.fakes.tmdb.setFailure({
+      status: 429,
+      headers: { 'Retry-After': '1' },
+      pathPattern: /search/,
+    });
+    expect(await matchFiles([FILM])).toMatchObject({ matchStatus: 'unmatched' });
+
+    app.fakes.tmdb.setFailure(null);
+    await waitFor(async () => expect((await app.getFirstTitle()).matchStatus).toBe('matched'));
   });
 
   test('that are rejected tell the user to check the key', async () => {
