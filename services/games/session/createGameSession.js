@@ -31,7 +31,8 @@ const INITIAL_STATE = {
 
 /**
  * Plays one game on one game page. Once the game runs, `store` also has `game`, `stateCore` and the
- * result of the page's `start`. Actions run in order and report their own failures, except `quit`.
+ * result of the page's `start`. Actions run in order and report their own failures, except
+ * `saveBeforeQuit`.
  */
 export const createGameSession = ({ client, adapters, database, toastStore, gameId }) => {
   const store = createStore(() => INITIAL_STATE);

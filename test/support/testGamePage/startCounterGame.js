@@ -18,11 +18,8 @@ const countDiscs = async ([launchFile]) =>
  */
 export const startCounterGame = async ({ parameters, gamepadMonitor, emitEvent }) => {
   const { batterySaveUri, stateUri, options } = parameters;
-  const { kind, files = [] } = parameters.game;
+  const { kind, files } = parameters.game;
   const isCore = kind === 'core';
-  for (const { name, uri } of files) {
-    await readFile(fileURLToPath(uri)).catch(rethrowAs('fileUnreadable', { fileName: name }));
-  }
 
   const game = {
     parameters,
