@@ -12,6 +12,7 @@ import { ROUTES } from './routeNames';
 import { TABS } from './tabs';
 import TvRailItem from './TvRailItem';
 
+const SEARCH_LINK = { route: ROUTES.search, icon: 'search', titleKey: 'search.title' };
 const SETTINGS_LINK = { route: ROUTES.settings, icon: 'settings', titleKey: 'settings.title' };
 
 /** The tabs on a TV. It shows labels while it has focus. */
@@ -69,7 +70,7 @@ const TvRail = ({ currentRoute, onNavigate }) => {
         />
       )}
       <FocusGuide trapFocusUp trapFocusDown trapFocusLeft style={styles.rail}>
-        <View style={styles.spacer} />
+        {renderItem(SEARCH_LINK)}
         <View role="tablist" style={styles.tabs}>
           {TABS.map(renderItem)}
         </View>
@@ -82,7 +83,6 @@ const TvRail = ({ currentRoute, onNavigate }) => {
 const useStyles = createStylesHook(({ metrics }) => ({
   scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   rail: { position: 'absolute', top: metrics.verticalMargin, bottom: 23, left: 30 },
-  spacer: { height: 44 },
   tabs: { flex: 1, gap: 2, paddingTop: 48 },
 }));
 

@@ -3,6 +3,7 @@ import { HOME_SCREENS } from '../screens/home/routes';
 import { MEDIA_SCREENS } from '../screens/media/routes';
 import { MUSIC_SCREENS } from '../screens/music/routes';
 import { RECIPES_SCREENS } from '../screens/recipes/routes';
+import { SEARCH_SCREENS } from '../screens/search/routes';
 import { SETTINGS_SCREENS } from '../screens/settings/routes';
 import { TABS } from './tabs';
 
@@ -13,6 +14,7 @@ const SCREENS = [
   ...GAMES_SCREENS,
   ...RECIPES_SCREENS,
   ...MUSIC_SCREENS,
+  ...SEARCH_SCREENS,
   ...SETTINGS_SCREENS,
 ];
 

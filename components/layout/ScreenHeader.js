@@ -67,11 +67,18 @@ const ScreenHeader = ({ title, subtitle, actions, onBack }) => {
         {isTv ? (
           <TvStatusBar style={styles.statusBar} />
         ) : (
-          <IconButton
-            icon="settings-outline"
-            label={t('settings.title')}
-            onPress={() => navigation.navigate(ROUTES.settings)}
-          />
+          <>
+            <IconButton
+              icon="search-outline"
+              label={t('search.title')}
+              onPress={() => navigation.navigate(ROUTES.search)}
+            />
+            <IconButton
+              icon="settings-outline"
+              label={t('settings.title')}
+              onPress={() => navigation.navigate(ROUTES.settings)}
+            />
+          </>
         )}
       </View>
     </View>

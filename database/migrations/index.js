@@ -5,6 +5,7 @@ import { GAME_SAVES_MIGRATION } from './004-game-saves';
 import { RECIPES_MIGRATION } from './005-recipes';
 import { MUSIC_MIGRATION } from './006-music';
 import { AUDIO_MIGRATION } from './007-audio';
+import { SEARCH_MIGRATION } from './008-search';
 
 /** SQL scripts in order. The script at index n takes `user_version` from n to n + 1. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   RECIPES_MIGRATION,
   MUSIC_MIGRATION,
   AUDIO_MIGRATION,
+  SEARCH_MIGRATION,
 ];

@@ -1,0 +1,3 @@
+const TimeFitScreen = () => null;
+
+export default TimeFitScreen;

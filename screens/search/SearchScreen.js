@@ -1,0 +1,3 @@
+const SearchScreen = () => null;
+
+export default SearchScreen;
