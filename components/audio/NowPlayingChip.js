@@ -21,6 +21,7 @@ const NowPlayingChip = () => {
     nowPlaying && (
       <FocusableView
         label={joinDetails(t('audio.nowPlaying'), nowPlaying.title, nowPlaying.detail)}
+        isLastResort
         style={styles.chip}
         focusedStyle={styles.focused}
         onPress={openNowPlaying}
