@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -8,13 +9,21 @@ const MUSIC_DIRECTORY = path.join(__dirname, '../../assets/music');
 const BURST_SIZE_BYTES = 256 * 1024;
 const BYTES_PER_SECOND = 16_000;
 const DROP_DELAY_MS = 8000;
+const FILE_HEADER_SIZE_BYTES = 32 * 1024;
+const FRAME_SYNC_BYTES = Buffer.from([0xff, 0xfb]);
+
+/** Leaves out the file's header, which states a length that a live stream does not have. */
+const readFrames = async (trackId) => {
+  const bytes = await readFile(path.join(MUSIC_DIRECTORY, `${path.basename(trackId)}.mp3`));
+  return bytes.subarray(bytes.indexOf(FRAME_SYNC_BYTES, FILE_HEADER_SIZE_BYTES));
+};
 
 /** Streams for the radio fake: live/<track>, silent and dropping. Any other path answers 404. */
 export const createRadioStreams = () => {
   const openResponses = new Set();
 
   const streamTrack = async (trackId, response) => {
-    const bytes = await readFile(path.join(MUSIC_DIRECTORY, `${path.basename(trackId)}.mp3`));
+    const bytes = await readFrames(trackId);
     if (response.closed) {
       return;
     }

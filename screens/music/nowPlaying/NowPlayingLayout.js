@@ -9,16 +9,25 @@ import Screen from '../../../components/layout/Screen';
 import ThemedText from '../../../components/ThemedText';
 import { useTheme } from '../../../context/ThemeContext';
 import { usePagePadding } from '../../../hooks/usePagePadding';
-import { applyOpacity } from '../../../styles/colors';
+import { applyOpacity, BRAND_COLORS } from '../../../styles/colors';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../../../styles/metrics';
-import { getTilePalette } from '../../../styles/tilePalettes';
+import { getTilePalette, TILE_PALETTES } from '../../../styles/tilePalettes';
 import NowPlayingPanel from './NowPlayingPanel';
 
 const TV_COVER_SIZE = 290;
 // The height that the header, the text and the controls need, apart from the cover.
 const PHONE_RESERVED_HEIGHTS = { portrait: 440, landscape: 130 };
 const MINIMUM_COVER_SIZE = 140;
+const ORIGINAL_COVER_PALETTE = TILE_PALETTES[6];
+
+/** The colours of a user's own cover are unknown, so it gets the neutral tint. */
+const getTintColor = ({ track, artwork }) => {
+  if (track?.isOriginal) {
+    return ORIGINAL_COVER_PALETTE.midground;
+  }
+  return artwork.image ? BRAND_COLORS.navy : getTilePalette(artwork.seed).midground;
+};
 
 /** The cover above the controls in a portrait window, and beside them in a landscape one. */
 const NowPlayingLayout = ({ nowPlaying }) => {
@@ -26,11 +35,10 @@ const NowPlayingLayout = ({ nowPlaying }) => {
   const { colors, isTv, isLandscape } = useTheme();
   const padding = usePagePadding();
   const styles = useStyles();
-  const tint = getTilePalette(nowPlaying.artwork.seed).midground;
 
   const background = (
     <LinearGradient
-      colors={[applyOpacity(tint, 0.8), applyOpacity(colors.background, 0)]}
+      colors={[applyOpacity(getTintColor(nowPlaying), 0.8), applyOpacity(colors.background, 0)]}
       start={{ x: 0, y: 0 }}
       end={isLandscape ? { x: 0.6, y: 0 } : { x: 0, y: 0.65 }}
       style={StyleSheet.absoluteFill}

@@ -7,6 +7,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { MINUTE_MS, useNow } from '../../../hooks/useNow';
 import { usePlayback } from '../../../queries/audioQueries';
 import { formatDuration } from '../../../utils/formatTime';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const DURATIONS_MIN = [15, 30, 45, 60, 90];
 // Often enough for a label that is rounded to minutes.
@@ -19,15 +20,14 @@ const SleepTimerButton = () => {
   const deadlineMs = usePlayback((state) => state.sleepDeadlineMs);
   const remainingMs = (deadlineMs ?? 0) - useNow(CLOCK_INTERVAL_MS);
   const isRunning = remainingMs > 0;
-  const label = isRunning
-    ? t('audio.sleepRemaining', { duration: formatDuration(remainingMs / 1000) })
-    : t('audio.sleepTimer');
+  const remainingText = isRunning && formatDuration(remainingMs / 1000);
 
   return (
     <>
       <Chip
         icon={isRunning ? 'moon' : 'moon-outline'}
-        label={label}
+        label={remainingText || t('audio.sleepTimer')}
+        aria-label={joinDetails(t('audio.sleepTimer'), remainingText)}
         isSelected={isRunning}
         onPress={() => setIsOpen(true)}
       />
