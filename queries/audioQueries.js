@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import { useIsScreenActive } from '../context/ScreenContext';
 import { useServices } from '../context/ServicesContext';
-import { loadTracks, TRACK_TABLES } from '../services/audio/trackLibrary';
+import { TRACK_TABLES } from '../database/trackRepository';
+import { loadTracks } from '../services/music/loadTracks';
 import { listUpcomingEntries } from '../utils/playQueue';
 import { useDatabaseQuery } from './useDatabaseQuery';
 

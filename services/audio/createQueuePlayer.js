@@ -1,9 +1,10 @@
 import i18next from 'i18next';
 
-import { loadTracks, saveTrackDuration } from './trackLibrary';
+import { saveTrackDuration } from '../../database/trackRepository';
 import { clamp } from '../../utils/clamp';
 import { getImageUri } from '../../utils/getImageUri';
 import { EMPTY_QUEUE, filterQueue, getCurrentTrackId } from '../../utils/playQueue';
+import { loadTracks } from '../music/loadTracks';
 
 // A missing drive fails every track, and a queue can hold 50,000.
 const MAXIMUM_FAILURE_COUNT = 10;

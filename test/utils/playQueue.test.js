@@ -25,20 +25,16 @@ const trackIdsArbitrary = fc.array(fc.constantFrom(...'abcdef'), { minLength: 1,
 const editArbitrary = fc.oneof(
   trackIdsArbitrary.map((trackIds) => (queue) => insertTracksNext(queue, trackIds)),
   trackIdsArbitrary.map((trackIds) => (queue) => appendTracks(queue, trackIds)),
-  fc
-    .tuple(fc.boolean(), fc.nat())
-    .map(
-      ([isShuffled, seed]) =>
-        (queue) =>
-          setQueueShuffled(queue, isShuffled, createRandomGenerator(seed).getFraction),
-    ),
-  fc
-    .tuple(fc.nat(), fc.nat())
-    .map(
-      ([from, to]) =>
-        (queue) =>
-          moveQueueEntry(queue, selectEntryId(queue, from), selectEntryId(queue, to)),
-    ),
+  fc.tuple(fc.boolean(), fc.nat()).map(
+    ([isShuffled, seed]) =>
+      (queue) =>
+        setQueueShuffled(queue, isShuffled, createRandomGenerator(seed).getFraction),
+  ),
+  fc.tuple(fc.nat(), fc.nat()).map(
+    ([from, to]) =>
+      (queue) =>
+        moveQueueEntry(queue, selectEntryId(queue, from), selectEntryId(queue, to)),
+  ),
   fc
     .nat()
     .map(
