@@ -2,8 +2,20 @@ import { Buffer } from 'buffer';
 import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 
+// Detection makes some 30 passes, which takes seconds for a film's subtitles without a JIT.
+const SAMPLE_LENGTH_BYTES = 4096;
+// The sample starts just before the first byte outside ASCII, since only those tell encodings apart.
+const SAMPLE_LEAD_BYTES = 256;
+// chardet's score for valid UTF-8 with few accents. English prose scores higher as Latin-1.
+const VALID_UTF8_CONFIDENCE = 80;
+
+const isValidUtf8 = ({ name, confidence }) =>
+  name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE;
+
 /** Decodes a text file in whichever encoding it was saved, and drops its byte order mark. */
 export const decodeText = (bytes) => {
-  const match = analyse(bytes).find(({ name }) => iconv.encodingExists(name));
+  const offset = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - SAMPLE_LEAD_BYTES);
+  const matches = analyse(bytes.subarray(offset, offset + SAMPLE_LENGTH_BYTES));
+  const match = matches.find(isValidUtf8) ?? matches.find(({ name }) => iconv.encodingExists(name));
   return iconv.decode(Buffer.from(bytes), match?.name ?? 'utf-8');
 };

@@ -46,7 +46,9 @@ const removeMarkup = (text) => {
 
 /** Returns the cues of a SubRip or WebVTT file as `[{ startMs, endMs, text }]`, by start time. */
 export const parseSubtitles = (bytes) => {
-  const text = trimLines(decodeText(bytes).split(LINE_BREAK_PATTERN)).join('\n');
+  // An interrupted download leaves NUL padding.
+  const lines = decodeText(bytes).replaceAll('\0', '').split(LINE_BREAK_PATTERN);
+  const text = trimLines(lines).join('\n');
   return new SrtParser()
     .fromSrt(toStrictSrt(text))
     .map((cue) => ({

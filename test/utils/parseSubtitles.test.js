@@ -23,6 +23,7 @@ test.each([
   ['double spacing', SRT.replaceAll('\n', '\n\n')],
   ['no blank lines', SRT.replace('\n\n', '\n')],
   ['no final line break', SRT.trimEnd()],
+  ['NUL padding', `${SRT}\0\0\0\0`],
   ['padded lines', SRT.replaceAll('\n', ' \t\n ')],
   ['no cue numbers', SRT.replace(/^\d\n/gm, '')],
   ['full stops in times', SRT.replaceAll(',', '.')],
