@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { useServices } from '../context/ServicesContext';
 import {
@@ -87,3 +88,7 @@ export const useShuffleAll = () => {
     },
   }).mutate;
 };
+
+/** Returns `{ readCount, totalCount }` while tags are being read, and otherwise null. */
+export const useTagProgress = () =>
+  useStore(useServices().music.tagStore, (state) => state.progress);

@@ -25,9 +25,9 @@ export const MUSIC_MIGRATION = `
     directory_id TEXT NOT NULL,
     title TEXT NOT NULL,
     artist TEXT NOT NULL,
-    -- The album tag in comparable form, or empty without one.
+    -- album_title in comparable form; empty until the tags are read.
     album_key TEXT NOT NULL DEFAULT '',
-    album_title TEXT NOT NULL,
+    album_title TEXT,
     album_artist TEXT,
     -- The name under Artists: the album's artist, or the track's own on a compilation.
     listed_artist TEXT NOT NULL,

@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+
+import { parseBuffer } from 'music-metadata';
 
 import { MAX_ALBUM_BYTES, SCORES } from '../../scripts/album/album';
 import { performScore } from '../../scripts/album/performance';
@@ -15,13 +16,8 @@ const MUSIC_PATHS = listAssetPaths('music');
 MUSIC_PATHS.forEach((filePath) => jest.doMock(filePath, () => filePath));
 const { ORIGINAL_ALBUM } = require('../../services/music/originalAlbum');
 
-const METADATA_BY_PATH = JSON.parse(
-  execFileSync(process.execPath, [
-    path.join(__dirname, 'printMetadata.mjs'),
-    ...ORIGINAL_ALBUM.tracks.map((track) => track.asset),
-    ...listAssetPaths('sounds'),
-  ]),
-);
+const readMetadata = (filePath) =>
+  parseBuffer(new Uint8Array(readFileSync(filePath)), 'audio/mpeg', { duration: true });
 
 test('the album lists every score in order, with the duration of its performance', () => {
   expect(ORIGINAL_ALBUM.tracks).toMatchObject(
@@ -40,8 +36,8 @@ test('the album is within its size limit', () => {
 });
 
 describe.each(ORIGINAL_ALBUM.tracks)('the file of $title', (track) => {
-  test('has the listed tags', () => {
-    expect(METADATA_BY_PATH[track.asset].common).toMatchObject({
+  test('has the listed tags', async () => {
+    expect((await readMetadata(track.asset)).common).toMatchObject({
       title: track.title,
       artist: ORIGINAL_ALBUM.artist,
       album: ORIGINAL_ALBUM.title,
@@ -51,12 +47,12 @@ describe.each(ORIGINAL_ALBUM.tracks)('the file of $title', (track) => {
     });
   });
 
-  test('has the listed duration', () => {
-    expect(METADATA_BY_PATH[track.asset].format.duration).toBeCloseTo(track.durationSec, 0);
+  test('has the listed duration', async () => {
+    expect((await readMetadata(track.asset)).format.duration).toBeCloseTo(track.durationSec, 0);
   });
 
-  test('embeds a front cover', () => {
-    const { common } = METADATA_BY_PATH[track.asset];
+  test('embeds a front cover', async () => {
+    const { common } = await readMetadata(track.asset);
     expect(common.picture).toMatchObject([{ format: 'image/jpeg', type: 'Cover (front)' }]);
   });
 });
@@ -64,7 +60,7 @@ describe.each(ORIGINAL_ALBUM.tracks)('the file of $title', (track) => {
 test.each([
   ['timer-alarm.mp3', 3],
   ['silence.mp3', 0.5],
-])('%s lasts %d s', (fileName, durationSec) => {
-  const { format } = METADATA_BY_PATH[getAssetPath('sounds', fileName)];
+])('%s lasts %d s', async (fileName, durationSec) => {
+  const { format } = await readMetadata(getAssetPath('sounds', fileName));
   expect(Math.abs(format.duration - durationSec)).toBeLessThan(0.1);
 });

@@ -14,6 +14,7 @@ import AlbumSection from './AlbumSection';
 import ArtistRow from './ArtistRow';
 import DirectoryRow from './DirectoryRow';
 import RowSection from './RowSection';
+import TagProgress from './TagProgress';
 
 const SECTIONS = {
   albums: { labelKey: 'music.albums', countKey: 'music.albumCount' },
@@ -55,6 +56,7 @@ const MusicScreen = () => {
         ))}
         {isTv && !isRadio && <Chip {...shuffleProps} />}
       </ChipRow>
+      {!isRadio && <TagProgress />}
       {section === 'albums' && <AlbumSection countQuery={countQuery} />}
       {section === 'artists' && <RowSection countQuery={countQuery} Row={ArtistRow} />}
       {section === 'directories' && <RowSection countQuery={countQuery} Row={DirectoryRow} />}

@@ -1,0 +1,114 @@
+import { TRACK_SOURCE_JOIN } from './trackRepository';
+
+export const MUSIC_SCAN_TABLES = ['tracks', 'albums'];
+
+const PENDING_TRACKS = `FROM tracks INDEXED BY tracks_with_pending_tags ${TRACK_SOURCE_JOIN}
+  WHERE are_tags_pending AND file_id > ? AND tracks.is_present AND is_reachable`;
+
+const serializeRows = (rows, fields) =>
+  JSON.stringify(rows.map((row) => fields.map((field) => row[field])));
+
+/**
+ * Lists `tracks` under the `albums` that their paths suggest, until their tags are read. A changed
+ * file keeps its old tags meanwhile.
+ */
+export const savePathTracks = async (transaction, albums, tracks) => {
+  await transaction.run(
+    `INSERT INTO albums (id, title, sort_title, artist, year, is_cover_pending)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, 0 FROM json_each(?)
+     WHERE true ON CONFLICT DO NOTHING`,
+    [serializeRows(albums, ['id', 'title', 'sortTitle', 'artist', 'year'])],
+  );
+  await transaction.run(
+    `INSERT INTO tracks (file_id, album_id, directory_id, title, artist, listed_artist,
+       listed_artist_key, disc_number, track_number, sort_name)
+     SELECT value ->> 0, value ->> 1, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
+       value ->> 5, value ->> 6, value ->> 7, value ->> 8 FROM json_each(?)
+     WHERE true ON CONFLICT DO UPDATE SET are_tags_pending = 1`,
+    [
+      serializeRows(tracks, [
+        'fileId',
+        'albumId',
+        'title',
+        'artist',
+        'listedArtist',
+        'listedArtistKey',
+        'discNumber',
+        'trackNumber',
+        'sortName',
+      ]),
+    ],
+  );
+};
+
+export const countPendingTracks = async (database, afterFileId) =>
+  (await database.getFirst(`SELECT count(*) AS count ${PENDING_TRACKS}`, [afterFileId])).count;
+
+/** Lists reachable tracks whose tags have not been read, by ascending `fileId`. */
+export const listPendingTracks = async (database, afterFileId, limit) => {
+  const rows = await database.getAll(
+    `SELECT file_id AS fileId, directory_id AS directoryId, album_id AS albumId, directory, name,
+       location, size_bytes AS sizeBytes, source_id AS id, path, label
+     ${PENDING_TRACKS} ORDER BY file_id LIMIT ?`,
+    [afterFileId, limit],
+  );
+  return rows.map(({ id, path, label, ...file }) => ({ ...file, source: { id, path, label } }));
+};
+
+export const saveTags = (transaction, tracks) =>
+  transaction.run(
+    `UPDATE tracks SET title = value ->> 1, artist = value ->> 2, album_title = value ->> 3,
+       album_key = value ->> 4, album_artist = value ->> 5, year = value ->> 6,
+       disc_number = value ->> 7, track_number = value ->> 8, duration_sec = value ->> 9,
+       are_tags_pending = 0
+     FROM json_each(?) WHERE file_id = value ->> 0`,
+    [
+      serializeRows(tracks, [
+        'fileId',
+        'title',
+        'artist',
+        'albumTitle',
+        'albumKey',
+        'albumArtist',
+        'year',
+        'discNumber',
+        'trackNumber',
+        'durationSec',
+      ]),
+    ],
+  );
+
+/** Lists the present tracks that share a directory and an album title with one of `tracks`. */
+export const listAlbumCandidates = (transaction, tracks) =>
+  transaction.getAll(
+    `SELECT file_id AS fileId, directory_id AS directoryId, album_id AS albumId, artist, year,
+       album_key AS albumKey, album_title AS albumTitle, album_artist AS albumArtist,
+       track_number AS trackNumber, play_order AS playOrder
+     FROM tracks INDEXED BY tracks_by_directory WHERE is_present
+       AND (directory_id, album_key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))
+     ORDER BY play_order, file_id`,
+    [serializeRows(tracks, ['directoryId', 'albumKey'])],
+  );
+
+/** Saves `albums` from groupAlbums, and deletes each of `previousAlbumIds` that is left empty. */
+export const saveAlbums = async (transaction, albums, previousAlbumIds) => {
+  await transaction.run(
+    `INSERT INTO albums (id, title, sort_title, artist, year)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)
+     WHERE true ON CONFLICT DO UPDATE SET title = excluded.title, sort_title = excluded.sort_title,
+       artist = excluded.artist, year = excluded.year, is_cover_pending = 1`,
+    [serializeRows(albums, ['id', 'title', 'sortTitle', 'artist', 'year'])],
+  );
+  const tracks = albums.flatMap(({ id, tracks }) => tracks.map((track) => ({ ...track, id })));
+  await transaction.run(
+    `UPDATE tracks SET album_id = value ->> 1, listed_artist = value ->> 2,
+       listed_artist_key = value ->> 3
+     FROM json_each(?) WHERE file_id = value ->> 0`,
+    [serializeRows(tracks, ['fileId', 'id', 'listedArtist', 'listedArtistKey'])],
+  );
+  await transaction.run(
+    `DELETE FROM albums WHERE id IN (SELECT value FROM json_each(?))
+       AND NOT EXISTS (SELECT 1 FROM tracks WHERE album_id = albums.id)`,
+    [JSON.stringify(previousAlbumIds)],
+  );
+};
