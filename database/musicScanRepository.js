@@ -99,7 +99,9 @@ export const saveAlbums = async (transaction, albums, previousAlbumIds) => {
        artist = excluded.artist, year = excluded.year, is_cover_pending = 1`,
     [serializeRows(albums, ['id', 'title', 'sortTitle', 'artist', 'year'])],
   );
-  const tracks = albums.flatMap(({ id, tracks }) => tracks.map((track) => ({ ...track, id })));
+  const tracks = albums.flatMap((album) =>
+    album.tracks.map((track) => ({ ...track, id: album.id })),
+  );
   await transaction.run(
     `UPDATE tracks SET album_id = value ->> 1, listed_artist = value ->> 2,
        listed_artist_key = value ->> 3
