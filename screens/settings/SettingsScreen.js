@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import ChoiceRow from '../../components/controls/ChoiceRow';
 import ListRow from '../../components/controls/ListRow';
 import SwitchRow from '../../components/controls/SwitchRow';
 import PageScrollView from '../../components/layout/PageScrollView';
 import Screen from '../../components/layout/Screen';
-import { useTheme } from '../../context/ThemeContext';
+import { useAdapters } from '../../context/AdaptersContext';
 import { useSetting } from '../../hooks/useSetting';
 import { ROUTES } from '../../navigation/routeNames';
+import AppearanceSection from './AppearanceSection';
 import SettingsSection from './SettingsSection';
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { isTv } = useTheme();
-  const [layout, setLayout] = useSetting('layout');
-  const [appearance, setAppearance] = useSetting('appearance');
+  const { appVersion } = useAdapters().systemInfo;
   const [autoplayNext, setAutoplayNext] = useSetting('autoplayNext');
 
   const getLinkProps = (route) => ({
@@ -62,40 +60,16 @@ const SettingsScreen = ({ navigation }) => {
             onChange={setAutoplayNext}
           />
         </SettingsSection>
-        <SettingsSection title={t('settings.appearanceSection')}>
-          <ChoiceRow
-            title={t('settings.layout')}
-            icon="tv-outline"
-            choices={[
-              {
-                value: 'automatic',
-                title: t('settings.layoutAutomatic'),
-                detail: t('settings.layoutAutomaticDetail'),
-              },
-              { value: 'tv', title: t('settings.layoutTv'), detail: t('settings.layoutTvDetail') },
-              {
-                value: 'phone',
-                title: t('settings.layoutPhone'),
-                detail: t('settings.layoutPhoneDetail'),
-              },
-            ]}
-            value={layout}
-            onChange={setLayout}
-          />
-          {!isTv && (
-            <ChoiceRow
-              title={t('settings.theme')}
-              icon="contrast-outline"
-              choices={[
-                { value: 'system', title: t('settings.themeSystem') },
-                { value: 'light', title: t('settings.themeLight') },
-                { value: 'dark', title: t('settings.themeDark') },
-              ]}
-              value={appearance}
-              onChange={setAppearance}
-            />
-          )}
-        </SettingsSection>
+<AppearanceSection />
+<SettingsSection title={t('settings.deviceSection')}>
+<ListRow title={t('storage.title')} detail={t('settings.storageDetail')} icon="server-outline" {...getLinkProps(ROUTES.storage)} />
+<ListRow title={t('settings.backup')} detail={t('settings.backupDetail')} icon="archive-outline" {...getLinkProps(ROUTES.backup)} />
+<ListRow title={t('systemCheck.title')} detail={t('settings.systemCheckDetail')} icon="pulse-outline" {...getLinkProps(ROUTES.systemCheck)} />
+</SettingsSection>
+<SettingsSection title={t('about.appName')}>
+<ListRow title={t('privacy.title')} detail={t('settings.privacyDetail')} icon="shield-checkmark-outline" {...getLinkProps(ROUTES.privacy)} />
+<ListRow title={t('about.title')} detail={t('about.version', { version: appVersion })} icon="information-circle-outline" {...getLinkProps(ROUTES.about)} />
+</SettingsSection>
       </PageScrollView>
     </Screen>
   );
