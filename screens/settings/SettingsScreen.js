@@ -60,16 +60,41 @@ const SettingsScreen = ({ navigation }) => {
             onChange={setAutoplayNext}
           />
         </SettingsSection>
-<AppearanceSection />
-<SettingsSection title={t('settings.deviceSection')}>
-<ListRow title={t('storage.title')} detail={t('settings.storageDetail')} icon="server-outline" {...getLinkProps(ROUTES.storage)} />
-<ListRow title={t('settings.backup')} detail={t('settings.backupDetail')} icon="archive-outline" {...getLinkProps(ROUTES.backup)} />
-<ListRow title={t('systemCheck.title')} detail={t('settings.systemCheckDetail')} icon="pulse-outline" {...getLinkProps(ROUTES.systemCheck)} />
-</SettingsSection>
-<SettingsSection title={t('about.appName')}>
-<ListRow title={t('privacy.title')} detail={t('settings.privacyDetail')} icon="shield-checkmark-outline" {...getLinkProps(ROUTES.privacy)} />
-<ListRow title={t('about.title')} detail={t('about.version', { version: appVersion })} icon="information-circle-outline" {...getLinkProps(ROUTES.about)} />
-</SettingsSection>
+        <AppearanceSection />
+        <SettingsSection title={t('settings.deviceSection')}>
+          <ListRow
+            title={t('storage.title')}
+            detail={t('settings.storageDetail')}
+            icon="server-outline"
+            {...getLinkProps(ROUTES.storage)}
+          />
+          <ListRow
+            title={t('settings.backup')}
+            detail={t('settings.backupDetail')}
+            icon="archive-outline"
+            {...getLinkProps(ROUTES.backup)}
+          />
+          <ListRow
+            title={t('systemCheck.title')}
+            detail={t('settings.systemCheckDetail')}
+            icon="pulse-outline"
+            {...getLinkProps(ROUTES.systemCheck)}
+          />
+        </SettingsSection>
+        <SettingsSection title={t('about.appName')}>
+          <ListRow
+            title={t('privacy.title')}
+            detail={t('settings.privacyDetail')}
+            icon="shield-checkmark-outline"
+            {...getLinkProps(ROUTES.privacy)}
+          />
+          <ListRow
+            title={t('about.title')}
+            detail={t('about.version', { version: appVersion })}
+            icon="information-circle-outline"
+            {...getLinkProps(ROUTES.about)}
+          />
+        </SettingsSection>
       </PageScrollView>
     </Screen>
   );

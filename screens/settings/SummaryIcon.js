@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import Icon from '../../components/Icon';
-import { applyOpacity } from '../../styles/colors';
 import { useTheme } from '../../context/ThemeContext';
+import { applyOpacity } from '../../styles/colors';
 import { createStylesHook } from '../../styles/createStylesHook';
 import { RADII } from '../../styles/metrics';
 
