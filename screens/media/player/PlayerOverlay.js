@@ -61,7 +61,7 @@ const PlayerOverlay = ({ session, item, onPlayNext, onLeave }) => {
         isPreferred
         label={isTv ? pauseLabel : controlsLabel}
         pressedScale={1}
-        style={StyleSheet.absoluteFill}
+        style={styles.picture}
         onPress={isTv ? session.togglePause : controls.toggle}
       >
         {(isFocused) =>
@@ -105,6 +105,8 @@ const PlayerOverlay = ({ session, item, onPlayNext, onLeave }) => {
 };
 
 const styles = StyleSheet.create({
+  // Outside TV mode, Android tints the focused view. At an opacity of 0, TalkBack would skip it.
+  picture: { position: 'absolute', inset: 0, opacity: 0.01 },
   spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
 
