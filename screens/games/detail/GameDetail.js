@@ -46,17 +46,18 @@ const GameDetail = ({ game, core, states }) => {
       isInFooter: true,
       onPress: () => launchGame(),
     },
-    !game.isOriginal && {
-      key: 'settings',
-      label: t('gameSettings.title'),
-      icon: 'options-outline',
-      onPress: () => setOpenSheet('settings'),
-    },
     copies.length > 0 && {
       key: 'copies',
       label: t('saves.copies'),
       icon: 'time-outline',
       onPress: () => setOpenSheet('copies'),
+    },
+    !game.isOriginal && {
+      key: 'settings',
+      label: t('gameSettings.title'),
+      icon: 'options-outline',
+      isIconOnly: true,
+      onPress: () => setOpenSheet('settings'),
     },
   ];
 

@@ -47,6 +47,23 @@ test('the screen stays awake until the game is paused', async () => {
   expect(screen.UNSAFE_queryByType(KeepAwake)).toBeNull();
 });
 
+test('starting a game pauses the music', async () => {
+  const device = await openGame();
+  const { player } = device.adapters.audio;
+  await pressBack();
+  await press('Music');
+  await press(/Original Music/);
+  await press('Play');
+  await waitFor(() => expect(player.state).toBe('playing'));
+  await pressBack();
+  await press('Games');
+  await press(/^Star Hop/);
+
+  await play(device);
+
+  expect(player.state).not.toBe('playing');
+});
+
 test('Game Detail shows when the game was last played', async () => {
   const device = await openGame();
   expect(screen.getByText(/SNES · Not played yet/)).toBeOnTheScreen();
