@@ -65,7 +65,7 @@ export const updateCover = async (context, track, readCover) => {
   return cover !== null;
 };
 
-/** Deletes the covers that were saved from tags. They are read again after the next scan. */
+/** Deletes the covers that were saved from tags. The next pass over the tags reads them again. */
 export const clearCoverCache = async ({ database, appFiles }) => {
   await resetSavedCovers(database);
   await appFiles.remove(COVER_DIRECTORY);

@@ -31,7 +31,7 @@ export const createMusicServices = ({ adapters, database, toastStore }) => {
     tagStore,
     scanHandler: createMusicScanHandler({ onScanCompleted: requestTags }),
     waitForTags: () => runQueue.onIdle(),
-    clearCovers: () => clearCoverCache(context),
+    clearCovers: () => clearCoverCache(context).then(requestTags),
     start: requestTags,
     stop: () => {
       controller.abort();

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import Illustration from '../../../components/artwork/Illustration';
 import FocusGroup from '../../../components/focus/FocusGroup';
+import HiddenGamePage from '../../../components/games/HiddenGamePage';
 import PageScrollView from '../../../components/layout/PageScrollView';
 import Screen from '../../../components/layout/Screen';
 import StatusView from '../../../components/status/StatusView';
 import ThemedText from '../../../components/ThemedText';
-import { useAdapters } from '../../../context/AdaptersContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useGamePage } from '../../../hooks/useGamePage';
 import { useToast } from '../../../hooks/useToast';
@@ -24,7 +24,6 @@ const ALL_DIRECTIONS = ['up', 'down', 'left', 'right'];
 /** Only a WebView can tell gamepads apart, so this holds a game page with no game. */
 const ControllerSettings = ({ portHints, onRetry }) => {
   const { t } = useTranslation();
-  const { GameView } = useAdapters();
   const { isTv, toDp } = useTheme();
   const { showToast, showError } = useToast();
   const styles = useStyles();
@@ -58,7 +57,7 @@ const ControllerSettings = ({ portHints, onRetry }) => {
 
   return (
     <>
-      <GameView {...page.viewProps} style={styles.hiddenPage} />
+      <HiddenGamePage page={page} />
       <Screen title={t('controllers.title')}>
         <PageScrollView contentStyle={styles.content}>
           <FocusGroup trappedDirections={ALL_DIRECTIONS} style={styles.rows}>
@@ -83,8 +82,6 @@ const ControllerSettings = ({ portHints, onRetry }) => {
 };
 
 const useStyles = createStylesHook(({ isTv }) => ({
-  // A WebView with no area draws no frames, and the page polls gamepads once a frame.
-  hiddenPage: { position: 'absolute', width: 2, height: 2 },
   content: isTv ? { flexDirection: 'row', alignItems: 'flex-start', gap: 56 } : { gap: 24 },
   rows: isTv ? { flex: 3 } : {},
   help: { alignItems: 'center', gap: 8, ...(isTv && { flex: 2, paddingTop: 16 }) },
