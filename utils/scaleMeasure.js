@@ -22,8 +22,10 @@ const WORD_AMOUNT_PREFIX_PATTERN = /^$|\b(?:of|about) $/i;
 const RANGE_PREFIX_PATTERN = createPattern(String.raw`^ ?(?:${DASH}{1,2}|~|to|or) ?$`);
 // A range with a unit on each side, a second unit, or an addition: "1 cup/240ml", "1 cup plus 2".
 const CONTINUATION_PREFIX_PATTERN = createPattern(
-  String.raw`^[a-z., ]{0,30}(?:${DASH}|[/|=+&~]|\b(?:to|or|plus|and|about|and [a-z]+ of)) ?$|^ ?${UNIT},? ?$|\bdissolved in $`,
+  String.raw`^[a-z., ]{0,30}(?:${DASH}|[/|=+&~]|\b(?:to|or|plus|and|about|and [a-z]+ of)) ?$|\bdissolved in $`,
 );
+const UNIT_PREFIX_PATTERN = createPattern(`^ ?${UNIT},? ?$`);
+const LEADING_UNIT_PATTERN = createPattern(`^ ?${UNIT}`);
 const BRACKET_PREFIX_PATTERN = createPattern(String.raw`[([] ?(?:${APPROXIMATION} ?)?$`);
 const BARE_BRACKET_PREFIX_PATTERN = /^ ?[([] ?$/;
 const CONTAINER_PATTERN = createPattern(CONTAINER);
@@ -55,7 +57,7 @@ const isFirstAmount = ({ isWord, prefix }, previousNumber) => {
 
 /** Whether a number in brackets is the size of each item, as in "2 (400g) tins", or their total. */
 const isItemSize = ({ prefix, suffix }, count) =>
-  CONTAINER_PATTERN.test(prefix) ||
+  (CONTAINER_PATTERN.test(prefix) && !LEADING_UNIT_PATTERN.test(prefix)) ||
   (BARE_BRACKET_PREFIX_PATTERN.test(prefix) &&
     (count.value === 1 || NOUN_AFTER_BRACKET_PATTERN.test(suffix)));
 
@@ -68,6 +70,10 @@ const isContinuation = (number, amount) => {
   const { prefix, suffix } = number;
   if (RANGE_PREFIX_PATTERN.test(prefix)) {
     return !isPackSize(number, amount);
+  }
+  // "1 lb 2 oz" is one amount, and "1 lb 80/20 mince" is not.
+  if (UNIT_PREFIX_PATTERN.test(prefix)) {
+    return LEADING_UNIT_PATTERN.test(suffix);
   }
   const isCutSize = SIZE_SUFFIX_PATTERN.test(suffix) && !SIZE_SUFFIX_PATTERN.test(amount.suffix);
   if (isCutSize || PER_ITEM_SUFFIX_PATTERN.test(suffix)) {

@@ -2,6 +2,7 @@ import express from 'express';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getComparableTitle } from '../../utils/titleKeys';
 import { drawDish } from './mealDb/drawDish';
 import { INVENTED_MEALS } from './mealDb/inventedMeals';
 
@@ -31,7 +32,7 @@ export const createMealDbFake = () => {
   const endpoints = {
     'search.php': ({ f, s = '' }) =>
       f
-        ? meals.filter(({ strMeal }) => strMeal.toLowerCase().startsWith(f))
+        ? meals.filter(({ strMeal }) => getComparableTitle(strMeal).startsWith(f))
         : meals
             .filter(({ strMeal }) => strMeal.toLowerCase().includes(s.toLowerCase()))
             .slice(0, SEARCH_RESULT_LIMIT),

@@ -26,6 +26,7 @@ const DOUBLED_BY_KIND = {
   },
   'a second unit': {
     '175g/6oz': '350g/12oz',
+    '400g can (14oz)': '800g can (28oz)',
     '650g/1lb 7 oz': '1300g/2lb 14 oz',
     '8 ounces (230 grams)': '16 ounces (460 grams)',
     '4 (650g)': '8 (1300g)',
@@ -57,6 +58,7 @@ const DOUBLED_BY_KIND = {
     '250ml (40°C)': '500ml (40°C)',
     '1 cup (105-115F)': '2 cup (105-115F)',
     '200g (70%)': '400g (70%)',
+    '1 lb 80/20': '2 lb 80/20',
     '1 tbsp, soaked 10 minutes': '2 tbsp, soaked 10 minutes',
   },
 };

@@ -4,6 +4,9 @@ import { normalizeFoodName } from './ingredientNames';
 import { isOpenMeasure } from './servings';
 
 const TERM_SEPARATOR = ' + ';
+// "1 chopped" and "2 finely sliced" are three to buy.
+const PREPARATION_PATTERN =
+  /,? (?:and|beaten|chopped|coarsely|crushed|diced|finely|grated|melted|minced|peeled|roughly|sliced|softened|thinly)\b/gi;
 
 // Each spelling is [dimension, size in the dimension's smallest unit].
 const UNITS = new Map(
@@ -27,11 +30,12 @@ const parseTerm = (term) => {
   if (numbers.length !== 1 || numbers[0].start > 0 || !scaleMeasure(term, 1).hasQuantity) {
     return null;
   }
-  const unitText = term.slice(numbers[0].end);
+  const suffix = term.slice(numbers[0].end);
+  const unitText = suffix.replace(PREPARATION_PATTERN, '');
   // A single letter keeps its case, because "T" and "t" are different spoons.
   const unitName = /^ ?t$/i.test(unitText) ? unitText.trim() : normalizeFoodName(unitText);
   const { dimension, size } = UNITS.get(unitName) ?? { dimension: `other ${unitName}`, size: 1 };
-  return { value: numbers[0].value, unitText, dimension, size };
+  return { value: numbers[0].value, suffix, unitText, dimension, size };
 };
 
 /** Returns the one term that equals both, or null when there is none. */
@@ -50,7 +54,8 @@ const addTerms = (firstTerm, secondTerm) => {
   const [{ size, unitText }] = [first, second].sort(
     (left, right) => left.size - right.size || right.value - left.value,
   );
-  return formatAmount((first.value * first.size + second.value * second.size) / size) + unitText;
+  const total = (first.value * first.size + second.value * second.size) / size;
+  return formatAmount(total) + (first.suffix === second.suffix ? first.suffix : unitText);
 };
 
 const splitTerms = (quantityText) => quantityText.split(TERM_SEPARATOR).filter(Boolean);

@@ -5,7 +5,8 @@ const MAXIMUM_STEP_LENGTH = 300;
 const MAXIMUM_HEADING_LENGTH = 40;
 const MAXIMUM_HEADING_COUNT = 2;
 
-const INVISIBLE_PATTERN = /[\u200b-\u200d\ufeff]/g;
+// Zero-width characters, and Markdown's bold.
+const MARKUP_PATTERN = /[\u200b-\u200d\ufeff]|\*\*/g;
 const MARK_PATTERN = /^[▢□☐•·*.\s–-]+/;
 const STEP_LABEL_PATTERN = /^(?:step ?\d+\b[ .:)–-]*|\d{1,2}(?:[.)](?!\d) ?|$))/i;
 // "3 Sift the flour" is numbered, but "1 Cup cashews" and "2 eggs" are amounts.
@@ -15,7 +16,7 @@ const SENTENCE_END_PATTERN = /[.!?][)"”]?$/;
 
 const cleanLine = (line) =>
   line
-    .replace(INVISIBLE_PATTERN, '')
+    .replace(MARKUP_PATTERN, '')
     .replace(/\s+/g, ' ')
     .replace(MARK_PATTERN, '')
     .trim()

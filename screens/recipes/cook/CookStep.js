@@ -13,6 +13,7 @@ import { createFont } from '../../../styles/typography';
 import { listMentionedIngredients } from '../../../utils/recipes/ingredientNames';
 import IngredientList from '../IngredientList';
 import RecipePicture from '../RecipePicture';
+import StepText from '../StepText';
 
 // A TV cannot scroll the step, so only a short one is set in the largest type.
 const MAXIMUM_SHORT_STEP_LENGTH = 150;
@@ -40,9 +41,7 @@ const CookStep = ({ recipe, step, ingredients }) => {
   if (!isTv) {
     return (
       <PageScrollView contentStyle={styles.page}>
-        <ThemedText aria-live="polite" style={textStyle}>
-          {step}
-        </ThemedText>
+        <StepText step={step} aria-live="polite" style={textStyle} />
         {ingredientSection || picture}
       </PageScrollView>
     );
@@ -50,9 +49,7 @@ const CookStep = ({ recipe, step, ingredients }) => {
   return (
     <View style={[styles.columns, padding.horizontal]}>
       <View style={styles.stepColumn}>
-        <ThemedText aria-live="polite" adjustsFontSizeToFit style={textStyle}>
-          {step}
-        </ThemedText>
+        <StepText step={step} aria-live="polite" adjustsFontSizeToFit style={textStyle} />
       </View>
       {ingredientSection ? (
         <FocusGroup style={styles.ingredientPanel}>

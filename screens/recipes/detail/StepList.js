@@ -9,6 +9,7 @@ import { formatTimerLength } from '../../../components/timers/describeTimer';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { RADII } from '../../../styles/metrics';
 import { findDurations } from '../../../utils/recipes/findDurations';
+import StepText from '../StepText';
 
 const StepRow = ({ step, number, onPress }) => {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ const StepRow = ({ step, number, onPress }) => {
             {number}
           </ThemedText>
           <View style={styles.texts}>
-            <ThemedText color={isFocused ? 'onFocus' : 'text'}>{step}</ThemedText>
+            <StepText step={step} color={isFocused ? 'onFocus' : 'text'} />
             <DurationBadges step={step} />
           </View>
         </>

@@ -6,6 +6,7 @@ describe('splitIntoSteps', () => {
   test.each([
     'step 1\r\nChop.\r\n\r\nSTEP 2\r\nFry.',
     '1. Chop.\n02.Fry.',
+    '* Chop.\n**Fry**.',
     '1)\tChop.\r2) Fry.',
     '1\r\nChop.\r\n2 Fry.',
     'Instructions\n▢\nChop.\n\u200b\n▢ Fry.',
