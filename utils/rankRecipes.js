@@ -1,8 +1,8 @@
-import { canSupply, getIngredientKeys } from './recipes/ingredientNames';
+import { createSupplierIndex, getIngredientKeys } from './recipes/ingredientNames';
 
 /** Returns `matchIngredient(name)`, which gives the name's key and the fridge keys that supply it. */
 const createMatcher = (ingredientNames) => {
-  const fridgeKeyLists = ingredientNames.filter((name) => name.trim()).map(getIngredientKeys);
+  const listSuppliers = createSupplierIndex(ingredientNames.filter((name) => name.trim()));
   // Recipes repeat the same few hundred names, so each is compared with the fridge once.
   const matchesByName = new Map();
 
@@ -10,8 +10,7 @@ const createMatcher = (ingredientNames) => {
     let match = matchesByName.get(name);
     if (!match) {
       const keys = getIngredientKeys(name);
-      const suppliers = fridgeKeyLists.filter((fridgeKeys) => canSupply(fridgeKeys, keys));
-      match = { key: keys[0], fridgeKeys: suppliers.map(([key]) => key) };
+      match = { key: keys[0], fridgeKeys: listSuppliers(keys) };
       matchesByName.set(name, match);
     }
     return match;

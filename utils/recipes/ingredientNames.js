@@ -16,6 +16,8 @@ import {
 
 // The provider has about 1,200 spellings, so this holds them all and still bounds memory.
 const MAXIMUM_CACHE_SIZE = 10_000;
+// No real name is longer, and the work grows with the square of the word count.
+const MAXIMUM_NAME_WORD_COUNT = 12;
 // What follows a comma or stands in brackets is a note: "eggs, beaten".
 const NOTE_PATTERN = /,.*|\([^()]*\)/g;
 
@@ -67,18 +69,32 @@ const generalizeKey = (key) => {
 export const getIngredientKeys = memoize((name) => {
   const fullName = normalizeFoodName(name.replace(NOTE_PATTERN, '').trim() || name.trim());
   const essentialWords = fullName.split(' ').filter((word) => !NEUTRAL_WORDS.has(word));
-  const keys = [resolveAlias(essentialWords.join(' ') || fullName)];
+  const keys = [resolveAlias(essentialWords.slice(-MAXIMUM_NAME_WORD_COUNT).join(' ') || fullName)];
   for (let key = generalizeKey(keys[0]); key !== null; key = generalizeKey(keys.at(-1))) {
     keys.push(resolveAlias(key));
   }
   return keys;
 });
 
-/** Whether an ingredient with `availableKeys` serves where a recipe asks for `requiredKeys`. */
-export const canSupply = (availableKeys, requiredKeys) =>
-  requiredKeys.includes(availableKeys[0]) ||
-  availableKeys.includes(requiredKeys[0]) ||
-  SOURCE_NAMES.get(requiredKeys[0]) === availableKeys[0];
+/**
+ * Returns `listSuppliers(requiredKeys)`: the keys of the `availableNames` that serve for that
+ * ingredient, because they are the same, more general, more specific, or what it is made from.
+ */
+export const createSupplierIndex = (availableNames) => {
+  const availableKeys = new Set();
+  const specificKeysByKey = new Map();
+  for (const [key, ...generalKeys] of availableNames.map(getIngredientKeys)) {
+    availableKeys.add(key);
+    for (const generalKey of generalKeys) {
+      specificKeysByKey.set(generalKey, [...(specificKeysByKey.get(generalKey) ?? []), key]);
+    }
+  }
+  return (requiredKeys) =>
+    requiredKeys
+      .concat(SOURCE_NAMES.get(requiredKeys[0]))
+      .filter((key) => availableKeys.has(key))
+      .concat(specificKeysByKey.get(requiredKeys[0]) ?? []);
+};
 
 /** Returns the elements of `ingredients` that the text of `step` names. */
 export const listMentionedIngredients = (step, ingredients) => {

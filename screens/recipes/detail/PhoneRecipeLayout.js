@@ -18,16 +18,7 @@ import RecipePicture from '../RecipePicture';
 import ServingsStepper from './ServingsStepper';
 import StepList from './StepList';
 
-const PhoneRecipeLayout = ({
-  recipe,
-  ingredients,
-  detailsLine,
-  stepper,
-  cookButton,
-  listButton,
-  favouriteButton,
-  openCookMode,
-}) => {
+const PhoneRecipeLayout = ({ recipe, detail }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
@@ -37,8 +28,12 @@ const PhoneRecipeLayout = ({
     <Screen
       footer={
         <>
-          <PillButton label={t('recipes.addToList')} style={styles.listButton} {...listButton} />
-          <PillButton style={styles.cookButton} {...cookButton} />
+          <PillButton
+            label={t('recipes.addToList')}
+            style={styles.listButton}
+            {...detail.listButton}
+          />
+          <PillButton style={styles.cookButton} {...detail.cookButton} />
         </>
       }
     >
@@ -48,18 +43,18 @@ const PhoneRecipeLayout = ({
           <ThemedText role="heading" variant="hero">
             {recipe.name}
           </ThemedText>
-          <DetailsLine {...detailsLine} />
+          <DetailsLine {...detail.detailsLine} />
           <View style={styles.ingredientHeader}>
             <SectionHeading title={t('recipes.ingredients')} style={styles.ingredientHeading} />
-            <ServingsStepper {...stepper} />
+            <ServingsStepper {...detail.stepper} />
           </View>
-          <IngredientList ingredients={ingredients} />
+          <IngredientList ingredients={detail.ingredients} />
           <SectionHeading title={t('recipes.method')} style={styles.methodHeading} />
-          <StepList steps={recipe.steps} onSelect={openCookMode} />
+          <StepList steps={recipe.steps} onSelect={detail.openCookMode} />
         </View>
         <View style={[styles.floatingButtons, padding.horizontal]}>
           <BackButton variant="floating" />
-          <IconButton variant="floating" {...favouriteButton} />
+          <IconButton variant="floating" {...detail.favouriteButton} />
         </View>
       </FocusScrollView>
     </Screen>

@@ -7,11 +7,11 @@ import { useRecipeDetail } from './useRecipeDetail';
 
 const RecipeDetail = ({ recipe }) => {
   const Layout = useTheme().isTv ? TvRecipeLayout : PhoneRecipeLayout;
-  const { repeatDialog, ...layoutProps } = useRecipeDetail(recipe);
+  const detail = useRecipeDetail(recipe);
   return (
     <>
-      <Layout recipe={recipe} {...layoutProps} />
-      {repeatDialog && <Dialog {...repeatDialog} />}
+      <Layout recipe={recipe} detail={detail} />
+      {detail.repeatDialog && <Dialog {...detail.repeatDialog} />}
     </>
   );
 };

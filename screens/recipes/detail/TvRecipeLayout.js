@@ -21,16 +21,7 @@ import StepList from './StepList';
 const MAXIMUM_HERO_NAME_LENGTH = 28;
 
 /** Ingredients at the left and steps at the right. Each column scrolls by itself. */
-const TvRecipeLayout = ({
-  recipe,
-  ingredients,
-  detailsLine,
-  stepper,
-  cookButton,
-  listButton,
-  favouriteButton,
-  openCookMode,
-}) => {
+const TvRecipeLayout = ({ recipe, detail }) => {
   const { t } = useTranslation();
   const padding = usePagePadding();
   const styles = useStyles();
@@ -43,8 +34,8 @@ const TvRecipeLayout = ({
             contentContainerStyle={[styles.ingredientContent, { paddingBottom: padding.bottom }]}
           >
             <RecipePicture recipe={recipe} style={styles.picture} />
-            <ServingsStepper {...stepper} />
-            <IngredientList ingredients={ingredients} />
+            <ServingsStepper {...detail.stepper} />
+            <IngredientList ingredients={detail.ingredients} />
           </FocusScrollView>
         </FocusGroup>
         <FocusGroup trappedDirections={['down']} style={styles.stepColumn}>
@@ -56,14 +47,14 @@ const TvRecipeLayout = ({
           >
             {recipe.name}
           </ThemedText>
-          <DetailsLine {...detailsLine} />
+          <DetailsLine {...detail.detailsLine} />
           <FocusGroup style={styles.actions}>
-            <PillButton isPreferred {...cookButton} />
-            <PillButton label={t('recipes.addToGroceryList')} {...listButton} />
-            <IconButton variant="filled" iconSize={22} {...favouriteButton} />
+            <PillButton isPreferred {...detail.cookButton} />
+            <PillButton label={t('recipes.addToGroceryList')} {...detail.listButton} />
+            <IconButton variant="filled" iconSize={22} {...detail.favouriteButton} />
           </FocusGroup>
           <FocusScrollView contentContainerStyle={{ paddingBottom: padding.bottom }}>
-            <StepList steps={recipe.steps} onSelect={openCookMode} />
+            <StepList steps={recipe.steps} onSelect={detail.openCookMode} />
           </FocusScrollView>
         </FocusGroup>
       </View>
