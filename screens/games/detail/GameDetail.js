@@ -7,7 +7,7 @@ import Banner from '../../../components/status/Banner';
 import { useTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../hooks/useToast';
 import { useBatterySaveCopies, useRestoreBatterySaveCopy } from '../../../queries/saveStateQueries';
-import { findStateToContinue, getOriginalGame } from '../../../services/games/saves/saveRules';
+import { findStateToContinue } from '../../../services/games/saves/saveRules';
 import { formatTimeAgo } from '../../../utils/formatDate';
 import { joinDetails } from '../../../utils/joinDetails';
 import BatterySaveCopiesSheet from './BatterySaveCopiesSheet';
@@ -69,7 +69,7 @@ const GameDetail = ({ game, core, states }) => {
         backdrop={isTv ? { ...artwork, image: null } : artwork}
         title={game.title}
         details={joinDetails(getGameSystemLabel(game), game.edition, lastPlayed)}
-        overview={game.isOriginal && t(getOriginalGame(game).descriptionKey)}
+        overview={game.description}
         notice={
           !game.isReachable && (
             <Banner

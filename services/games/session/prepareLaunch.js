@@ -60,7 +60,7 @@ export const prepareLaunch = async ({ database, adapters, gameId, onCopy }) => {
   const batterySave = await findBatterySave({ database, appFiles }, gameId);
 
   return {
-    game,
+    game: game.isOriginal ? { ...game, title: i18next.t(getOriginalGame(game).titleKey) } : game,
     stateCore: getStateCore(game, core),
     parameters: {
       game: pageGame,

@@ -21,6 +21,18 @@ test('Back pauses the game and opens the menu', async () => {
   await waitFor(() => expect(game.isPaused).toBe(true));
 });
 
+test('the menu of an original game has its title', async () => {
+  const device = await openGame();
+  await pressBack();
+  await press('Games');
+  await press(/^Ember Watch/);
+  await play(device);
+
+  await pressBack();
+
+  expect(await screen.findByRole('heading', { name: 'Ember Watch' })).toBeOnTheScreen();
+});
+
 test('closing the menu resumes the game and gives the page the focus', async () => {
   const { game, gamePage } = await openMenu();
   await waitFor(() => expect(game.isPaused).toBe(true));
