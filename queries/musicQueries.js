@@ -17,7 +17,11 @@ import {
   listReachableTrackIds,
   TRACK_TABLES,
 } from '../database/trackRepository';
-import { loadTrackList, ORIGINAL_TRACK_LIST } from '../services/music/loadTrackList';
+import {
+  loadTrackList,
+  loadTrackListIds,
+  ORIGINAL_TRACK_LIST,
+} from '../services/music/loadTrackList';
 import { loadTracks } from '../services/music/loadTracks';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePagedRow } from './usePagedRow';
@@ -70,7 +74,7 @@ export const useTrackAtIndex = (listId, index) =>
     key: ['trackPage', listId],
     tables: TRACK_TABLES,
     loadPage: async (database, { offset, limit }) => {
-      const trackIds = (await loadTrackList(database, listId))?.trackIds ?? [];
+      const trackIds = await loadTrackListIds(database, listId);
       return loadTracks(database, trackIds.slice(offset, offset + limit));
     },
     index,

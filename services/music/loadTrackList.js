@@ -60,3 +60,15 @@ export const loadTrackList = async (database, listId) => {
   }
   return listId.albumId ? loadAlbum(database, listId.albumId) : loadDirectory(database, listId);
 };
+
+/** The `trackIds` of loadTrackList, without the cost of describing them. */
+export const loadTrackListIds = async (database, listId) => {
+  if (listId.albumId === ORIGINAL_ALBUM.id) {
+    return ORIGINAL_TRACK_LIST.trackIds;
+  }
+  if (!listId.albumId) {
+    return listDirectoryTrackIds(database, listId);
+  }
+  const album = await getAlbum(database, listId.albumId);
+  return album ? listAlbumTrackIds(database, album.id) : [];
+};

@@ -67,7 +67,7 @@ export const readPendingTags = async (context, onProgress) => {
   };
 
   await checkCoverCache(context);
-  const totalCount = await countPendingTracks(database, 0);
+  let totalCount = await countPendingTracks(database, 0);
   let readCount = 0;
   let lastFileId = 0;
   while (!signal.aborted) {
@@ -77,9 +77,13 @@ export const readPendingTags = async (context, onProgress) => {
       return;
     }
     // A scan that is still running adds tracks.
-    onProgress({ readCount, totalCount: Math.max(totalCount, readCount + files.length) });
+    totalCount = Math.max(totalCount, readCount + files.length);
+    if (readCount === 0) {
+      onProgress({ readCount, totalCount });
+    }
     await readBatch(context, files);
     readCount += files.length;
+    onProgress({ readCount, totalCount });
     lastFileId = files.at(-1).fileId;
     await updateCovers(lastFileId);
   }

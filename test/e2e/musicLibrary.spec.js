@@ -24,7 +24,9 @@ test.describe('by remote', () => {
 
   test('a track is queued with a held OK, and Back returns to its album', async ({ page }) => {
     await addSampleMusic(page);
-    await moveFocusTo(page, /^Live at the Corn Exchange/, 'ArrowDown');
+    await expectFocus(page, /^Evenings In/);
+    await pressKeys(page, 'ArrowDown');
+    await moveFocusTo(page, /^Live at the Corn Exchange/, 'ArrowLeft');
     await activate(page, /^Slack Water/, 'ArrowRight');
     await expectFocus(page, 'Play');
 

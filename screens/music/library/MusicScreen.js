@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Chip from '../../../components/controls/Chip';
 import ChipRow from '../../../components/controls/ChipRow';
@@ -54,7 +54,11 @@ const MusicScreen = () => {
             onPress={() => setSection(name)}
           />
         ))}
-        {isTv && !isRadio && <Chip {...shuffleProps} />}
+        {isTv && !isRadio && (
+          <View style={styles.shuffle}>
+            <Chip {...shuffleProps} />
+          </View>
+        )}
       </ChipRow>
       {!isRadio && <TagProgress />}
       {section === 'albums' && <AlbumSection countQuery={countQuery} />}
@@ -65,6 +69,6 @@ const MusicScreen = () => {
   );
 };
 
-const styles = StyleSheet.create({ chips: { paddingBottom: 8 } });
+const styles = StyleSheet.create({ chips: { paddingBottom: 8 }, shuffle: { marginLeft: 'auto' } });
 
 export default MusicScreen;

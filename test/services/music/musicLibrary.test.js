@@ -229,6 +229,7 @@ describe('reading tags', () => {
     expect(reports).toEqual([
       { readCount: 0, totalCount: 40 },
       { readCount: 32, totalCount: 40 },
+      { readCount: 40, totalCount: 40 },
       null,
     ]);
   });

@@ -51,6 +51,10 @@ describe.each(EXTENSIONS)('a file ending in .%s', (extension) => {
     });
   });
 
+  test('gives its length', async () => {
+    expect((await readTags(...createFile(bytes, name))).durationSec).toBeCloseTo(1, 0);
+  });
+
   test.each([0, 3, 40, 200])('does not fail when cut off after %d bytes', async (length) => {
     await expect(readTags(...createFile(bytes.subarray(0, length), name))).resolves.toBeDefined();
   });
@@ -59,6 +63,14 @@ describe.each(EXTENSIONS)('a file ending in .%s', (extension) => {
     const [storage, file] = createFile(Buffer.alloc(5_000_000), name);
 
     expect((await readTags(storage, file)).title).toBeUndefined();
+    expect(storage.readByteCount).toBeLessThanOrEqual(LIMIT_BYTES);
+  });
+
+  test.each([12, 2000])('is not read past the limit when zeros follow byte %d', async (length) => {
+    const [storage, file] = createFile(Buffer.concat([bytes.subarray(0, length)], 5_000_000), name);
+
+    await readTags(storage, file);
+
     expect(storage.readByteCount).toBeLessThanOrEqual(LIMIT_BYTES);
   });
 
@@ -96,6 +108,16 @@ test('tags after a large cover are read without the cover or the audio', async (
   expect(tags.title).toBe('Zebra');
   expect(Math.round(tags.durationSec)).toBe(261);
   expect(storage.readByteCount).toBeLessThanOrEqual(LIMIT_BYTES);
+});
+
+test('a WAV file gives an ID3 tag that holds a large cover', async () => {
+  const tag = buildId3Tag({ cover: Buffer.alloc(600_000, 1), albumArtist: 'Boats' });
+  const chunkHeader = Buffer.concat([Buffer.from('id3 ')], 8);
+  chunkHeader.writeUInt32LE(tag.length, 4);
+  const bytes = Buffer.concat([readFixture('tagged.wav'), chunkHeader, tag]);
+  bytes.writeUInt32LE(bytes.length - 8, 4);
+
+  expect((await readTags(...createFile(bytes, 'track.wav'))).albumArtist).toBe('Boats');
 });
 
 test('a tag before damaged audio is kept', async () => {
