@@ -91,7 +91,7 @@ const useStyles = createStylesHook(() => ({
   },
   focusedSummary: { backgroundColor: BRAND_COLORS.midnight },
   texts: { flex: 1 },
-  progress: { position: 'absolute', left: 16, right: 16, bottom: 0, height: 2 },
+  progress: { position: 'absolute', left: 16, right: 16, bottom: 2, height: 2 },
 }));
 
 export default MiniPlayer;

@@ -56,6 +56,7 @@ export const createQueuePlayer = ({
   const clear = () => {
     latestRequestId += 1;
     unload();
+    positionStore.setState({ positionSec: 0 });
     setState({ queue: EMPTY_QUEUE, track: null });
   };
 

@@ -38,7 +38,7 @@ const NowPlayingLayout = ({ nowPlaying }) => {
 
   const background = (
     <LinearGradient
-      colors={[applyOpacity(getTintColor(nowPlaying), 0.8), applyOpacity(colors.background, 0)]}
+      colors={[applyOpacity(getTintColor(nowPlaying), 0.6), applyOpacity(colors.background, 0)]}
       start={{ x: 0, y: 0 }}
       end={isLandscape ? { x: 0.6, y: 0 } : { x: 0, y: 0.65 }}
       style={StyleSheet.absoluteFill}
@@ -90,6 +90,7 @@ const useStyles = createStylesHook((theme) => ({
     height: getCoverSize(theme),
     marginLeft: theme.isTv ? 24 : 0,
     borderRadius: RADII.large,
+    boxShadow: '0 8px 32px rgba(0, 0, 0, 0.45)',
   },
   panel: theme.isLandscape
     ? { flex: 1, marginRight: theme.isTv ? 24 : 0 }

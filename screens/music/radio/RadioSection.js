@@ -84,7 +84,7 @@ const RadioSection = () => {
 };
 
 const useStyles = createStylesHook(({ isTv }) => ({
-  banner: { paddingTop: 4 },
+  banner: { paddingVertical: 4 },
   genresHeading: { flexDirection: 'row', alignItems: 'center', marginBottom: isTv ? 14 : 6 },
   title: { flex: 1 },
 }));

@@ -108,6 +108,18 @@ test('a station that fails leaves the queue as it was', async () => {
   expect(getPlayingTitle()).toBe('Kettle On');
 });
 
+test('a track queued behind a station does not inherit the position of a stopped one', async () => {
+  await playTracks(THREE_TRACKS);
+  context.output.advance(42);
+  context.audio.stopPlayback();
+  const { stations } = await context.audio.stationDirectory.listStations({ name: 'Harbour' });
+  context.audio.playStation(stations[0]);
+  await context.audio.addToQueue([RAIN]);
+  context.audio.stopPlayback();
+  await context.audio.togglePlayback();
+  expect([getPlayingTitle(), context.output.player.positionSec]).toEqual(['Rain on the Skylight', 0]);
+});
+
 describe('failures', () => {
   test('a track that fails is skipped with a message', async () => {
     context.output.corruptTitles.add('Lamplight Walk');
