@@ -67,7 +67,7 @@ const useStyles = createStylesHook(({ isTv, isLandscape }) => ({
   panel: { gap: isLandscape && !isTv ? 2 : 14 },
   texts: { gap: 2 },
   overline: { textTransform: 'uppercase', letterSpacing: 1 },
-  centredChips: { justifyContent: 'center' },
+  centredChips: { justifyContent: 'center', marginHorizontal: -16 },
 }));
 
 export default NowPlayingPanel;

@@ -71,14 +71,13 @@ test('the Next key works on Home', async () => {
   await expectPlaying(output, 'Kettle On');
 });
 
-test('the Next key is left to the video player while it is open', async () => {
-  const output = await startWithQueue();
+test('the Stop key is left to the video player while it is open', async () => {
+  await startWithQueue();
   const getCurrentRoute = jest.spyOn(navigationRef, 'getCurrentRoute');
   getCurrentRoute.mockReturnValue({ name: 'Player' });
-  await pressKey('next');
+  await pressKey('stop');
   getCurrentRoute.mockRestore();
-  await pressKey('next');
-  await expectPlaying(output, 'Kettle On');
+  expect(queryControl(/^Now Playing/)).toBeOnTheScreen();
 });
 
 test('a track that is moved to the top of the queue plays next', async () => {

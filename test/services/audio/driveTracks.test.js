@@ -8,10 +8,11 @@ let trackIds;
 
 beforeEach(async () => {
   const { drive } = context.device;
-  const { sources, database } = context.services;
+  const { sources, database, music } = context.services;
   await drive.writeFiles({ 'Shoreline/01 Driftwood.mp3': 4096, 'Shoreline/02 Ebb.mp3': 4096 });
   const source = await sources.addSource({ kind: 'music', location: drive.location, label: 'USB' });
   await sources.scanSource(source.id);
+  await music.waitForTags();
   trackIds = await listReachableTrackIds(database);
 });
 

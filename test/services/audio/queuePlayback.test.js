@@ -117,7 +117,10 @@ test('a track queued behind a station does not inherit the position of a stopped
   await context.audio.addToQueue([RAIN]);
   context.audio.stopPlayback();
   await context.audio.togglePlayback();
-  expect([getPlayingTitle(), context.output.player.positionSec]).toEqual(['Rain on the Skylight', 0]);
+  expect([getPlayingTitle(), context.output.player.positionSec]).toEqual([
+    'Rain on the Skylight',
+    0,
+  ]);
 });
 
 describe('failures', () => {
