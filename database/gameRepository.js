@@ -8,7 +8,7 @@ const PRESENT_COPIES = `
   game_copies AS copy CROSS JOIN source_files AS file ON file.id = copy.file_id AND file.is_present
 `;
 const HAS_COPY = `EXISTS (SELECT 1 FROM ${PRESENT_COPIES} WHERE copy.game_id = games.id)`;
-const IS_PRESENT = `(games.original_game_id IS NOT NULL OR ${HAS_COPY})`;
+export const IS_GAME_PRESENT = `(games.original_game_id IS NOT NULL OR ${HAS_COPY})`;
 
 const BEST_COPY_ID = `(
   SELECT copy.file_id FROM ${PRESENT_COPIES}
@@ -49,11 +49,17 @@ const selectGames = async (database, { where, order = 'row_id', limit = '-1', pa
 /** Returns null for an unknown game, or one that has no file any more. `id` is not a file name. */
 export const getGame = async (database, id) => {
   const [game] = await selectGames(database, {
-    where: `id = ? AND ${IS_PRESENT}`,
+    where: `id = ? AND ${IS_GAME_PRESENT}`,
     parameters: [id],
   });
   return game ?? null;
 };
+
+export const listGamesByIds = (database, ids) =>
+  selectGames(database, {
+    where: 'id IN (SELECT value FROM json_each(?))',
+    parameters: [JSON.stringify(ids)],
+  });
 
 export const listOriginalGames = (database) =>
   selectGames(database, { where: 'system IS NULL', parameters: [] });
@@ -83,7 +89,7 @@ export const listGameInitials = (database, system) => {
 
 export const listRecentGames = (database) =>
   selectGames(database, {
-    where: `last_played_at IS NOT NULL AND ${IS_PRESENT}`,
+    where: `last_played_at IS NOT NULL AND ${IS_GAME_PRESENT}`,
     order: 'last_played_at DESC',
     limit: '?',
     parameters: [HOME_ROW_LIMIT],

@@ -1,7 +1,7 @@
 import { ALBUM_COVER, TRACK_SOURCE_JOIN } from './trackRepository';
 
 const ALBUM_TRACKS = 'tracks.album_id = albums.id AND tracks.is_present = 1';
-const IS_ALBUM_PRESENT = `EXISTS (SELECT 1 FROM tracks WHERE ${ALBUM_TRACKS})`;
+export const IS_ALBUM_PRESENT = `EXISTS (SELECT 1 FROM tracks WHERE ${ALBUM_TRACKS})`;
 
 const ALBUM_COLUMNS = `albums.id, albums.title, albums.artist, albums.year, ${ALBUM_COVER} AS cover,
   EXISTS (SELECT 1 FROM tracks ${TRACK_SOURCE_JOIN} WHERE ${ALBUM_TRACKS} AND is_reachable)
@@ -20,6 +20,12 @@ export const listAlbums = (database, { offset, limit }) =>
     `SELECT ${ALBUM_COLUMNS} FROM albums WHERE ${IS_ALBUM_PRESENT}
      ORDER BY sort_title, id LIMIT ? OFFSET ?`,
     [limit, offset],
+  );
+
+export const listAlbumsByIds = (database, albumIds) =>
+  database.getAll(
+    `SELECT ${ALBUM_COLUMNS} FROM albums WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(albumIds)],
   );
 
 /** An album that was listed from its path gets another id from its tags; both ids find it. */

@@ -64,6 +64,15 @@ export const listRecipes = async (database, filter, { offset, limit }) => {
   return rows.map(readSummary);
 };
 
+export const listRecipesByIds = async (database, mealIds) => {
+  const rows = await database.getAll(
+    `SELECT ${SUMMARY_COLUMNS} FROM ${RECIPES_WITH_STATES}
+     WHERE meal_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(mealIds)],
+  );
+  return rows.map(readSummary);
+};
+
 export const listRecipesWithIngredients = async (database) => {
   const rows = await database.getAll(
     `SELECT ${SUMMARY_COLUMNS}, ${SCALING_COLUMNS} FROM ${RECIPES_WITH_STATES}

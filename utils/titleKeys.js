@@ -5,7 +5,7 @@ const BASE_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', 
 const APOSTROPHE_PATTERN = /['’`]/g;
 const PUNCTUATION_PATTERN = /[\s!-/:-@[-_{-~¡«·»¿\u2010-\u2027]+/g;
 // English only: other languages' articles start English titles too ("Die Hard", "La La Land").
-const LEADING_ARTICLE_PATTERN = /^(the|an|a) /;
+export const LEADING_ARTICLE_PATTERN = /^(the|an|a) /;
 const LETTER_PATTERN = /^\p{L}/u;
 // Enough digits for "2" to sort before "10" and "20000".
 const SORTED_NUMBER_WIDTH = 6;

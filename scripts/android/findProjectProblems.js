@@ -17,7 +17,6 @@ const BLOCKED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
-  'WRITE_EXTERNAL_STORAGE',
 ];
 
 const OPTIONAL_FEATURES = ['hardware.gamepad', 'hardware.touchscreen', 'software.leanback'];

@@ -4,6 +4,7 @@ import { createTmdbClient } from '../../api/tmdbClient';
 import { TmdbError } from '../../api/tmdbError';
 import { createTmdbTransport } from '../../api/tmdbTransport';
 import { getMatchState, requeueUnmatchedTitles } from '../../database/matchRepository';
+import { adoptRestoredFilms } from '../backup/adoptRestoredFilms';
 import { applySidecars } from './applySidecars';
 import { createImageCache } from './createImageCache';
 import { createKeyService } from './createKeyService';
@@ -42,6 +43,7 @@ export const createMediaServices = ({
 
   const onScanCompleted = (context) =>
     matcher.runExclusively(async () => {
+      await adoptRestoredFilms(database);
       await applySidecars(context);
       // Otherwise every launch would send TMDB the name of each home video again.
       if (!context.isAutomatic) {
@@ -71,6 +73,7 @@ export const createMediaServices = ({
     scanHandler: createVideoScanHandler({ onScanCompleted }),
     keys,
     progressStore: matcher.progressStore,
+    runWithMatchingPaused: matcher.runExclusively,
     waitForMatching: matcher.waitUntilIdle,
     downloadThumbnail: imageCache.downloadThumbnail,
 

@@ -2,7 +2,7 @@ import { listTracks } from '../../database/trackRepository';
 import { formatArtist } from '../../utils/describeMusic';
 import { ORIGINAL_ALBUM } from './originalAlbum';
 
-const ORIGINAL_TRACKS = ORIGINAL_ALBUM.tracks.map((track) => ({
+export const ORIGINAL_TRACKS = ORIGINAL_ALBUM.tracks.map((track) => ({
   ...track,
   artist: ORIGINAL_ALBUM.artist,
   album: ORIGINAL_ALBUM.title,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import AlbumCard from '../../../components/cards/AlbumCard';
 import Screen from '../../../components/layout/Screen';
 import GridSkeleton from '../../../components/lists/GridSkeleton';
 import VirtualGrid from '../../../components/lists/VirtualGrid';
@@ -10,7 +11,6 @@ import { useDriveMonitor } from '../../../hooks/useDriveMonitor';
 import { useArtist } from '../../../queries/musicQueries';
 import { formatArtist } from '../../../utils/describeMusic';
 import { joinDetails } from '../../../utils/joinDetails';
-import AlbumCard from './AlbumCard';
 import PlayButtons from './PlayButtons';
 import QueueOptionSheet from './QueueOptionSheet';
 import { useGoneStatus } from './useGoneStatus';

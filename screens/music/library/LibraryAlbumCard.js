@@ -1,8 +1,8 @@
 import { memo } from 'react';
 
+import AlbumCard from '../../../components/cards/AlbumCard';
 import { useMusicRowAtIndex } from '../../../queries/musicQueries';
 import { formatArtist } from '../../../utils/describeMusic';
-import AlbumCard from './AlbumCard';
 
 const LibraryAlbumCard = ({ index }) => {
   const album = useMusicRowAtIndex('albums', index);

@@ -1,32 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import RecipeSummaryCard from '../../../components/cards/RecipeSummaryCard';
+import { useRecipeAtIndex } from '../../../queries/recipeQueries';
 
-import Card from '../../../components/cards/Card';
-import { ROUTES } from '../../../navigation/routeNames';
-import { useRecipeArtwork, useRecipeAtIndex } from '../../../queries/recipeQueries';
-import { joinDetails } from '../../../utils/joinDetails';
-
-const RecipeCard = ({ filter, index }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const recipe = useRecipeAtIndex(filter, index);
-  const artwork = useRecipeArtwork(recipe);
-  const detail = joinDetails(recipe?.area, recipe?.category);
-  const mark = recipe?.isFavourite ? { icon: 'heart', label: t('recipes.favourite') } : undefined;
-
-  return (
-    <Card
-      shape="photo"
-      artwork={artwork}
-      title={recipe?.name}
-      detail={detail}
-      mark={mark}
-      // The name is known before the image is.
-      label={recipe ? joinDetails(recipe.name, detail, mark?.label) : t('common.loading')}
-      isPreferred={index === 0}
-      onPress={() => recipe && navigation.navigate(ROUTES.recipeDetail, { mealId: recipe.mealId })}
-    />
-  );
-};
+const RecipeCard = ({ filter, index }) => (
+  <RecipeSummaryCard recipe={useRecipeAtIndex(filter, index)} isPreferred={index === 0} />
+);
 
 export default RecipeCard;

@@ -14,7 +14,7 @@ const MAX_DIRECTORY_BYTES = 64 * 1024;
 const CHUNK_BYTES = 4096;
 // Deflate's uncompressed blocks, which give no output until they end, hold up to 64 KB.
 const MAX_COMPRESSED_BYTES = 80 * 1024;
-const STORED_METHOD = 0;
+export const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
 
 const readEndRecord = async (read, sizeBytes) => {
@@ -29,12 +29,12 @@ const readEndRecord = async (read, sizeBytes) => {
 };
 
 /** Returns the entries in a zip file's central directory, or none for a damaged file. */
-export const listZipEntries = async (read, sizeBytes) => {
+export const listZipEntries = async (read, sizeBytes, maxDirectoryBytes = MAX_DIRECTORY_BYTES) => {
   const range = await readEndRecord(read, sizeBytes);
   if (!range || range.length === 0) {
     return [];
   }
-  const directory = await read(range.offset, Math.min(range.length, MAX_DIRECTORY_BYTES));
+  const directory = await read(range.offset, Math.min(range.length, maxDirectoryBytes));
   const entries = [];
   let offset = 0;
   while (offset + ENTRY_HEADER_BYTES <= directory.length) {
@@ -72,17 +72,22 @@ const inflateStart = async (read, { dataOffset, compressedBytes, length }) => {
   return Buffer.concat(chunks, Math.min(outputBytes, length));
 };
 
+/** Returns the offset of an entry's data, or null if it is missing or cannot be decompressed. */
+export const findZipDataOffset = async (read, entry) => {
+  const header = await read(entry.headerOffset, LOCAL_HEADER_BYTES);
+  const isReadable =
+    header.length === LOCAL_HEADER_BYTES && [STORED_METHOD, DEFLATE_METHOD].includes(entry.method);
+  return isReadable
+    ? entry.headerOffset + LOCAL_HEADER_BYTES + header.readUInt16LE(26) + header.readUInt16LE(28)
+    : null;
+};
+
 /** Returns the first `length` bytes of an entry, or fewer if it cannot be decompressed. */
 export const readZipEntryStart = async (read, entry, length) => {
-  const header = await read(entry.headerOffset, LOCAL_HEADER_BYTES);
-  if (
-    header.length < LOCAL_HEADER_BYTES ||
-    ![STORED_METHOD, DEFLATE_METHOD].includes(entry.method)
-  ) {
+  const dataOffset = await findZipDataOffset(read, entry);
+  if (dataOffset === null) {
     return Buffer.alloc(0);
   }
-  const dataOffset =
-    entry.headerOffset + LOCAL_HEADER_BYTES + header.readUInt16LE(26) + header.readUInt16LE(28);
   return entry.method === STORED_METHOD
     ? read(dataOffset, Math.min(length, entry.sizeBytes))
     : inflateStart(read, { dataOffset, compressedBytes: entry.compressedBytes, length });

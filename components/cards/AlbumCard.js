@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getTrackArtwork } from '../../../components/audio/describeAudio';
-import Card from '../../../components/cards/Card';
-import { ROUTES } from '../../../navigation/routeNames';
+import { ROUTES } from '../../navigation/routeNames';
+import { getTrackArtwork } from '../audio/describeAudio';
+import Card from './Card';
 
 /** Without `album` it is a skeleton. */
 const AlbumCard = ({ album, ...cardProps }) => {
