@@ -59,7 +59,8 @@ export const saveTags = (transaction, tracks) =>
   transaction.run(
     `UPDATE tracks SET title = value ->> 1, artist = value ->> 2, album_title = value ->> 3,
        album_key = value ->> 4, album_artist = value ->> 5, year = value ->> 6,
-       disc_number = value ->> 7, track_number = value ->> 8, duration_sec = value ->> 9,
+       disc_number = value ->> 7, track_number = value ->> 8,
+       duration_sec = coalesce(value ->> 9, duration_sec),
        are_tags_pending = 0
      FROM json_each(?) WHERE file_id = value ->> 0`,
     [

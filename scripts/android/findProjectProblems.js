@@ -8,6 +8,8 @@ const REQUIRED_PERMISSIONS = [
   'READ_MEDIA_AUDIO',
   'READ_MEDIA_VIDEO',
   'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+  'com.android.alarm.permission.SET_ALARM',
 ];
 
 // Gradle merges these in from libraries unless the manifest removes them.

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import QRCode from 'react-native-qrcode-svg';
 
+import QrCode from '../../../components/QrCode';
 import { addGroceryItems } from '../../../database/groceryRepository';
 import {
   addRecipeToList,
@@ -127,8 +127,8 @@ test('a TV pages a long list through several QR codes', async () => {
   await findControl('Rice 0 · 1 kg');
 
   await press('Send to phone');
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toMatch(/^Added by you\n- Rice 0: 1 kg\n/);
+  expect(screen.UNSAFE_getByType(QrCode).props.text).toMatch(/^Added by you\n- Rice 0: 1 kg\n/);
 
   await press('Next code');
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toMatch(/- Rice 39: 1 kg$/);
+  expect(screen.UNSAFE_getByType(QrCode).props.text).toMatch(/- Rice 39: 1 kg$/);
 });
