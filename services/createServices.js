@@ -34,6 +34,7 @@ export const createServices = async (adapters) => {
   const sources = createSourceService({
     database,
     storage: adapters.storage,
+    toastStore,
     handlers: {
       video: areas.media.scanHandler,
       games: areas.games.scanHandler,
