@@ -1,6 +1,7 @@
 // Paths here are relative and use forward slashes. A directory is empty or ends in a slash.
 
-export const getFileName = (path) => path.slice(path.lastIndexOf('/') + 1);
+/** Also accepts backslashes, which sheets and zip files made on Windows have. */
+export const getFileName = (path) => path.split(/[/\\]/).pop();
 
 /** Returns the extension in lower case, without its dot. */
 export const getFileExtension = (path) => /\.([^./]*)$/.exec(path)?.[1].toLowerCase() ?? '';

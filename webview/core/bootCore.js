@@ -1,8 +1,9 @@
+import { getFileName, removeFileExtension } from '../../utils/filePaths';
 import { rethrowAs } from '../PageError';
 import { readBytes } from '../readUri';
 import { checkCoreSupport } from './checkCoreSupport';
 import { createCoreFileSystem } from './createCoreFileSystem';
-import { getBaseName, readUserFile, removeExtension } from './gameFiles';
+import { readUserFile } from './gameFiles';
 import { loadCartridge } from './loadCartridge';
 import { loadDiscs } from './loadDiscs';
 import {
@@ -62,12 +63,12 @@ export const bootCore = async ({ game, batterySave, moduleOptions, onReadError }
     else fileSystem.writeFile(`${ROM_DIRECTORY}/${path}`, bytes ?? text);
   }
   if (biosBytes) {
-    const biosName = getBaseName(game.bios.name).toLowerCase();
+    const biosName = getFileName(game.bios.name).toLowerCase();
     fileSystem.writeFile(`${SYSTEM_DIRECTORY}/${biosName}`, biosBytes);
   }
   const romName = entries[0].path;
   if (batterySave) {
-    const saveName = removeExtension(romName) + SAVE_EXTENSION;
+    const saveName = removeFileExtension(romName) + SAVE_EXTENSION;
     fileSystem.writeFile(`${SAVE_DIRECTORY}/${saveName}`, batterySave);
   }
 
@@ -75,7 +76,7 @@ export const bootCore = async ({ game, batterySave, moduleOptions, onReadError }
     core.callMain(getRetroArchArguments(profile, `${ROM_DIRECTORY}/${romName}`));
   } catch (error) {
     checkCoreSupport({ name: game.core.name, isLegacyBuild: false });
-    rethrowAs('invalidRom', { fileName: getBaseName(game.files[0].name) })(error);
+    rethrowAs('invalidRom', { fileName: getFileName(game.files[0].name) })(error);
   }
   return { core, fileSystem };
 };

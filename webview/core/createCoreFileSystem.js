@@ -1,7 +1,7 @@
+import { getFileName } from '../../utils/filePaths';
 import { PageError } from '../PageError';
 import { readBytes, readBytesSync } from '../readUri';
 import { createRangeReader } from './createRangeReader';
-import { getBaseName } from './gameFiles';
 
 // Emscripten's errno values.
 const EIO = 29;
@@ -27,7 +27,7 @@ export const createCoreFileSystem = (FS, onReadError) => {
         try {
           return readInRanges(file, heap.subarray(offset, offset + length), position);
         } catch (error) {
-          const values = { fileName: getBaseName(file.name) };
+          const values = { fileName: getFileName(file.name) };
           onReadError(new PageError('fileUnreadable', error.message, values));
           throw new FS.ErrnoError(EIO);
         }

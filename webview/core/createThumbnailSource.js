@@ -1,4 +1,4 @@
-import { Buffer } from 'buffer';
+import { encodePng } from '../encodePng';
 
 const THUMBNAIL_WIDTH = 320;
 const THUMBNAIL_HEIGHT = 240;
@@ -37,8 +37,7 @@ export const createThumbnailSource = (canvas, mainLoopGate) => {
 
   const capture = async () => {
     await refreshUnlessPaused();
-    // toBlob waits for idle time, which a busy or hidden page may not get.
-    return Buffer.from(thumbnail.toDataURL('image/png').split(',')[1], 'base64');
+    return encodePng(thumbnail);
   };
 
   return { refresh, capture };

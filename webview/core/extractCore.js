@@ -1,8 +1,9 @@
 import { Archive } from 'libarchive.js';
 
+import { getFileExtension } from '../../utils/filePaths';
 import { PageError, rethrowAs } from '../PageError';
 import { checkCoreSupport, checkWebViewSupport } from './checkCoreSupport';
-import { checkFileSize, getExtension, readUserFile } from './gameFiles';
+import { checkFileSize, readUserFile } from './gameFiles';
 import { inspectCore } from './inspectCore';
 
 // Published archives are under 2 MB, and under 8 MB extracted.
@@ -54,7 +55,7 @@ const extractMembers = async (file, bytes) => {
 /** Extracts and validates an EmulatorJS core archive, without running any of its code. */
 export const extractCore = async ({ file }) => {
   const createAndroidCoreError = () => new PageError('androidCore', `${file.name} is ELF`);
-  if (getExtension(file.name) === 'so') throw createAndroidCoreError();
+  if (getFileExtension(file.name) === 'so') throw createAndroidCoreError();
   checkFileSize(file, MAX_ARCHIVE_MEGABYTES);
   checkWebViewSupport();
 

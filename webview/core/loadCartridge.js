@@ -1,13 +1,8 @@
 import { unzipSync } from 'fflate';
 
+import { getFileExtension, getFileName } from '../../utils/filePaths';
 import { PageError } from '../PageError';
-import {
-  checkFileSize,
-  createInvalidRomError,
-  getBaseName,
-  getExtension,
-  readUserFile,
-} from './gameFiles';
+import { checkFileSize, createInvalidRomError, readUserFile } from './gameFiles';
 
 // The largest cartridges, for the N64, hold 64 MB. Some fan-made ones are a little larger.
 const MAX_CARTRIDGE_MEGABYTES = 96;
@@ -16,7 +11,7 @@ const unzipEntries = (zipName, zipBytes, filter) => {
   try {
     return unzipSync(zipBytes, { filter });
   } catch (error) {
-    throw new PageError('invalidZip', error.message, { fileName: getBaseName(zipName) });
+    throw new PageError('invalidZip', error.message, { fileName: getFileName(zipName) });
   }
 };
 
@@ -29,11 +24,11 @@ export const unzipCartridge = (zipName, zipBytes, extensions) => {
   });
   // The largest, because a README.md or a macOS "._" file can have a ROM's extension.
   const [rom] = entries
-    .filter(({ name }) => extensions.includes(getExtension(name)))
+    .filter(({ name }) => extensions.includes(getFileExtension(name)))
     .sort((first, second) => second.originalSize - first.originalSize);
   if (!rom) {
     throw new PageError('invalidZip', `${zipName} has no ${extensions.join(', ')} entry`, {
-      fileName: getBaseName(zipName),
+      fileName: getFileName(zipName),
     });
   }
   checkFileSize({ name: rom.name, sizeBytes: rom.originalSize }, MAX_CARTRIDGE_MEGABYTES);
@@ -46,10 +41,10 @@ export const loadCartridge = async (file, { cartridgeExtensions, isPlausibleRom 
   checkFileSize(file, MAX_CARTRIDGE_MEGABYTES);
   const fileBytes = await readUserFile(file);
   const { name, bytes } =
-    getExtension(file.name) === 'zip'
+    getFileExtension(file.name) === 'zip'
       ? unzipCartridge(file.name, fileBytes, cartridgeExtensions)
       : { name: file.name, bytes: fileBytes };
   if (!isPlausibleRom(bytes)) throw createInvalidRomError(file.name, `${name} has no ROM header`);
   // The name is kept because cores read a region tag such as "(Europe)" from it.
-  return [{ path: getBaseName(name), bytes }];
+  return [{ path: getFileName(name), bytes }];
 };

@@ -1,7 +1,8 @@
+import { getFileName } from '../../utils/filePaths';
 import { hasRangeReads } from '../capabilities';
 import { PageError } from '../PageError';
 import { readBytes, readText } from '../readUri';
-import { createInvalidRomError, getBaseName, readUserFile } from './gameFiles';
+import { createInvalidRomError, readUserFile } from './gameFiles';
 import { planDiscFiles } from './planDiscFiles';
 
 // Android, the app and the core need the rest of the device's memory.
@@ -19,7 +20,7 @@ const checkMemory = (game, images) => {
   const limitBytes = (navigator.deviceMemory ?? 1) * BYTES_PER_GIGABYTE * MAX_MEMORY_SHARE;
   if (totalBytes <= limitBytes) return;
   throw new PageError('notEnoughMemory', `${totalBytes} bytes exceed the limit of ${limitBytes}`, {
-    fileName: getBaseName(game.name),
+    fileName: getFileName(game.name),
   });
 };
 

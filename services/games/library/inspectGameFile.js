@@ -1,11 +1,12 @@
 import { Buffer } from 'buffer';
 
 import { decodeText } from '../../../utils/decodeText';
+import { parseCueSheet, parsePlaylist } from '../../../utils/discSheets';
 import { getFileExtension } from '../../../utils/filePaths';
 import { OTHER_SYSTEM } from '../../../utils/gameSystems';
 import { hashText } from '../../../utils/hashText';
 import { CARTRIDGE_EXTENSIONS, CARTRIDGE_SYSTEMS, DISC_EXTENSIONS } from './gameFileTypes';
-import { parseCueSheet, parseGameList, parsePlaylist } from './parseGameSheets';
+import { parseGameList } from './parseGameList';
 import { listZipEntries, readZipEntryStart } from './readZip';
 
 // Holds each header that is checked, and enough code to tell same-named cartridges apart.

@@ -1,3 +1,4 @@
+import { encodePng } from '../../encodePng';
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/constants';
 import { LABEL_FRAMES } from '../engine/effects';
 import { clamp, easeOutBack } from '../engine/math';
@@ -103,8 +104,7 @@ export const createDisplay = async ({ game, container, strings, onResize }) => {
       const { context } = createLayer(thumbnail, THUMBNAIL_WIDTH);
       context.imageSmoothingQuality = 'high';
       canvases.forEach((canvas) => context.drawImage(canvas, 0, 0, SCREEN_WIDTH, SCREEN_HEIGHT));
-      const blob = await new Promise((resolve) => thumbnail.toBlob(resolve, 'image/png'));
-      return new Uint8Array(await blob.arrayBuffer());
+      return encodePng(thumbnail);
     },
   };
 };

@@ -1,4 +1,4 @@
-import { XMLParser } from 'fast-xml-parser';
+// The scanner and the game page must agree on which files a .cue or an .m3u refers to.
 
 const CUE_FILE_PATTERN = /^FILE\s+(?:"([^"]*)"|(\S+))/i;
 // A PS1 disc starts with a mode 2 track. Music CDs and other consoles' discs have none.
@@ -21,31 +21,17 @@ export const parseCueSheet = (text) => {
   };
 };
 
+/** Returns the cue sheet `text` with each file's path replaced by `getPath(reference)`. */
+export const replaceCueReferences = (text, getPath) =>
+  splitLines(text)
+    .map((line) =>
+      line.replace(CUE_FILE_PATTERN, (_, quoted, bare) => `FILE "${getPath(quoted ?? bare)}"`),
+    )
+    .map((line) => `${line}\n`)
+    .join('');
+
 /** Returns the paths in an .m3u, without the "|label" that RetroArch allows after each. */
 export const parsePlaylist = (text) =>
   splitLines(text)
     .filter((line) => !line.startsWith('#'))
     .map((line) => line.split('|')[0].trim());
-
-const parseXml = (text) => {
-  const parser = new XMLParser({
-    parseTagValue: false,
-    htmlEntities: true,
-    transformTagName: (name) => name.toLowerCase(),
-  });
-  try {
-    return parser.parse(text);
-  } catch {
-    // A damaged list costs only its box art.
-    return {};
-  }
-};
-
-const isPath = (value) => typeof value === 'string' && value !== '';
-
-/** Returns `[romPath, ...imagePaths]` for each game in a gamelist.xml, the box's image first. */
-export const parseGameList = (text) =>
-  [parseXml(text).gamelist?.game ?? []]
-    .flat()
-    .filter((game) => isPath(game.path))
-    .map((game) => [game.path, game.thumbnail, game.image].filter(isPath));
