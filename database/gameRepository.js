@@ -34,7 +34,8 @@ const selectGames = async (database, { where, order = 'row_id', limit = '-1', pa
        iif(sources.is_reachable AND box_art.is_present, box_art.location, NULL) AS boxArt,
        (SELECT thumb_path FROM save_states WHERE game_id = games.id AND thumb_path IS NOT NULL
         ORDER BY created_at DESC LIMIT 1) AS thumbnailPath,
-       sources.is_reachable AS isReachable, sources.label AS sourceLabel
+       sources.is_reachable AS isReachable, sources.label AS sourceLabel,
+       sources.id AS sourceId, sources.status AS sourceStatus
      FROM (SELECT * FROM games WHERE ${where} ORDER BY games.${order} LIMIT ${limit}) AS games
      LEFT JOIN game_copies ON game_copies.file_id = ${BEST_COPY_ID}
      LEFT JOIN source_files ON source_files.id = game_copies.file_id

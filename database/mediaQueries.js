@@ -41,7 +41,7 @@ const SHARED_COLUMNS = `
   ${DISPLAY_TITLE} AS title, titles.year, titles.genres,
   titles.poster_path AS posterPath, titles.backdrop_path AS backdropPath,
   coalesce(playback_states.position_sec, 0) AS positionSec,
-  sources.is_reachable AS isReachable, sources.label AS sourceLabel
+  sources.is_reachable AS isReachable, sources.label AS sourceLabel, sources.status AS sourceStatus
 `;
 
 const toMediaRecord = (row) => ({

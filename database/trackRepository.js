@@ -19,7 +19,8 @@ export const listTracks = async (database, trackIds) => {
   const rows = await database.getAll(
     `SELECT ${TRACK_ID}, tracks.title, tracks.artist, albums.title AS album, album_id AS albumId,
        disc_number AS discNumber, track_number AS trackNumber, duration_sec AS durationSec,
-       ${ALBUM_COVER} AS cover, location, is_reachable AS isReachable, label AS sourceLabel
+       ${ALBUM_COVER} AS cover, location, is_reachable AS isReachable, label AS sourceLabel,
+       sources.id AS sourceId, sources.status AS sourceStatus
      FROM tracks NOT INDEXED ${TRACK_SOURCE_JOIN} CROSS JOIN albums ON albums.id = album_id
      WHERE file_id IN (SELECT value FROM json_each(?)) AND tracks.is_present`,
     [JSON.stringify(trackIds.map(Number).filter(Number.isInteger))],

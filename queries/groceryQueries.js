@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext';
 import {
@@ -20,8 +20,26 @@ const MAXIMUM_UNDO_COUNT = 30;
 export const useGroceryItems = () =>
   useDatabaseQuery({ key: ['groceryItems'], tables: GROCERY_TABLES, load: listGroceryItems });
 
-/** Returns `addToList({ entries, recipe }, { onSuccess })`. */
-export const useAddGroceryItems = () => useDatabaseMutation(addGroceryItems);
+/**
+ * Returns `addToList({ entries, recipe }, { onSuccess })`. It ignores further calls until the list
+ * has been read again, because a double press would double every amount.
+ */
+export const useAddGroceryItems = () => {
+  const addItems = useDatabaseMutation(addGroceryItems);
+  const { dataUpdatedAt } = useGroceryItems();
+  const outdatedVersionRef = useRef(null);
+
+  const onError = () => {
+    outdatedVersionRef.current = null;
+  };
+
+  return (variables, { onSuccess }) => {
+    if (outdatedVersionRef.current !== dataUpdatedAt) {
+      outdatedVersionRef.current = dataUpdatedAt;
+      addItems(variables, { onSuccess, onError });
+    }
+  };
+};
 
 /**
  * The actions of Grocery List. Each takes `{ onSuccess }` as its last parameter, and `undo`

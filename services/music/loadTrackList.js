@@ -22,9 +22,9 @@ const describeTracks = async (database, trackIds) => {
   if (!firstTrack) {
     return null;
   }
-  const { cover, albumId, isReachable, sourceLabel } = firstTrack;
+  const { cover, albumId, isReachable, sourceLabel, sourceStatus } = firstTrack;
   const summary = await summarizeTracks(database, trackIds);
-  return { ...summary, trackIds, cover, albumId, isReachable, sourceLabel };
+  return { ...summary, trackIds, cover, albumId, isReachable, sourceLabel, sourceStatus };
 };
 
 const loadAlbum = async (database, albumId) => {

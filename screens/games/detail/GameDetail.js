@@ -10,6 +10,7 @@ import { useBatterySaveCopies, useRestoreBatterySaveCopy } from '../../../querie
 import { findStateToContinue } from '../../../services/games/saves/saveRules';
 import { formatTimeAgo } from '../../../utils/formatDate';
 import { joinDetails } from '../../../utils/joinDetails';
+import { getUnreachableText } from '../../../utils/getUnreachableText';
 import BatterySaveCopiesSheet from './BatterySaveCopiesSheet';
 import GameSettingsSheet from './GameSettingsSheet';
 import SlotGrid from './SlotGrid';
@@ -70,14 +71,7 @@ const GameDetail = ({ game, core, states }) => {
         title={game.title}
         details={joinDetails(getGameSystemLabel(game), game.edition, lastPlayed)}
         overview={game.description}
-        notice={
-          !game.isReachable && (
-            <Banner
-              icon="alert-circle"
-              text={t('common.connectDrive', { label: game.sourceLabel })}
-            />
-          )
-        }
+        notice={!game.isReachable && <Banner icon="alert-circle" text={getUnreachableText(game)} />}
         actions={actions}
       >
         <SlotGrid game={game} states={states} onLoad={launchGame} />

@@ -8,6 +8,7 @@ import { useToast } from '../../../hooks/useToast';
 import { ROUTES } from '../../../navigation/routeNames';
 import { getStateCore, isFromOtherCore } from '../../../services/games/saves/saveRules';
 import { getSystemName } from '../../../utils/gameSystems';
+import { getUnreachableText } from '../../../utils/getUnreachableText';
 import OtherCoreDialog from './OtherCoreDialog';
 
 /**
@@ -28,7 +29,7 @@ export const useGameLauncher = (game, core) => {
 
   const launchGame = (state) => {
     if (!game.isReachable) {
-      showToast(t('common.connectDrive', { label: game.sourceLabel }));
+      showToast(getUnreachableText(game));
     } else if (!hasCore || (state && isFromOtherCore(state, getStateCore(game, core)))) {
       setBlockedLaunch({ state });
     } else {

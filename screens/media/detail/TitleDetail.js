@@ -11,6 +11,7 @@ import { MINUTE_MS, useNow } from '../../../hooks/useNow';
 import { formatEndTime, formatFacts } from '../../../utils/describeMedia';
 import { joinDetails } from '../../../utils/joinDetails';
 import { selectItemToPlay } from '../../../utils/selectItemToPlay';
+import { getUnreachableText } from '../../../utils/getUnreachableText';
 import EpisodeBrowser from './EpisodeBrowser';
 import { useTitleActions } from './useTitleActions';
 
@@ -50,10 +51,7 @@ const TitleDetail = ({ title, items }) => {
         overview={title.overview}
         notice={
           !itemToPlay.isReachable && (
-            <Banner
-              icon="alert-circle"
-              text={t('common.connectDrive', { label: itemToPlay.sourceLabel })}
-            />
+            <Banner icon="alert-circle" text={getUnreachableText(itemToPlay)} />
           )
         }
         actions={actions}

@@ -10,13 +10,14 @@ import { createStylesHook } from '../../../styles/createStylesHook';
 import { RADII } from '../../../styles/metrics';
 import { formatDuration } from '../../../utils/formatTime';
 import { joinDetails } from '../../../utils/joinDetails';
+import { getUnreachableText } from '../../../utils/getUnreachableText';
 import PlayButtons from './PlayButtons';
 
 const TrackListHeader = ({ trackList, onOpenOptions }) => {
   const { t } = useTranslation();
   const { isLandscape } = useTheme();
   const styles = useStyles();
-  const { title, subtitle, year, trackIds, durationSec, isReachable, sourceLabel } = trackList;
+  const { title, subtitle, year, trackIds, durationSec, isReachable } = trackList;
 
   const buttons = (
     <PlayButtons
@@ -52,9 +53,7 @@ const TrackListHeader = ({ trackList, onOpenOptions }) => {
         </View>
       </View>
       {!isLandscape && buttons}
-      {!isReachable && (
-        <Banner icon="alert-circle" text={t('common.connectDrive', { label: sourceLabel })} />
-      )}
+      {!isReachable && <Banner icon="alert-circle" text={getUnreachableText(trackList)} />}
     </View>
   );
 };

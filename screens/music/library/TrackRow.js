@@ -13,6 +13,7 @@ import { useTrackAtIndex } from '../../../queries/musicQueries';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { formatTimestamp } from '../../../utils/formatTime';
 import { joinDetails } from '../../../utils/joinDetails';
+import { getUnreachableText } from '../../../utils/getUnreachableText';
 import { getLoadingRowProps } from './rowProps';
 import TrackMarker from './TrackMarker';
 
@@ -37,7 +38,7 @@ const TrackRow = ({ listId, trackList, index, onOpenOptions }) => {
   const playTrack = () =>
     track.isReachable
       ? audio.playTracks(trackIds, { startIndex: trackIds.indexOf(track.id) })
-      : showToast(t('common.connectDrive', { label: track.sourceLabel }));
+      : showToast(getUnreachableText(track));
 
   const getRowProps = () => {
     const detail = track.artist === subtitle ? null : track.artist;
