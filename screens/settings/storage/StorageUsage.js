@@ -27,6 +27,7 @@ const StorageUsage = ({ usage }) => {
 
   const renderKind = ({ kind, titleKey, color }) => (
     <InformationRow
+      isPreferred={kind === CACHE_KINDS[0].kind}
       key={kind}
       title={t(titleKey)}
       value={formatSize(usage.sizes[kind])}
@@ -54,7 +55,6 @@ const StorageUsage = ({ usage }) => {
           detail={t('storage.clearDetail')}
           icon="trash-outline"
           titleColor="accentText"
-          isPreferred
           isDisabled={isClearing}
           onPress={() => setIsConfirming(true)}
         />

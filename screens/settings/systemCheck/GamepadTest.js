@@ -27,8 +27,8 @@ const GamepadTest = ({ onFinish }) => {
 
   return (
     <FocusScope>
+      <HiddenGamePage page={page} />
       <View style={styles.cover}>
-        <HiddenGamePage page={page} />
         <ScrollView focusable={false} contentContainerStyle={styles.content}>
           <ThemedText role="heading" variant="title" aria-live="polite" style={styles.text}>
             {gamepad

@@ -9,7 +9,7 @@ export const IDLE_TIMEOUT_SEC = 10;
  * Gives `page` (see useGamePage) the focus, and follows the gamepad that connected last. Returns
  * `{ gamepads, seenControls, remainingSec, finish }`. Ending calls `onFinish(gamepadNames)`.
  */
-export const useGamepadTest = ({ client, requestFocus }, onFinish) => {
+export const useGamepadTest = ({ client, requestFocus, hasCrashed }, onFinish) => {
   const [gamepads, setGamepads] = useState([]);
   const [seenControls, setSeenControls] = useState([]);
   const [remainingSec, setRemainingSec] = useState(IDLE_TIMEOUT_SEC);
@@ -55,6 +55,10 @@ export const useGamepadTest = ({ client, requestFocus }, onFinish) => {
       unsubscribe();
     };
   }, [client, requestFocus]);
+
+  useEffect(() => {
+    if (hasCrashed) finishInEffect();
+  }, [hasCrashed]);
 
   useEffect(() => {
     const timeout = setTimeout(
