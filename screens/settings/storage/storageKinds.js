@@ -10,7 +10,7 @@ export const CACHE_KINDS = [
 ];
 
 export const DATA_KINDS = [
-  { kind: 'gameSaves', titleKey: 'storage.gameSaves', color: getColor(5) },
+  { kind: 'gameSaves', titleKey: 'storage.gameSaves', color: getColor(1) },
   { kind: 'cores', titleKey: 'storage.cores', color: getColor(4) },
-  { kind: 'database', titleKey: 'storage.database', color: getColor(1) },
+  { kind: 'database', titleKey: 'storage.database', color: getColor(5) },
 ];

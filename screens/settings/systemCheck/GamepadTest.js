@@ -18,7 +18,7 @@ import { useGamepadTest } from './useGamepadTest';
  */
 const GamepadTest = ({ onFinish }) => {
   const { t } = useTranslation();
-  const { isTv, toDp, window } = useTheme();
+  const { isLandscape, isTv, toDp, window } = useTheme();
   const styles = useStyles();
   const page = useGamePage();
   const { gamepads, seenControls, remainingSec, finish } = useGamepadTest(page, onFinish);
@@ -30,42 +30,52 @@ const GamepadTest = ({ onFinish }) => {
       <HiddenGamePage page={page} />
       <View style={styles.cover}>
         <ScrollView focusable={false} contentContainerStyle={styles.content}>
-          <ThemedText role="heading" variant="title" aria-live="polite" style={styles.text}>
-            {gamepad
-              ? t('systemCheck.gamepadSeen', { port: gamepad.port, name: gamepad.deviceName })
-              : t('systemCheck.gamepadPrompt')}
-          </ThemedText>
-          <ThemedText color="secondaryText" style={styles.text}>
-            {t('systemCheck.gamepadHelp')}
-          </ThemedText>
           <GamepadDiagram
             seenControls={seenControls}
-            width={toDp(Math.min(window.width * 0.85, window.height * 0.7))}
+            width={toDp(window.width * (isLandscape ? 0.4 : 0.8))}
           />
-          <ThemedText variant="heading" aria-live="polite">
-            {t('systemCheck.gamepadControlCount', { count: seenControls.length })}
-          </ThemedText>
-          <ThemedText color="secondaryText" isTabular style={styles.text}>
-            {t('systemCheck.gamepadCountdown', { seconds: remainingSec })}
-          </ThemedText>
-          {!isTv && (
-            <PillButton
-              label={t('systemCheck.done')}
-              isFocusable={false}
-              style={styles.button}
-              onPress={finish}
-            />
-          )}
+          <View style={styles.texts}>
+            <ThemedText role="heading" variant="title" aria-live="polite" style={styles.text}>
+              {gamepad
+                ? t('systemCheck.gamepadSeen', { port: gamepad.port, name: gamepad.deviceName })
+                : t('systemCheck.gamepadPrompt')}
+            </ThemedText>
+            <ThemedText color="secondaryText" style={styles.text}>
+              {t('systemCheck.gamepadHelp')}
+            </ThemedText>
+            <ThemedText variant="heading" aria-live="polite">
+              {t('systemCheck.gamepadControlCount', { count: seenControls.length })}
+            </ThemedText>
+            <ThemedText color="secondaryText" isTabular style={styles.text}>
+              {t('systemCheck.gamepadCountdown', { seconds: remainingSec })}
+            </ThemedText>
+            {!isTv && (
+              <PillButton
+                label={t('systemCheck.done')}
+                isFocusable={false}
+                style={styles.button}
+                onPress={finish}
+              />
+            )}
+          </View>
         </ScrollView>
       </View>
     </FocusScope>
   );
 };
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLandscape }) => ({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 14, padding: 24 },
-  text: { maxWidth: 520, textAlign: 'center' },
+  content: {
+    flexGrow: 1,
+    flexDirection: isLandscape ? 'row' : 'column',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 32,
+    padding: 24,
+  },
+  texts: { flexShrink: 1, alignItems: 'center', gap: 14, maxWidth: 360 },
+  text: { textAlign: 'center' },
   button: { minWidth: 160 },
 }));
 

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { IDLE_TIMEOUT_SEC } from '../../../screens/settings/systemCheck/useGamepadTest';
 import { setUpApp } from '../../support/setUpApp';
+import { freezeTimers } from '../../support/setUpAudio';
 import { expectFocus, press, pressBack, pressKey, setAppState } from '../../support/userActions';
 
 const startApp = setUpApp();
@@ -129,6 +130,9 @@ describe('the remote', () => {
 
 describe('the gamepad test', () => {
   const startGamepadTest = async (device) => {
+    await screen.findByText('No problems found');
+    // Otherwise the countdown could end the test on a busy machine.
+    freezeTimers();
     await press(/^Gamepads/);
     await waitFor(() => expect(device.gamePage.requestFocus).toHaveBeenCalled());
     return device;
@@ -184,8 +188,6 @@ describe('the gamepad test', () => {
 
   test('ends by itself without Back, although one button keeps being pressed', async () => {
     const device = await openSystemCheck();
-    await screen.findByText('No problems found');
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
     const gamepad = await connectGamepad(await startGamepadTest(device), 'Pad');
     await gamepad.pressButtons(0);
 
