@@ -1,3 +1,54 @@
-const SearchScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+
+import IconButton from '../../components/controls/IconButton';
+import TextField from '../../components/controls/TextField';
+import FocusGroup from '../../components/focus/FocusGroup';
+import Screen from '../../components/layout/Screen';
+import { useTheme } from '../../context/ThemeContext';
+import { usePagePadding } from '../../hooks/usePagePadding';
+import { createStylesHook } from '../../styles/createStylesHook';
+import SearchResults from './SearchResults';
+
+// More than anyone types to find a title, and it bounds the work of one query.
+const MAXIMUM_TEXT_LENGTH = 100;
+
+const SearchScreen = () => {
+  const { t } = useTranslation();
+  const { isTv } = useTheme();
+  const padding = usePagePadding();
+  const styles = useStyles();
+  const [text, setText] = useState('');
+
+  return (
+    <Screen title={t('search.title')}>
+      <FocusGroup trappedDirections={['right']} style={[styles.bar, padding.horizontal]}>
+        <TextField
+          isSearch
+          isPreferred
+          autoFocus={!isTv}
+          autoCapitalize="none"
+          label={t('search.field')}
+          value={text}
+          maxLength={MAXIMUM_TEXT_LENGTH}
+          style={styles.fill}
+          onChangeText={setText}
+        />
+        {text !== '' && (
+          <IconButton icon="close" label={t('search.clear')} onPress={() => setText('')} />
+        )}
+      </FocusGroup>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <SearchResults text={text.trim()} />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+};
+
+const useStyles = createStylesHook(({ isTv }) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: isTv ? 14 : 4 },
+  fill: { flex: 1 },
+}));
 
 export default SearchScreen;

@@ -1,0 +1,55 @@
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { SEARCH_TABLES, searchLibrary } from '../database/searchRepository';
+import { loadTrackList } from '../services/music/loadTrackList';
+import { ORIGINAL_TRACKS } from '../services/music/loadTracks';
+import { ORIGINAL_ALBUM } from '../services/music/originalAlbum';
+import { createSearchEntry } from '../utils/searchTerms';
+import { useOriginalGames } from './gameQueries';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+const createBundledEntry = (kind, record) => ({
+  kind,
+  record,
+  ...createSearchEntry(record.title, record.artist),
+});
+
+const listBundledEntries = (originalGames = []) => [
+  ...originalGames.map((game) => createBundledEntry('game', game)),
+  createBundledEntry('album', { ...ORIGINAL_ALBUM, isReachable: true }),
+  ...ORIGINAL_TRACKS.map((track) => createBundledEntry('track', track)),
+];
+
+/**
+ * The data is `{ text, groups }`, and stays that of the previous text until the new one answers.
+ * An empty `text` still updates the index, so that it is ready by the first letter.
+ */
+export const useSearchResults = (text) => {
+  const { data: originalGames, isPending } = useOriginalGames();
+  const bundledEntries = useMemo(() => listBundledEntries(originalGames), [originalGames]);
+
+  return useDatabaseQuery({
+    key: ['search', text],
+    tables: SEARCH_TABLES,
+    load: async (database) => ({
+      text,
+      groups: await searchLibrary(database, text, bundledEntries),
+    }),
+    enabled: !isPending,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+};
+
+/** Returns `playFromTrack(track)`, which plays `track` and then the rest of its album. */
+export const usePlayFromTrack = () => {
+  const { audio, database } = useServices();
+  return useMutation({
+    mutationFn: async ({ id, albumId }) => {
+      const trackIds = (await loadTrackList(database, { albumId }))?.trackIds ?? [id];
+      await audio.playTracks(trackIds, { startIndex: trackIds.indexOf(id) });
+    },
+  }).mutate;
+};

@@ -1,0 +1,128 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { saveRecipes } from '../../../database/recipeRepository';
+import { addFavouriteStation } from '../../../database/stationRepository';
+import { navigationRef } from '../../../navigation/navigationRef';
+import { ROUTES } from '../../../navigation/routeNames';
+import { buildMp3 } from '../../support/buildMp3';
+import { buildRecipe, buildStation } from '../../support/searchActions';
+import { setUpApp } from '../../support/setUpApp';
+import { findControl, press, queryControl, typeText } from '../../support/userActions';
+
+const startApp = setUpApp();
+
+const FIELD = 'Search everything';
+const VIDEOS = {
+  sourceKind: 'video',
+  files: ['Low Orbit (2010).mkv', 'Night Ferry - S01E04 - Landfall.mkv'],
+};
+
+const startSearch = async (text, options) => {
+  const device = await startApp(options);
+  await press('Search');
+  await typeText(FIELD, text);
+  return device;
+};
+
+const expectRoute = (name, params) =>
+  waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params }));
+
+test.each([
+  ['a film', 'orb', /^Low Orbit/, ROUTES.titleDetail, { titleId: expect.stringMatching(/orbit/) }],
+  [
+    'a show',
+    'fer',
+    /^Night Ferry/,
+    ROUTES.titleDetail,
+    { titleId: expect.stringMatching(/ferry/) },
+  ],
+  ['an episode', 'land', /^Landfall/, ROUTES.player, { itemId: expect.stringMatching(/ferry/) }],
+  ['an original game', 'tuck', /^Tuck In/, ROUTES.gameDetail, { gameId: 'original:tuck-in' }],
+  ['the original album', 'even', /^Evenings In/, ROUTES.trackList, { albumId: 'evenings-in' }],
+])('%s opens from its result', async (_, text, label, routeName, params) => {
+  await startSearch(text, VIDEOS);
+  await press(label);
+  await expectRoute(routeName, params);
+});
+
+test('a cached recipe opens from its result', async () => {
+  const recipe = buildRecipe('Apple Tart');
+  await startSearch('tart', {
+    prepare: ({ services }) => saveRecipes(services.database, [recipe]),
+  });
+  await press(/^Apple Tart/);
+  await expectRoute(ROUTES.recipeDetail, { mealId: recipe.mealId });
+});
+
+test('a track plays from its result', async () => {
+  const buildTrack = (title, track) => buildMp3({ title, track, album: 'Slack Water' });
+  const device = await startSearch('tide', {
+    sourceKind: 'music',
+    files: { '1.mp3': buildTrack('Zebra', 1), '2.mp3': buildTrack('Low Tide', 2) },
+  });
+
+  await press(/^Low Tide/);
+
+  await findControl(/^Low Tide.*Playing$/);
+  expect(device.adapters.audio.getPlayingTitle()).toBe('Low Tide');
+});
+
+test('a favourite station plays from its result', async () => {
+  await startSearch('jazz', {
+    prepare: ({ services }) => addFavouriteStation(services.database, buildStation('Jazz FM')),
+  });
+  await press('Jazz FM');
+  expect(await findControl('Jazz FM · Live radio')).toBeOnTheScreen();
+});
+
+test('a result on a missing drive names the drive instead of playing', async () => {
+  await startSearch('land', { ...VIDEOS, prepare: ({ device }) => device.drive.unmount() });
+  await press(/^Landfall.*Drive not found/);
+  expect(await screen.findByText(/Connect.*USB/)).toBeOnTheScreen();
+});
+
+test('a search without results repeats the text', async () => {
+  await startSearch('xylophone');
+  expect(await screen.findByText('Nothing found for “xylophone”')).toBeOnTheScreen();
+});
+
+test('clearing the text shows the introduction again', async () => {
+  await startSearch('tuck');
+  await findControl(/^Tuck In/);
+  await press('Clear search');
+  expect(await screen.findByText('One search for all of Snug')).toBeOnTheScreen();
+});
+
+test('results stay on screen until the next query answers', async () => {
+  let pendingRead = Promise.resolve();
+  let releaseRead;
+  const prepare = ({ device }) => {
+    const { database } = device.adapters;
+    const { open } = database;
+    database.open = async () => {
+      const connection = await open();
+      const getAll = (...parameters) => pendingRead.then(() => connection.getAll(...parameters));
+      return { ...connection, getAll };
+    };
+  };
+  await startSearch('tuck', { prepare });
+  await findControl(/^Tuck In/);
+  pendingRead = new Promise((resolve) => {
+    releaseRead = resolve;
+  });
+
+  await typeText(FIELD, 'quilt');
+  await screen.findByDisplayValue('quilt');
+
+  expect(queryControl(/^Tuck In/)).not.toBeNull();
+  releaseRead();
+  await findControl(/^Quilt Quarrel/);
+});
+
+test.each([
+  ['phone', true],
+  ['tv', false],
+])('on a %s, whether the keyboard opens on arrival is %s', async (layout, isExpected) => {
+  await startSearch('', { layout });
+  expect(screen.getByLabelText(FIELD).props.autoFocus).toBe(isExpected);
+});
