@@ -5,7 +5,12 @@ const DIRECTORIES = {
   filmArtwork: ['cache/tmdb'],
   recipePictures: ['cache/recipes'],
   albumCovers: ['cache/covers'],
-  temporaryCopies: ['cache/game-files', 'cache/game-playlist', 'cache/tmdb-search'],
+  temporaryCopies: [
+    'cache/core-imports',
+    'cache/game-files',
+    'cache/game-playlist',
+    'cache/tmdb-search',
+  ],
   gameSaves: ['saves'],
   cores: ['cores', 'bios'],
 };
