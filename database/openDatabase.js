@@ -9,6 +9,15 @@ const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
 `;
 
+// SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite reports them only in the message.
+const DAMAGE_PATTERN = /disk image is malformed|malformed database schema|file is not a database/;
+
+export const isDamagedDatabaseError = (error) => DAMAGE_PATTERN.test(error?.message);
+
+/** Keeps the closed database under another name, so that the next launch creates an empty one. */
+export const setDatabaseAside = (databaseAdapter) =>
+  databaseAdapter.setAside(`snug-damaged-${Date.now()}.db`);
+
 const runTransaction = async (connection, task) => {
   await connection.execute('BEGIN IMMEDIATE');
   try {
@@ -30,19 +39,34 @@ const runTransaction = async (connection, task) => {
  */
 export const openDatabase = async (databaseAdapter, migrations = MIGRATIONS) => {
   const connection = await databaseAdapter.open();
-  await connection.execute(CONNECTION_PRAGMAS);
 
   // Transactions on a shared connection must not overlap.
   const writeQueue = new PQueue({ concurrency: 1 });
   const listeners = new Set();
 
+  let reportDamage;
+  const whenDamaged = new Promise((resolve) => {
+    reportDamage = resolve;
+  });
+  const inspectError = (error) => {
+    if (isDamagedDatabaseError(error)) {
+      reportDamage();
+    }
+    throw error;
+  };
+
   const database = {
-    getAll: connection.getAll,
-    getFirst: connection.getFirst,
+    getAll: (sql, parameters) => connection.getAll(sql, parameters).catch(inspectError),
+    getFirst: (sql, parameters) => connection.getFirst(sql, parameters).catch(inspectError),
+
+    /** Resolves when a statement finds the file damaged. SQLite notices only the pages it reads. */
+    whenDamaged,
 
     /** Runs `task(transaction)` atomically, then reports `changedTables` to the subscribers. */
     write: async (changedTables, task) => {
-      const result = await writeQueue.add(() => runTransaction(connection, task));
+      const result = await writeQueue
+        .add(() => runTransaction(connection, task))
+        .catch(inspectError);
       listeners.forEach((listener) => listener(changedTables));
       return result;
     },
@@ -55,6 +79,12 @@ export const openDatabase = async (databaseAdapter, migrations = MIGRATIONS) => 
     close: () => writeQueue.add(connection.close),
   };
 
-  await migrateDatabase(database, migrations);
+  try {
+    await connection.execute(CONNECTION_PRAGMAS);
+    await migrateDatabase(database, migrations);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
   return database;
 };

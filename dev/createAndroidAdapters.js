@@ -27,6 +27,7 @@ const addSampleDrive = (deviceStorage, serverStorage) => {
     listDirectory: routeByLocation('listDirectory'),
     getFileInfo: routeByLocation('getFileInfo'),
     readBytes: routeByLocation('readBytes'),
+    writeNewFile: routeByLocation('writeNewFile'),
     getUri: routeByLocation('getUri'),
   };
 };

@@ -1,6 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { FileSystem } from 'react-native-file-access';
 
 const DATABASE_NAME = 'snug.db';
+// The database itself moves last, so that a new one never meets the old write-ahead log.
+const FILE_SUFFIXES = ['-wal', '-shm', ''];
 
 // By default, closing finalises every statement, including those that FTS5 owns and frees again.
 const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
@@ -19,5 +22,14 @@ export const createDeviceDatabase = () => ({
       isInTransaction: () => sqlite.isInTransactionAsync(),
       close: () => sqlite.closeAsync(),
     };
+  },
+
+  setAside: async (name) => {
+    for (const suffix of FILE_SUFFIXES) {
+      const path = `${defaultDatabaseDirectory}/${DATABASE_NAME}${suffix}`;
+      if (await FileSystem.exists(path)) {
+        await FileSystem.mv(path, `${defaultDatabaseDirectory}/${name}${suffix}`);
+      }
+    }
   },
 });

@@ -3,32 +3,60 @@ import { useEffect, useState } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext';
 import { ServicesContext } from '../context/ServicesContext';
+import { isDamagedDatabaseError, setDatabaseAside } from '../database/openDatabase';
 import { createQueryClient } from '../queries/createQueryClient';
 import { refetchOnDatabaseChange } from '../queries/refetchOnDatabaseChange';
 import { createServices } from '../services/createServices';
+import DamagedDatabaseView from './DamagedDatabaseView';
+import { navigationRef } from './navigationRef';
+import { ROUTES } from './routeNames';
 
 const openSession = async (adapters) => {
   const services = await createServices(adapters);
   const queryClient = createQueryClient(services.toastStore.getState().showError);
   const stopRefetching = refetchOnDatabaseChange(queryClient, services.database);
+  let closing = null;
 
-  const close = async () => {
+  const closeOnce = async () => {
     stopRefetching();
     queryClient.clear();
-    await services.stop();
+    // With a damaged database, a service can fail to save its state as it stops.
+    await services.stop().catch((error) => {
+      console.warn(error);
+      return services.database.close();
+    });
   };
+  const close = () => (closing ??= closeOnce());
   return { services, queryClient, close };
 };
 
-/** Opens the database and the services, and renders its children once they are ready. */
+const openBackupScreen = () => {
+  const navigate = () => navigationRef.navigate(ROUTES.backup);
+  return navigationRef.isReady() ? navigate() : navigationRef.addListener('ready', navigate);
+};
+
+/**
+ * Opens the database and the services, and renders its children once they are ready. A damaged
+ * database stays as it is until the user chooses to start afresh.
+ */
 const ServicesProvider = ({ children }) => {
   const adapters = useAdapters();
-  const [session, setSession] = useState(null);
-  const [error, setError] = useState(null);
+  // Each new object opens a new session.
+  const [launch, setLaunch] = useState({ isRestoring: false });
+  const [{ session, error, isDamaged }, setStatus] = useState({});
 
   useEffect(() => {
     const opening = openSession(adapters);
-    opening.then(setSession, setError);
+    opening.then(
+      async (openedSession) => {
+        setStatus({ session: openedSession });
+        await openedSession.services.database.whenDamaged;
+        setStatus({});
+        await openedSession.close();
+        setStatus({ isDamaged: true });
+      },
+      (cause) => setStatus({ error: cause, isDamaged: isDamagedDatabaseError(cause) }),
+    );
     return () => {
       // A session that failed to open has nothing to close.
       opening.then(
@@ -36,8 +64,28 @@ const ServicesProvider = ({ children }) => {
         () => {},
       );
     };
-  }, [adapters]);
+  }, [adapters, launch]);
 
+  useEffect(
+    () => (session && launch.isRestoring ? openBackupScreen() : undefined),
+    [session, launch],
+  );
+
+  const reopen = async ({ isAfresh = false, isRestoring = false }) => {
+    setStatus({});
+    try {
+      if (isAfresh) {
+        await setDatabaseAside(adapters.database);
+      }
+      setLaunch({ isRestoring });
+    } catch (cause) {
+      setStatus({ error: cause });
+    }
+  };
+
+  if (isDamaged) {
+    return <DamagedDatabaseView onReopen={reopen} />;
+  }
   if (error) {
     throw error;
   }

@@ -8,8 +8,8 @@ import { getErrorText } from '../../utils/getErrorText';
 import FocusScope from '../focus/FocusScope';
 import StatusView from './StatusView';
 
-/** Replaces the whole app when it cannot start or render. */
-const FailureView = ({ error, onRetry }) => {
+/** Replaces the whole app when it cannot start or render. StatusView props replace the defaults. */
+const FailureView = ({ error, onRetry, ...statusProps }) => {
   const { t } = useTranslation();
   const { display } = useAdapters();
   const styles = useStyles();
@@ -24,6 +24,7 @@ const FailureView = ({ error, onRetry }) => {
           title={t('errors.appFailed')}
           message={getErrorText(error)}
           actions={[{ label: t('errors.restart'), icon: 'refresh', onPress: onRetry }]}
+          {...statusProps}
         />
       </View>
     </FocusScope>

@@ -125,6 +125,14 @@ export const writeMediaRecords = async (transaction, { titles, positions, watchl
   );
 };
 
+/** Points watchlist entries at other titles, and keeps their order. */
+export const moveWatchlistEntries = (transaction, newIdsById) =>
+  transaction.run(
+    `UPDATE OR IGNORE watchlist_entries SET title_id = value ->> 1
+     FROM json_each(?) WHERE title_id = value ->> 0`,
+    [JSON.stringify([...newIdsById])],
+  );
+
 /** `filmIds` must have no files. A film's item has the same id as its title. */
 export const deleteWaitingFilms = async (transaction, filmIds) => {
   for (const [table, column] of [

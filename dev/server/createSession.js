@@ -34,6 +34,7 @@ export const createSession = async ({ directory, driveDirectory }) => {
         await session.connection?.close();
         session.connection = await database.open();
       },
+      setAside: database.setAside,
     },
     drive: {
       toggle: async () => {

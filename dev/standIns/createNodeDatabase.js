@@ -1,3 +1,7 @@
+import { existsSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
+import path from 'node:path';
+
 import Database from 'better-sqlite3';
 
 // expo-sqlite binds a whole number as INTEGER; better-sqlite3 does that only for a BigInt.
@@ -24,5 +28,12 @@ export const createNodeDatabase = (filePath) => ({
         sqlite.close();
       },
     };
+  },
+
+  setAside: async (name) => {
+    const newPath = path.join(path.dirname(filePath), path.basename(name));
+    for (const suffix of ['-wal', '-shm', ''].filter((end) => existsSync(filePath + end))) {
+      await rename(filePath + suffix, newPath + suffix);
+    }
   },
 });

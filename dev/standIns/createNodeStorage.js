@@ -1,4 +1,5 @@
-import { open, readdir, realpath, stat } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { open, readdir, realpath, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -92,6 +93,21 @@ export const createNodeStorage = () => {
         return buffer.subarray(0, bytesRead);
       } finally {
         await file.close();
+      }
+    },
+
+    writeNewFile: async (directoryLocation, name, chunks) => {
+      const directory = await resolveHostPath(directoryLocation);
+      const partialPath = path.join(directory, `snug-${randomUUID()}.partial`);
+      try {
+        await writeFile(partialPath, chunks);
+        const names = await readdir(directory);
+        if (names.some((existingName) => existingName.toLowerCase() === name.toLowerCase())) {
+          throw new Error(`EEXIST: ${directoryLocation} already holds "${name}"`);
+        }
+        await rename(partialPath, path.join(directory, path.basename(name)));
+      } finally {
+        await rm(partialPath, { force: true });
       }
     },
 

@@ -50,9 +50,17 @@ export const createServerAdapters = (sessionId) => {
         await callServer('database', 'open', []);
         return createProxy('connection', CONNECTION_FUNCTIONS);
       },
+      setAside: (name) => callServer('database', 'setAside', [name]),
     },
     storage: {
       ...createProxy('storage', STORAGE_FUNCTIONS),
+      writeNewFile: async (directoryLocation, name, chunks) => {
+        const allChunks = [];
+        for await (const chunk of chunks) {
+          allChunks.push(chunk);
+        }
+        await callServer('storage', 'writeNewFile', [directoryLocation, name, allChunks]);
+      },
       getUri: (location) => `${sessionUrl}/storage${encodePath(location)}`,
     },
     appFiles: {

@@ -9,7 +9,7 @@ import { getUri, INTERNAL_VOLUME_LOCATION } from './locations';
 const ANDROID_11_API_LEVEL = 30;
 const ANDROID_13_API_LEVEL = 33;
 
-const { READ_EXTERNAL_STORAGE, READ_MEDIA_AUDIO, READ_MEDIA_VIDEO } =
+const { READ_EXTERNAL_STORAGE, READ_MEDIA_AUDIO, READ_MEDIA_VIDEO, WRITE_EXTERNAL_STORAGE } =
   PermissionsAndroid.PERMISSIONS;
 const MEDIA_PERMISSIONS_BY_KIND = { video: READ_MEDIA_VIDEO, music: READ_MEDIA_AUDIO };
 
@@ -82,4 +82,11 @@ export const requestAccess = async (kind) => {
     await PermissionsAndroid.request(getRuntimePermission(kind));
   }
   return hasAccess(kind);
+};
+
+/** From Android 11, All files access covers writing. A refusal shows as EACCES on the write. */
+export const requestPathWriteAccess = async () => {
+  if (Platform.Version < ANDROID_11_API_LEVEL) {
+    await PermissionsAndroid.request(WRITE_EXTERNAL_STORAGE);
+  }
 };

@@ -2,6 +2,7 @@ import {
   deleteWaitingFilms,
   listScannedFilmIds,
   MEDIA_RECORD_TABLES,
+  moveWatchlistEntries,
   readMediaRecords,
   readWaitingMediaRecords,
   writeMediaRecords,
@@ -23,6 +24,7 @@ export const adoptRestoredFilms = async (database) => {
     return;
   }
   await database.write(MEDIA_RECORD_TABLES, async (transaction) => {
+    await moveWatchlistEntries(transaction, newIdsById);
     const changes = selectMediaChanges(
       replaceFilmIds(waitingRecords, newIdsById),
       await readMediaRecords(transaction),

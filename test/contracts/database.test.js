@@ -2,12 +2,12 @@ import '../support/native/installNativeModules';
 
 import { createNodeDatabase } from '../../dev/standIns/createNodeDatabase';
 import { createDeviceDatabase } from '../../device/createDeviceDatabase';
-import { getHostPath } from '../support/native/fakeDevice';
+import { FILES_DIRECTORY, getHostPath } from '../support/native/fakeDevice';
 
 describe.each([
-  ['device', createDeviceDatabase],
-  ['stand-in', () => createNodeDatabase(getHostPath('/snug.db'))],
-])('database contract: %s', (_, createDatabase) => {
+  ['device', createDeviceDatabase, `${FILES_DIRECTORY}/SQLite`],
+  ['stand-in', () => createNodeDatabase(getHostPath('/snug.db')), ''],
+])('database contract: %s', (_, createDatabase, directory) => {
   let connection;
 
   beforeEach(async () => {
@@ -61,6 +61,20 @@ describe.each([
     expect(await connection.isInTransaction()).toBe(true);
     await connection.execute('ROLLBACK');
     expect(await connection.isInTransaction()).toBe(false);
+  });
+
+  test('after setAside the next connection is to an empty database', async () => {
+    await connection.close();
+    await createDatabase().setAside('old.db');
+    connection = await createDatabase().open();
+    expect(await connection.getAll('SELECT name FROM sqlite_schema')).toEqual([]);
+  });
+
+  test('setAside keeps the file under the new name', async () => {
+    await connection.close();
+    await createDatabase().setAside('old.db');
+    connection = await createNodeDatabase(getHostPath(`${directory}/old.db`)).open();
+    expect(await connection.getAll('SELECT * FROM films')).toHaveLength(2);
   });
 
   test('rows remain after the database is reopened', async () => {

@@ -93,6 +93,36 @@ describe.each([
     });
   });
 
+  test.each(UNUSUAL_NAMES)(
+    'writeNewFile joins the chunks in a directory named %s',
+    async (name) => {
+      createDeviceDirectory(`${DRIVE}/${name}`);
+      await storage.writeNewFile(`${DRIVE}/${name}`, 'New.zip', [
+        Buffer.from('ab'),
+        Buffer.from('c'),
+      ]);
+      expect(fs.readdirSync(getHostPath(`${DRIVE}/${name}`))).toEqual(['New.zip']);
+      expect(fs.readFileSync(getHostPath(`${DRIVE}/${name}/New.zip`), 'utf8')).toBe('abc');
+    },
+  );
+
+  test.each(['Film.mkv', 'FILM.MKV'])('writeNewFile refuses the taken name %s', async (name) => {
+    await expect(storage.writeNewFile(DRIVE, name, [Buffer.from('x')])).rejects.toThrow('EEXIST');
+    expect(fs.readdirSync(getHostPath(DRIVE))).toEqual(['Film.mkv']);
+    expect(fs.readFileSync(getHostPath(FILM), 'utf8')).toBe('0123456789');
+  });
+
+  test('writeNewFile leaves no file when its chunks fail', async () => {
+    const generateChunks = async function* () {
+      yield Buffer.from('ab');
+      throw new Error('The source failed');
+    };
+    await expect(storage.writeNewFile(DRIVE, 'New.zip', generateChunks())).rejects.toThrow(
+      'The source failed',
+    );
+    expect(fs.readdirSync(getHostPath(DRIVE))).toEqual(['Film.mkv']);
+  });
+
   test.each(UNUSUAL_NAMES)('a file in a directory named %s is listed and read', async (name) => {
     writeDeviceFile(`${DRIVE}/${name}/${name}`, 'data');
     const [entry] = await storage.listDirectory(`${DRIVE}/${name}`);

@@ -10,6 +10,7 @@ const WINDOWS = { tv: { width: 960, height: 540 }, phone: { width: 390, height: 
 /** Returns `database` with a `closed` promise for its latest connection. */
 const observeClose = (database) => {
   const observed = {
+    ...database,
     closed: Promise.resolve(),
     open: async () => {
       const connection = await database.open();

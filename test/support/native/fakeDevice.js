@@ -3,6 +3,7 @@ import path from 'node:path';
 
 export const APPLICATION_ID = 'app.snug.hub';
 export const FILES_DIRECTORY = `/data/user/0/${APPLICATION_ID}/files`;
+export const CACHE_DIRECTORY = `/data/user/0/${APPLICATION_ID}/cache`;
 
 /** The state that the fake native modules share. Tests set and read its fields. */
 export const fakeDevice = {};
@@ -28,6 +29,7 @@ export const resetFakeDevice = (rootDirectory) => {
     apiLevel: 34,
     isTv: false,
     freeBytes: 2 ** 30,
+    readOnlyPaths: [],
     isKeystoreBroken: false,
     grantedPermissions: new Set(),
     requestedPermissions: [],
@@ -43,6 +45,7 @@ export const resetFakeDevice = (rootDirectory) => {
     isConnected: true,
   });
   createDeviceDirectory(FILES_DIRECTORY);
+  createDeviceDirectory(CACHE_DIRECTORY);
   createDeviceDirectory('/storage/emulated/0');
   writeDeviceFile('/proc/mounts');
 };

@@ -3,9 +3,22 @@ import * as fs from 'node:fs';
 import path from 'node:path';
 
 import { getChildUri, resolveLocation } from './documentProviders';
-import { createCodedError, fakeDevice, FILES_DIRECTORY, getHostPath } from './fakeDevice';
+import {
+  CACHE_DIRECTORY,
+  createCodedError,
+  fakeDevice,
+  FILES_DIRECTORY,
+  getHostPath,
+} from './fakeDevice';
 
 const resolveHostPath = (location) => getHostPath(resolveLocation(location));
+
+const resolveWritableHostPath = (location) => {
+  if (fakeDevice.readOnlyPaths.some((root) => resolveLocation(location).startsWith(root))) {
+    throw new Error(`${location}: open failed: EROFS (Read-only file system)`);
+  }
+  return resolveHostPath(location);
+};
 
 const getStats = (location) => {
   if (location.startsWith('content://')) {
@@ -29,10 +42,26 @@ const isDirectory = (location) => getStats(location)?.isDirectory() ?? false;
 
 /** FileAccessModule.kt of react-native-file-access. */
 export const fileAccessModule = {
-  getConstants: () => ({ DocumentDir: FILES_DIRECTORY }),
+  getConstants: () => ({ CacheDir: CACHE_DIRECTORY, DocumentDir: FILES_DIRECTORY }),
   exists: async (location) => getStats(location) !== undefined,
   isDir: async (location) => isDirectory(location),
-  cp: async (source, target) => fs.copyFileSync(resolveHostPath(source), getHostPath(target)),
+  cp: async (source, target) =>
+    fs.copyFileSync(resolveHostPath(source), resolveWritableHostPath(target)),
+  writeFile: async (location, data, encoding) =>
+    fs.writeFileSync(resolveWritableHostPath(location), data, encoding),
+  appendFile: async (filePath, data, encoding) =>
+    fs.appendFileSync(getHostPath(filePath), data, encoding),
+  unlink: async (location) => fs.unlinkSync(resolveWritableHostPath(location)),
+
+  // For a content URI, `target` is the new name.
+  mv: async (source, target) =>
+    fs.renameSync(
+      resolveWritableHostPath(source),
+      source.startsWith('content://')
+        ? path.join(path.dirname(resolveHostPath(source)), target)
+        : getHostPath(target),
+    ),
+
   hash: async (location, algorithm) =>
     createHash(algorithm)
       .update(fs.readFileSync(resolveHostPath(location)))

@@ -75,10 +75,22 @@ class FileSystemFile extends FileSystemPath {
   }
 }
 
+class FileSystemDirectory extends FileSystemPath {
+  // Only for a picked directory, whose provider returns null when it cannot create the document.
+  createFile(name) {
+    const devicePath = `${resolveLocation(this.uri)}/${name}`;
+    if (fakeDevice.readOnlyPaths.some((root) => devicePath.startsWith(root))) {
+      throw new Error('Unable to create file or directory: file could not be created');
+    }
+    fs.writeFileSync(getHostPath(devicePath), '');
+    return { uri: getChildUri(this.uri, name) };
+  }
+}
+
 /** FileSystemModule.kt of expo-file-system. */
 export const fileSystemModule = {
   FileSystemFile,
-  FileSystemDirectory: FileSystemPath,
+  FileSystemDirectory,
   pickDirectoryAsync: async () => {
     const uri = startActivity({ action: 'android.intent.action.OPEN_DOCUMENT_TREE' });
     if (!uri) {
