@@ -14,9 +14,13 @@ export const HOME_ROW_LIMIT = 20;
 export const PLAY_ORDER =
   'media_items.season_order, media_items.episode, media_items.part, media_items.id';
 
-export const HAS_UNWATCHED_ITEM = `EXISTS (
-  SELECT 1 FROM media_items AS item LEFT JOIN playback_states AS state ON state.item_id = item.id
-  WHERE item.title_id = titles.id AND item.is_present AND state.is_finished IS NOT 1
+// A film's one item has the film's id, which saves a lookup for each film of a filtered library.
+export const HAS_UNWATCHED_ITEM = `iif(titles.type = 'film',
+  NOT EXISTS (SELECT 1 FROM playback_states WHERE item_id = titles.id AND is_finished),
+  EXISTS (
+    SELECT 1 FROM media_items AS item LEFT JOIN playback_states AS state ON state.item_id = item.id
+    WHERE item.title_id = titles.id AND item.is_present AND state.is_finished IS NOT 1
+  )
 )`;
 
 // The suffix tells apart the parts of a split film, and a show from its remake in another country.

@@ -46,14 +46,6 @@ export const listContinueWatching = (database) =>
     parameters: [HOME_ROW_LIMIT],
   });
 
-const LAST_FINISHED_EPISODES = `
-  SELECT media_items.*, updated_at, row_number() OVER (
-    PARTITION BY title_id ORDER BY updated_at DESC, season IS 0, season DESC, episode DESC, part DESC
-  ) AS recency
-  FROM playback_states CROSS JOIN media_items ON media_items.id = item_id
-  WHERE is_resumable = 0 AND is_finished = 1 AND episode IS NOT NULL
-`;
-
 const SHOWS_IN_CONTINUE_WATCHING = `
   SELECT item.title_id FROM playback_states AS progress
   CROSS JOIN media_items AS item ON item.id = progress.item_id
@@ -67,11 +59,12 @@ const NEXT_UNWATCHED_EPISODE = buildNextEpisodeQuery(
 /** Returns, for each show, the first unwatched episode after the one that was finished last. */
 export const listNextUp = (database) =>
   selectItems(database, {
-    from: `(${LAST_FINISHED_EPISODES}) AS previous
+    from: `last_finished_episodes AS latest
+      CROSS JOIN media_items AS previous ON previous.id = latest.item_id
       CROSS JOIN media_items ON media_items.id = (${NEXT_UNWATCHED_EPISODE})`,
-    clauses: `WHERE previous.recency = 1 AND playback_states.is_dismissed IS NOT 1
+    clauses: `WHERE playback_states.is_dismissed IS NOT 1
       AND previous.title_id NOT IN (${SHOWS_IN_CONTINUE_WATCHING})
-      ORDER BY previous.updated_at DESC LIMIT ?`,
+      ORDER BY latest.finished_at DESC LIMIT ?`,
     parameters: [HOME_ROW_LIMIT],
   });
 

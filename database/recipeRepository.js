@@ -56,10 +56,13 @@ export const countRecipes = async (database, filter = {}) => {
 /** Alphabetical, but recipes whose name holds the search text come first. */
 export const listRecipes = async (database, filter, { offset, limit }) => {
   const { sql, parameters } = buildCondition(filter);
+  const searchText = listSearchWords(filter.searchText ?? '').join(' ');
+  // Without a search, an index gives the order and only the page is read.
+  const nameMatchOrder = searchText ? 'instr(sort_name, ?) = 0,' : '';
   const rows = await database.getAll(
     `SELECT ${SUMMARY_COLUMNS} FROM ${RECIPES_WITH_STATES} WHERE ${sql}
-     ORDER BY instr(sort_name, ?) = 0, sort_name, meal_id LIMIT ? OFFSET ?`,
-    [...parameters, listSearchWords(filter.searchText ?? '').join(' '), limit, offset],
+     ORDER BY ${nameMatchOrder} sort_name, meal_id LIMIT ? OFFSET ?`,
+    [...parameters, ...(searchText ? [searchText] : []), limit, offset],
   );
   return rows.map(readSummary);
 };

@@ -9,6 +9,15 @@ const SOURCE_COLUMNS =
 export const listSources = (database) =>
   database.getAll(`SELECT ${SOURCE_COLUMNS} FROM sources WHERE is_removed = 0 ORDER BY rowid`);
 
+/** Like `listSources`, with the `knownFileLocation` of one present file, or null without any. */
+export const listSourcesWithKnownFile = (database) =>
+  database.getAll(
+    `SELECT ${SOURCE_COLUMNS},
+       (SELECT location FROM source_files WHERE source_id = sources.id AND is_present)
+         AS knownFileLocation
+     FROM sources WHERE is_removed = 0 ORDER BY rowid`,
+  );
+
 /** Returns null for an unknown or removed source. */
 export const getSource = (database, id) =>
   database.getFirst(`SELECT ${SOURCE_COLUMNS} FROM sources WHERE id = ? AND NOT is_removed`, [id]);

@@ -1,3 +1,4 @@
+import { listInitials } from './listInitials';
 import { HAS_UNWATCHED_ITEM, HOME_ROW_LIMIT, selectTitles } from './mediaQueries';
 
 export { MEDIA_TABLES } from './mediaQueries';
@@ -53,15 +54,9 @@ export const listTitles = (database, query, { offset, limit }) =>
   });
 
 /** Returns each initial with the offset of its first title when `query` is sorted by title. */
-export const listTitleInitials = async (database, query) => {
+export const listTitleInitials = (database, query) => {
   const { condition, parameters } = buildFilter(query);
-  const rows = await database.getAll(
-    `SELECT substr(sort_title, 1, 1) AS initial,
-       sum(count(*)) OVER (ORDER BY substr(sort_title, 1, 1)) - count(*) AS titleOffset
-     FROM titles WHERE ${condition} GROUP BY initial ORDER BY initial`,
-    parameters,
-  );
-  return rows.map((row) => ({ initial: row.initial.toUpperCase(), offset: row.titleOffset }));
+  return listInitials(database, { from: `titles WHERE ${condition}`, parameters });
 };
 
 export const listGenres = async (database, category) => {
@@ -88,8 +83,7 @@ export const getTitle = async (database, id) => {
 
 export const listRecentlyAdded = (database) =>
   selectTitlePage(database, {
-    // Naming both types lets SQLite use titles_by_added_at.
-    condition: "titles.is_present AND titles.type IN ('film', 'show')",
+    condition: 'titles.is_present',
     parameters: [],
     order: ORDERS_BY_SORT.added,
     offset: 0,

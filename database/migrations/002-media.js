@@ -1,3 +1,20 @@
+const keepLatestFinished = (condition) => `
+  INSERT INTO last_finished_episodes SELECT * FROM finished_episodes WHERE ${condition}
+  ON CONFLICT DO UPDATE SET item_id = excluded.item_id, finished_at = excluded.finished_at,
+    position = excluded.position
+  WHERE (excluded.finished_at, excluded.position) > (finished_at, position);
+`;
+
+// A show's episodes are searched only when it has lost its row, so marking a long show is linear.
+const updateLastFinished = (itemId) => `
+  DELETE FROM last_finished_episodes WHERE item_id = ${itemId};
+  ${keepLatestFinished(`title_id = (
+    SELECT title_id FROM media_items WHERE id = ${itemId}
+      AND title_id NOT IN (SELECT title_id FROM last_finished_episodes)
+  )`)}
+  ${keepLatestFinished(`item_id = ${itemId}`)}
+`;
+
 /** Films, shows, playback positions and the watchlist. See docs/storage.md. */
 export const MEDIA_MIGRATION = `
   CREATE TABLE titles (
@@ -33,9 +50,12 @@ export const MEDIA_MIGRATION = `
   );
   CREATE INDEX titles_by_title ON titles (type, sort_title) WHERE is_present;
   CREATE INDEX titles_by_added_at ON titles (type, added_at DESC, sort_title) WHERE is_present;
+  CREATE INDEX recently_added_titles ON titles (added_at DESC, sort_title) WHERE is_present;
   CREATE INDEX titles_by_year ON titles (type, year DESC, sort_title) WHERE is_present;
   CREATE INDEX unmatched_titles ON titles (match_id, sort_title)
     WHERE is_present AND match_id IS NULL;
+  CREATE INDEX titles_by_fetch_time ON titles (metadata_fetched_at)
+    WHERE metadata_fetched_at IS NOT NULL;
 
   CREATE TABLE title_genres (
     title_id TEXT NOT NULL REFERENCES titles (id),
@@ -66,6 +86,8 @@ export const MEDIA_MIGRATION = `
     provider_metadata TEXT NOT NULL DEFAULT '{}'
   );
   CREATE INDEX media_items_in_play_order ON media_items (title_id, season_order, episode, part);
+  CREATE INDEX media_items_by_fetch_time ON media_items (metadata_fetched_at)
+    WHERE metadata_fetched_at IS NOT NULL;
 
   CREATE TABLE media_files (
     file_id INTEGER PRIMARY KEY REFERENCES source_files (id),
@@ -98,6 +120,35 @@ export const MEDIA_MIGRATION = `
   );
   CREATE INDEX playback_states_by_time ON playback_states (updated_at);
   CREATE INDEX playback_states_by_progress ON playback_states (is_resumable, is_finished, updated_at);
+
+  -- position orders the episodes that were marked together, with the specials first.
+  CREATE VIEW finished_episodes AS
+    SELECT title_id, item_id, updated_at AS finished_at,
+      format('%010d %010d %03d', iif(season = 0, 0, season_order), episode, part) AS position
+    FROM media_items JOIN playback_states ON item_id = media_items.id
+    WHERE is_finished AND NOT is_resumable AND episode IS NOT NULL AND updated_at IS NOT NULL;
+
+  -- The latest of each show's finished_episodes, so that Next Up does not read the whole history.
+  CREATE TABLE last_finished_episodes (
+    title_id TEXT PRIMARY KEY,
+    item_id TEXT NOT NULL,
+    finished_at INTEGER NOT NULL,
+    position TEXT NOT NULL
+  );
+  CREATE INDEX last_finished_episodes_by_item ON last_finished_episodes (item_id);
+  CREATE INDEX last_finished_episodes_by_time ON last_finished_episodes (finished_at);
+
+  CREATE TRIGGER follow_inserted_playback_state AFTER INSERT ON playback_states BEGIN
+    ${updateLastFinished('new.item_id')}
+  END;
+
+  CREATE TRIGGER follow_updated_playback_state AFTER UPDATE ON playback_states BEGIN
+    ${updateLastFinished('new.item_id')}
+  END;
+
+  CREATE TRIGGER follow_deleted_playback_state AFTER DELETE ON playback_states BEGIN
+    ${updateLastFinished('old.item_id')}
+  END;
 
   CREATE TABLE watchlist_entries (
     title_id TEXT PRIMARY KEY REFERENCES titles (id),

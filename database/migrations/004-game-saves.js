@@ -41,6 +41,7 @@ export const GAME_SAVES_MIGRATION = `
     device_id TEXT,
     device_name TEXT
   );
+  CREATE INDEX controller_bindings_by_device ON controller_bindings (device_id);
 
   -- "mapping" is JSON: the game page's binding for each control that the user changed.
   CREATE TABLE button_mappings (

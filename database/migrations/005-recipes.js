@@ -19,6 +19,8 @@ export const RECIPES_MIGRATION = `
     instructions TEXT NOT NULL
   );
   CREATE INDEX recipes_by_name ON recipes (sort_name, meal_id);
+  CREATE INDEX recipes_by_category ON recipes (category, sort_name, meal_id);
+  CREATE INDEX recipes_by_area ON recipes (area, sort_name, meal_id);
 
   CREATE TABLE provider_ingredients (name TEXT PRIMARY KEY);
 
@@ -27,6 +29,7 @@ export const RECIPES_MIGRATION = `
     resource TEXT PRIMARY KEY,
     synced_at INTEGER NOT NULL
   );
+  CREATE INDEX recipe_syncs_by_time ON recipe_syncs (synced_at);
 
   CREATE TABLE recipe_states (
     meal_id TEXT PRIMARY KEY,
@@ -34,6 +37,7 @@ export const RECIPES_MIGRATION = `
     servings INTEGER,
     step_index INTEGER NOT NULL DEFAULT 0
   );
+  CREATE INDEX recipe_states_in_use ON recipe_states (meal_id) WHERE is_favourite OR step_index > 0;
 
   CREATE TABLE grocery_items (
     id TEXT PRIMARY KEY,
@@ -45,6 +49,7 @@ export const RECIPES_MIGRATION = `
     is_checked INTEGER NOT NULL,
     created_at INTEGER NOT NULL
   );
+  CREATE INDEX grocery_items_in_order ON grocery_items (sort_order);
 
   CREATE TABLE fridge_ingredients (name TEXT PRIMARY KEY, added_at INTEGER NOT NULL);
 
@@ -55,5 +60,6 @@ export const RECIPES_MIGRATION = `
     step_index INTEGER,
     duration_sec INTEGER NOT NULL,
     deadline_ms INTEGER NOT NULL
-  )
+  );
+  CREATE INDEX kitchen_timers_by_deadline ON kitchen_timers (deadline_ms)
 `;

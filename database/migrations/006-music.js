@@ -17,6 +17,7 @@ export const MUSIC_MIGRATION = `
   CREATE INDEX albums_by_title ON albums (sort_title, id);
   CREATE INDEX albums_with_pending_cover ON albums (sort_title) WHERE is_cover_pending;
   CREATE INDEX albums_by_cover_file ON albums (cover_file_id) WHERE cover_file_id IS NOT NULL;
+  CREATE INDEX albums_by_cover_path ON albums (cover_path) WHERE cover_path IS NOT NULL;
 
   CREATE TABLE tracks (
     file_id INTEGER PRIMARY KEY REFERENCES source_files (id),

@@ -27,5 +27,6 @@ export const AUDIO_MIGRATION = `
     bitrate INTEGER,
     country TEXT,
     added_at INTEGER NOT NULL
-  )
+  );
+  CREATE INDEX favourite_stations_by_added_at ON favourite_stations (added_at)
 `;
