@@ -1,5 +1,5 @@
 import { getAlbum, summarizeTracks } from '../../database/musicQueries';
-import { listAlbumTrackIds, listDirectoryTrackIds } from '../../database/trackRepository';
+import { listDirectoryTrackIds } from '../../database/trackRepository';
 import { describeDirectory, formatArtist } from '../../utils/describeMusic';
 import { loadTracks } from './loadTracks';
 import { ORIGINAL_ALBUM } from './originalAlbum';
@@ -29,8 +29,7 @@ const describeTracks = async (database, trackIds) => {
 
 const loadAlbum = async (database, albumId) => {
   const album = await getAlbum(database, albumId);
-  const tracks =
-    album && (await describeTracks(database, await listAlbumTrackIds(database, album.id)));
+  const tracks = album && (await describeTracks(database, album.trackIds));
   return (
     tracks && {
       ...tracks,
@@ -59,16 +58,4 @@ export const loadTrackList = async (database, listId) => {
     return ORIGINAL_TRACK_LIST;
   }
   return listId.albumId ? loadAlbum(database, listId.albumId) : loadDirectory(database, listId);
-};
-
-/** The `trackIds` of loadTrackList, without the cost of describing them. */
-export const loadTrackListIds = async (database, listId) => {
-  if (listId.albumId === ORIGINAL_ALBUM.id) {
-    return ORIGINAL_TRACK_LIST.trackIds;
-  }
-  if (!listId.albumId) {
-    return listDirectoryTrackIds(database, listId);
-  }
-  const album = await getAlbum(database, listId.albumId);
-  return album ? listAlbumTrackIds(database, album.id) : [];
 };

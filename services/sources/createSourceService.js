@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 
 import {
   getSource,
+  listSourcesWithKnownFile,
   listSourcesWithRemoved,
   markSourceRemoved,
   setSourceStatus,
@@ -104,7 +105,7 @@ export const createSourceService = ({ database, storage, handlers }) => {
 
   const refreshSource = async (sourceId) => {
     const source = await findActiveSource(sourceId);
-    if (!source || (source.status === 'idle' && (await isKnownFileReadable(context, source)))) {
+    if (!source) {
       return;
     }
     const located = await locateSource(context, source);
@@ -120,9 +121,10 @@ export const createSourceService = ({ database, storage, handlers }) => {
   };
 
   const refreshSources = async () => {
-    for (const { id } of isStopped ? [] : await listActiveSources()) {
-      if (!scansBySourceId.has(id)) {
-        await refreshSource(id);
+    for (const source of isStopped ? [] : await listSourcesWithKnownFile(database)) {
+      const isUnchanged = source.status === 'idle' && (await isKnownFileReadable(storage, source));
+      if (!isUnchanged && !scansBySourceId.has(source.id)) {
+        await refreshSource(source.id);
       }
     }
   };

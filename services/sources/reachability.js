@@ -24,14 +24,10 @@ export const listSourceRoot = async ({ database, storage }, source) => {
 const getFileInfo = (storage, location) => storage.getFileInfo(location).catch(() => null);
 
 /** Checks one known file, which is much cheaper than listing a root with thousands of entries. */
-export const isKnownFileReadable = async ({ database, storage }, source) => {
-  const file = await getFirstPresentFile(database, source.id);
-  return (
-    file !== null &&
-    (await hasAccess(storage, source)) &&
-    (await getFileInfo(storage, file.location)) !== null
-  );
-};
+export const isKnownFileReadable = async (storage, source) =>
+  source.knownFileLocation !== null &&
+  (await hasAccess(storage, source)) &&
+  (await getFileInfo(storage, source.knownFileLocation)) !== null;
 
 /** Whether most of a sample of the source's files are below `path`, with their recorded sizes. */
 export const hasKnownFilesAt = async ({ database, storage }, source, path) => {

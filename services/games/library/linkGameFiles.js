@@ -14,7 +14,7 @@ import { createDiscCopy, createDiscGrouper } from './groupDiscs';
 import { listDirectoryNames } from './identifyGame';
 
 // The JavaScript thread is free during the database call between two batches.
-const BATCH_FILE_COUNT = 100;
+const BATCH_FILE_COUNT = 40;
 
 const splitIntoBatches = (elements) =>
   Array.from({ length: Math.ceil(elements.length / BATCH_FILE_COUNT) }, (_, index) =>
