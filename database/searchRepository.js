@@ -1,21 +1,12 @@
 import { hasAllPrefixes, parseSearchText } from '../utils/searchTerms';
-import { GAME_TABLES, IS_GAME_PRESENT, listGamesByIds } from './gameRepository';
-import { MEDIA_TABLES, selectItems, selectTitles } from './mediaQueries';
+import { IS_GAME_PRESENT, listGamesByIds } from './gameRepository';
+import { selectItems, selectTitles } from './mediaQueries';
 import { IS_ALBUM_PRESENT, listAlbumsByIds } from './musicQueries';
-import { listRecipesByIds, RECIPE_TABLES } from './recipeRepository';
+import { listRecipesByIds } from './recipeRepository';
 import { qualifyTerms, ROWIDS_PER_LENGTH, SEARCH_KINDS, updateSearchIndex } from './searchIndex';
 import { LISTED_VALUES } from './shownMetadata';
-import { listFavouriteStations, STATION_TABLES } from './stationRepository';
-import { listTracks, TRACK_TABLES } from './trackRepository';
-
-/** The tables that search results depend on. */
-export const SEARCH_TABLES = [
-  ...MEDIA_TABLES,
-  ...GAME_TABLES,
-  ...TRACK_TABLES,
-  ...RECIPE_TABLES,
-  ...STATION_TABLES,
-];
+import { listFavouriteStations } from './stationRepository';
+import { listTracks } from './trackRepository';
 
 /** The most results of one kind: two screens of posters. Typing more is quicker than scrolling. */
 export const GROUP_LIMIT = 12;

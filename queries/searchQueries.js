@@ -2,7 +2,7 @@ import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { SEARCH_TABLES, searchLibrary } from '../database/searchRepository';
+import { searchLibrary } from '../database/searchRepository';
 import { loadTrackList } from '../services/music/loadTrackList';
 import { ORIGINAL_TRACKS } from '../services/music/loadTracks';
 import { ORIGINAL_ALBUM } from '../services/music/originalAlbum';
@@ -32,7 +32,10 @@ export const useSearchResults = (text) => {
 
   return useDatabaseQuery({
     key: ['search', text],
-    tables: SEARCH_TABLES,
+    // Following every write of tag reading or matching would move results under the focus, and
+    // cancel a slow query again and again. Results follow drives, and refresh on returning here.
+    tables: ['sources'],
+    staleTime: 0,
     load: async (database) => ({
       text,
       groups: await searchLibrary(database, text, bundledEntries),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import QueryView from '../../components/status/QueryView';
 import StatusView from '../../components/status/StatusView';
 import { useSearchResults } from '../../queries/searchQueries';
+import IndexingNotice from './IndexingNotice';
 import ResultRows from './ResultRows';
 
 const SearchResults = ({ text }) => {
@@ -19,7 +20,7 @@ const SearchResults = ({ text }) => {
     );
   }
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<IndexingNotice />}>
       {(results) =>
         results.groups.length > 0 ? (
           // New rows for a new text, so that scrolling and focus start at the best match.

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import IconButton from '../../components/controls/IconButton';
 import TextField from '../../components/controls/TextField';
 import FocusGroup from '../../components/focus/FocusGroup';
+import BackButton from '../../components/layout/BackButton';
 import Screen from '../../components/layout/Screen';
+import TvStatusBar from '../../components/layout/TvStatusBar';
 import { useTheme } from '../../context/ThemeContext';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStylesHook } from '../../styles/createStylesHook';
@@ -22,8 +24,17 @@ const SearchScreen = () => {
   const [text, setText] = useState('');
 
   return (
-    <Screen title={t('search.title')}>
-      <FocusGroup trappedDirections={['right']} style={[styles.bar, padding.horizontal]}>
+    <Screen>
+      {/* The field takes the header's row, which leaves more results above the keyboard. */}
+      <FocusGroup
+        trappedDirections={['right']}
+        style={[styles.bar, padding.horizontal, { paddingTop: padding.top }]}
+      >
+        {!isTv && (
+          <View style={styles.back}>
+            <BackButton />
+          </View>
+        )}
         <TextField
           isSearch
           isPreferred
@@ -38,6 +49,7 @@ const SearchScreen = () => {
         {text !== '' && (
           <IconButton icon="close" label={t('search.clear')} onPress={() => setText('')} />
         )}
+        {isTv && <TvStatusBar style={styles.statusBar} />}
       </FocusGroup>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SearchResults text={text.trim()} />
@@ -48,6 +60,9 @@ const SearchScreen = () => {
 
 const useStyles = createStylesHook(({ isTv }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: isTv ? 14 : 4 },
+  // Aligns the icon, not its touch target, with the page.
+  back: { marginLeft: -12 },
+  statusBar: { marginLeft: 16 },
   fill: { flex: 1 },
 }));
 

@@ -7,7 +7,7 @@ import { ROUTES } from '../../../navigation/routeNames';
 import { buildMp3 } from '../../support/buildMp3';
 import { buildRecipe, buildStation } from '../../support/searchActions';
 import { setUpApp } from '../../support/setUpApp';
-import { findControl, press, queryControl, typeText } from '../../support/userActions';
+import { findControl, press, pressBack, queryControl, typeText } from '../../support/userActions';
 
 const startApp = setUpApp();
 
@@ -16,6 +16,10 @@ const VIDEOS = {
   sourceKind: 'video',
   files: ['Low Orbit (2010).mkv', 'Night Ferry - S01E04 - Landfall.mkv'],
 };
+
+const TART = buildRecipe('Apple Tart');
+
+const saveTart = ({ services }) => saveRecipes(services.database, [TART]);
 
 const startSearch = async (text, options) => {
   const device = await startApp(options);
@@ -46,12 +50,9 @@ test.each([
 });
 
 test('a cached recipe opens from its result', async () => {
-  const recipe = buildRecipe('Apple Tart');
-  await startSearch('tart', {
-    prepare: ({ services }) => saveRecipes(services.database, [recipe]),
-  });
+  await startSearch('tart', { prepare: saveTart });
   await press(/^Apple Tart/);
-  await expectRoute(ROUTES.recipeDetail, { mealId: recipe.mealId });
+  await expectRoute(ROUTES.recipeDetail, { mealId: TART.mealId });
 });
 
 test('a track plays from its result', async () => {
@@ -79,6 +80,16 @@ test('a result on a missing drive names the drive instead of playing', async () 
   await startSearch('land', { ...VIDEOS, prepare: ({ device }) => device.drive.unmount() });
   await press(/^Landfall.*Drive not found/);
   expect(await screen.findByText(/Connect.*USB/)).toBeOnTheScreen();
+});
+
+test('results catch up on returning from another screen', async () => {
+  await startSearch('tart', { prepare: saveTart });
+  await press(/^Apple Tart/);
+  await press('Favourite');
+
+  await pressBack();
+
+  expect(await findControl(/^Apple Tart.*Favourite$/)).toBeOnTheScreen();
 });
 
 test('a search without results repeats the text', async () => {
