@@ -39,6 +39,8 @@ export const createPreviewAdapters = () => {
     },
     audio: createPreviewAudio(),
     buildSettings: DEVELOPMENT_BUILD_SETTINGS,
+    // A browser has no clock app.
+    clock: { startTimer: async () => false, dismissExpiredTimers: async () => false },
     display: createDisplayStandIn(),
     focus: createPreviewFocus(),
     GameView: createPreviewGameView(`${STAND_IN_URL}/game-page.html`),

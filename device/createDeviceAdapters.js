@@ -3,6 +3,7 @@ import { AndroidHaptics, performAndroidHapticsAsync } from 'expo-haptics';
 
 import { createDeviceAppFiles } from './createDeviceAppFiles';
 import { createDeviceAudio } from './createDeviceAudio';
+import { createDeviceClock } from './createDeviceClock';
 import { createDeviceDatabase } from './createDeviceDatabase';
 import { createDeviceDisplay } from './createDeviceDisplay';
 import { createDeviceFocus } from './createDeviceFocus';
@@ -22,6 +23,7 @@ export const createDeviceAdapters = () => ({
   appFiles: createDeviceAppFiles(),
   audio: createDeviceAudio(),
   buildSettings: Constants.expoConfig.extra,
+  clock: createDeviceClock(),
   database: createDeviceDatabase(),
   display: createDeviceDisplay(),
   focus: createDeviceFocus(),

@@ -4,6 +4,7 @@ import Toast from '../components/status/Toast';
 import { useAdapters } from '../context/AdaptersContext';
 import { ThemeProvider } from '../context/ThemeContext';
 import { useSetting } from '../hooks/useSetting';
+import FinishedTimers from './FinishedTimers';
 import RootNavigator from './RootNavigator';
 import SystemBars from './SystemBars';
 import { useAudioKeys } from './useAudioKeys';
@@ -22,6 +23,7 @@ const AppShell = () => {
       <SystemBars />
       <RootNavigator />
       <Toast />
+      <FinishedTimers />
     </ThemeProvider>
   );
 };

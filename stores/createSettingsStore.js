@@ -13,6 +13,10 @@ const DEFAULT_SETTINGS = {
   audioLanguage: null,
   // { code, name }, or null for every country.
   radioCountry: null,
+  // Whether the phone layout copies kitchen timers to the device's clock app.
+  isClockAppEnabled: true,
+  // Whether music and radio keep playing in a game, in place of its sound.
+  isSoundtrackEnabled: false,
 };
 
 /** Returns a store of the user's settings, loaded from and saved to `settingsAdapter`. */

@@ -1,13 +1,18 @@
+import { View } from 'react-native';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { useTheme } from '../../context/ThemeContext';
 import { createStylesHook } from '../../styles/createStylesHook';
 import MiniPlayer from '../audio/MiniPlayer';
+import TimerBadge from '../timers/TimerBadge';
+import TimerBar from '../timers/TimerBar';
 import ScreenFooter from './ScreenFooter';
 import ScreenHeader from './ScreenHeader';
 
 /**
  * The root of a screen. With a `title` it has a header, which takes the other props. `background`
- * is drawn behind everything, and `footer` is a row of buttons fixed at the bottom.
+ * is drawn behind everything, and `footer` is a row of buttons fixed at the bottom. A player sets
+ * `hasMiniPlayer` to false, and then shows a running timer only as a badge.
  */
 const Screen = ({ title, background, footer, hasMiniPlayer = true, children, ...headerProps }) => {
   const { FocusGuide } = useAdapters().focus;
@@ -19,7 +24,13 @@ const Screen = ({ title, background, footer, hasMiniPlayer = true, children, ...
       {background}
       {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
       {children}
-      {!isTv && hasMiniPlayer && <MiniPlayer isAboveFooter={Boolean(footer)} />}
+      {!isTv && hasMiniPlayer && (
+        <View style={styles.bars}>
+          <TimerBar isAboveFooter={Boolean(footer)} />
+          <MiniPlayer isAboveFooter={Boolean(footer)} />
+        </View>
+      )}
+      {!hasMiniPlayer && <TimerBadge />}
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </FocusGuide>
   );
@@ -27,6 +38,7 @@ const Screen = ({ title, background, footer, hasMiniPlayer = true, children, ...
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  bars: { marginTop: 'auto' },
 }));
 
 export default Screen;

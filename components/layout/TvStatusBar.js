@@ -5,6 +5,7 @@ import { createStylesHook } from '../../styles/createStylesHook';
 import { formatTimeOfDay } from '../../utils/formatDate';
 import NowPlayingChip from '../audio/NowPlayingChip';
 import ThemedText from '../ThemedText';
+import TimerLink from '../timers/TimerLink';
 
 /** The top right corner of every TV screen. */
 const TvStatusBar = ({ style }) => {
@@ -13,6 +14,7 @@ const TvStatusBar = ({ style }) => {
 
   return (
     <View style={[styles.bar, style]}>
+      <TimerLink />
       <NowPlayingChip />
       <ThemedText variant="button" isTabular style={styles.clock}>
         {formatTimeOfDay(nowMs)}

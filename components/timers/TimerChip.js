@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTheme } from '../../context/ThemeContext';
+import { useSetting } from '../../hooks/useSetting';
 import { useTimerActions } from '../../queries/timerQueries';
 import { createStylesHook } from '../../styles/createStylesHook';
 import { RADII } from '../../styles/metrics';
@@ -17,6 +19,16 @@ const TimerChip = ({ timer, caption = timer.label }) => {
   const styles = useStyles();
   const { extendTimer, removeTimer } = useTimerActions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { isTv } = useTheme();
+  const [isClockAppEnabled, setIsClockAppEnabled] = useSetting('isClockAppEnabled');
+
+  const clockAppOption = {
+    ...(isClockAppEnabled
+      ? { title: t('timers.clockAppDisable'), detail: t('timers.clockAppDisableDetail') }
+      : { title: t('timers.clockAppEnable'), detail: t('timers.clockAppEnableDetail') }),
+    icon: 'alarm-outline',
+    onPress: () => setIsClockAppEnabled(!isClockAppEnabled),
+  };
 
   return (
     <>
@@ -54,6 +66,7 @@ const TimerChip = ({ timer, caption = timer.label }) => {
               onPress: () => extendTimer(timer.id, EXTENSION_SEC),
             },
             { title: t('timers.cancel'), icon: 'close', onPress: () => removeTimer(timer.id) },
+            !isTv && clockAppOption,
           ]}
           onClose={() => setIsMenuOpen(false)}
         />

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Card from '../../components/cards/Card';
@@ -6,35 +7,43 @@ import SectionHeading from '../../components/layout/SectionHeading';
 import CardRow from '../../components/lists/CardRow';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStylesHook } from '../../styles/createStylesHook';
+import AddMediaBanner from './AddMediaBanner';
 import AreaShortcuts from './AreaShortcuts';
+import TimeFitBanner from './TimeFitBanner';
 
 /** `onFocusEntry` receives the `{ rowTitle, index }` of a card that gains focus. */
 const HomeRows = ({ rows, onFocusEntry }) => {
   const { t } = useTranslation();
   const padding = usePagePadding();
   const styles = useStyles();
+  const bannerStyle = [styles.banner, padding.horizontal];
 
   return (
     <>
       {rows.map(({ title, shape, entries, link }, rowIndex) => (
-        <CardRow
-          key={title}
-          title={title}
-          link={link}
-          shape={shape}
-          snapAlignment="start"
-          itemCount={entries.length}
-          style={styles.row}
-          renderItem={(index) => (
-            <Card
+        <Fragment key={title}>
+          {entries.length > 0 && (
+            <CardRow
+              title={title}
+              link={link}
               shape={shape}
-              isPreferred={rowIndex === 0 && index === 0}
-              onFocus={() => onFocusEntry?.({ rowTitle: title, index })}
-              {...entries[index].card}
+              snapAlignment="start"
+              itemCount={entries.length}
+              style={styles.row}
+              renderItem={(index) => (
+                <Card
+                  shape={shape}
+                  isPreferred={rowIndex === 0 && index === 0}
+                  onFocus={() => onFocusEntry?.({ rowTitle: title, index })}
+                  {...entries[index].card}
+                />
+              )}
             />
           )}
-        />
+          {rowIndex === 0 && <TimeFitBanner style={bannerStyle} />}
+        </Fragment>
       ))}
+      <AddMediaBanner style={bannerStyle} />
       <FocusGroup scrollSnapAlign="start" style={[styles.shortcuts, padding.horizontal]}>
         <SectionHeading title={t('home.explore')} />
         <AreaShortcuts />
@@ -45,6 +54,7 @@ const HomeRows = ({ rows, onFocusEntry }) => {
 
 const useStyles = createStylesHook(({ metrics, isTv }) => ({
   row: { marginBottom: isTv ? 10 : 4 },
+  banner: { paddingTop: isTv ? 0 : 6, paddingBottom: isTv ? 18 : 12 },
   shortcuts: { gap: metrics.focusInset },
 }));
 

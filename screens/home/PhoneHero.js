@@ -1,7 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Artwork from '../../components/artwork/Artwork';
+import IconButton from '../../components/controls/IconButton';
 import PillButton from '../../components/controls/PillButton';
 import ThemedText from '../../components/ThemedText';
 import { usePagePadding } from '../../hooks/usePagePadding';
@@ -14,8 +16,9 @@ const SCRIM_COLORS = [
   applyOpacity(BRAND_COLORS.midnight, 0.85),
 ];
 
-/** The first entry of Home, large, with its action as a button. */
-const PhoneHero = ({ hero, card }) => {
+/** The first entry of Home, large, with its action as a button. `caption` names its row. */
+const PhoneHero = ({ hero, card, caption }) => {
+  const { t } = useTranslation();
   const padding = usePagePadding();
   const styles = useStyles();
 
@@ -23,10 +26,35 @@ const PhoneHero = ({ hero, card }) => {
     <View style={[styles.hero, { marginLeft: padding.left, marginRight: padding.right }]}>
       <Artwork shape="landscape" style={StyleSheet.absoluteFill} {...hero.artwork} />
       <LinearGradient colors={SCRIM_COLORS} locations={[0.35, 1]} style={StyleSheet.absoluteFill} />
-      <ThemedText variant="title" color={BRAND_COLORS.cream} numberOfLines={2}>
-        {hero.title}
-      </ThemedText>
-      <PillButton variant="primary" style={styles.button} onPress={card.onPress} {...hero.action} />
+      <View>
+        {caption && (
+          <ThemedText variant="cardTitle" color={BRAND_COLORS.cream}>
+            {caption}
+          </ThemedText>
+        )}
+        <ThemedText variant="title" color={BRAND_COLORS.cream} numberOfLines={2}>
+          {hero.title}
+        </ThemedText>
+        <ThemedText variant="caption" color={BRAND_COLORS.cream} numberOfLines={1}>
+          {card.isUnreachable ? t('common.driveNotFound') : hero.details}
+        </ThemedText>
+      </View>
+      <View style={styles.actions}>
+        <PillButton
+          variant="primary"
+          style={styles.button}
+          onPress={card.onPress}
+          {...hero.action}
+        />
+        {card.onLongPress && (
+          <IconButton
+            variant="floating"
+            icon="ellipsis-horizontal"
+            label={t('common.optionsFor', { title: hero.title })}
+            onPress={card.onLongPress}
+          />
+        )}
+      </View>
     </View>
   );
 };
@@ -42,7 +70,8 @@ const useStyles = createStylesHook(({ isLandscape }) => ({
     borderRadius: RADII.sheet,
     overflow: 'hidden',
   },
-  button: { paddingHorizontal: 22 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 10, maxWidth: '100%' },
+  button: { flexShrink: 1, paddingHorizontal: 22 },
 }));
 
 export default PhoneHero;

@@ -6,6 +6,7 @@ import Screen from '../../components/layout/Screen';
 import { useTheme } from '../../context/ThemeContext';
 import { createStylesHook } from '../../styles/createStylesHook';
 import AreaShortcuts from './AreaShortcuts';
+import TimeFitBanner from './TimeFitBanner';
 import WelcomeCard from './WelcomeCard';
 
 /** Home before it has anything to list. */
@@ -20,6 +21,7 @@ const WelcomeLayout = () => {
         <FocusGroup>
           <WelcomeCard />
         </FocusGroup>
+        <TimeFitBanner />
         <FocusGroup>
           <AreaShortcuts />
         </FocusGroup>

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getBackdropArtwork,
-  getStatusCardProps,
-  getStillArtwork,
-  getTitleCardProps,
-} from '../../components/media/mediaCardProps';
+import { getBackdropArtwork, getTitleCardProps } from '../../components/media/mediaCardProps';
 import { usePlayItem } from '../../hooks/usePlayItem';
 import { ROUTES } from '../../navigation/routeNames';
 import { useHomeMedia } from '../../queries/playbackQueries';
@@ -18,6 +13,7 @@ import {
   formatTimeLeft,
 } from '../../utils/describeMedia';
 import { joinDetails } from '../../utils/joinDetails';
+import { getItemCardProps } from './getItemCardProps';
 
 /** Home's rows of films and shows (see useHomeRows). A long press calls `onOpenMenu(item)`. */
 export const useMediaRows = (onOpenMenu) => {
@@ -28,10 +24,7 @@ export const useMediaRows = (onOpenMenu) => {
 
   const createItemEntry = (item) => ({
     card: {
-      artwork: getStillArtwork(item),
-      title: item.title,
-      detail: joinDetails(formatEpisodeCode(item), formatTimeLeft(item)),
-      ...getStatusCardProps(item),
+      ...getItemCardProps(item),
       onPress: () => playItem(item),
       onLongPress: () => onOpenMenu(item),
     },

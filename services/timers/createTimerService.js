@@ -7,6 +7,7 @@ import {
   insertTimer,
   listTimers,
 } from '../../database/timerRepository';
+import { createClockDelegate } from './createClockDelegate';
 
 // Deadlines are compared with the clock, because a long timeout drifts while the device sleeps.
 const CHECK_INTERVAL_MS = 500;
@@ -16,7 +17,8 @@ const CHECK_INTERVAL_MS = 500;
  * soonest first: `[{ id, label, mealId, stepIndex, durationSec, deadlineMs, isFinished }]`.
  * A finished timer stays until it is removed or extended.
  */
-export const createTimerService = ({ database }) => {
+export const createTimerService = ({ adapters, database, toastStore }) => {
+  const clockDelegate = createClockDelegate({ adapters, toastStore });
   const store = createStore(() => ({ timers: [] }));
   let checkTimeout = null;
   let isStopped = false;
@@ -47,25 +49,38 @@ export const createTimerService = ({ database }) => {
     }
   };
 
+  const findTimer = (id) => store.getState().timers.find((timer) => timer.id === id);
+
   return {
     store,
     loadTimers,
-    /** `mealId` and `stepIndex` name the step that the timer belongs to, if any. */
-    startTimer: async ({ label, durationSec, mealId = null, stepIndex = null }) => {
+    isDelegated: clockDelegate.isDelegated,
+    /** `mealId` and `stepIndex` name the timer's step. With `usesClockApp`, that app rings for it. */
+    startTimer: async ({ label, durationSec, mealId = null, stepIndex = null, usesClockApp }) => {
       const deadlineMs = Date.now() + durationSec * 1000;
-      await insertTimer(database, {
-        id: uuid.v4(),
-        label,
-        mealId,
-        stepIndex,
-        durationSec,
-        deadlineMs,
-      });
+      const timer = { id: uuid.v4(), label, mealId, stepIndex, durationSec, deadlineMs };
+      await insertTimer(database, timer);
       await loadTimers();
+      if (usesClockApp) {
+        await clockDelegate.delegateTimer(timer);
+      }
     },
-    extendTimer: (id, extensionSec) =>
-      extendDeadline(database, id, extensionSec * 1000).then(loadTimers),
-    removeTimer: (id) => deleteTimer(database, id).then(loadTimers),
+    extendTimer: async (id, extensionSec) => {
+      const timer = findTimer(id);
+      await extendDeadline(database, id, extensionSec * 1000);
+      await loadTimers();
+      if (timer) {
+        await clockDelegate.releaseTimer(timer, findTimer(id));
+      }
+    },
+    removeTimer: async (id) => {
+      const timer = findTimer(id);
+      await deleteTimer(database, id);
+      await loadTimers();
+      if (timer) {
+        await clockDelegate.releaseTimer(timer);
+      }
+    },
     stop: () => {
       isStopped = true;
       clearTimeout(checkTimeout);

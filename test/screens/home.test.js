@@ -1,19 +1,24 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { recordGamePlayed } from '../../database/gameRepository';
 import { savePosition } from '../../database/playbackRepository';
 import { listTitles } from '../../database/titleRepository';
+import { mapValues } from '../../utils/mapValues';
 import { setUpApp } from '../support/setUpApp';
-import { expectFocus, findControl, longPress, press } from '../support/userActions';
+import { storeTimer } from '../support/timerActions';
+import { expectFocus, findControl, longPress, press, queryControl } from '../support/userActions';
 
 const startApp = setUpApp();
 
-const startWithUnfinishedFilm = () =>
+const startWithUnfinishedFilm = ({ layout, prepare } = {}) =>
   startApp({
+    layout,
     files: ['Copper Line (2004).mkv', 'Low Orbit (2010).mkv'],
     sourceKind: 'video',
-    prepare: async ({ services: { database } }) => {
+    prepare: async ({ device, services: { database } }) => {
       const [, film] = await listTitles(database, { category: 'films' }, { offset: 0, limit: 2 });
       await savePosition(database, { itemId: film.id, positionSec: 3000, durationSec: 6000 });
+      await prepare?.({ device, database });
     },
   });
 
@@ -41,4 +46,75 @@ test('a film can be removed from Continue Watching', async () => {
   await longPress('Low Orbit · 50 min left');
   await press('Remove from this row');
   await waitFor(() => expect(screen.queryAllByText('Continue Watching').length).toBe(0));
+});
+
+test('a phone shows an unfinished film in the hero and not again as a card', async () => {
+  await startWithUnfinishedFilm({ layout: 'phone' });
+  await findControl('Resume · 50 min left');
+  expect(queryControl('Low Orbit · 50 min left')).toBeNull();
+});
+
+test('the hero of a phone has the menu of its card', async () => {
+  await startWithUnfinishedFilm({ layout: 'phone' });
+  await press('Options for Low Orbit');
+  expect(await findControl('Remove from this row')).toBeOnTheScreen();
+});
+
+test('Home draws after at most 10 SQL statements', async () => {
+  const statements = [];
+  const recordReads = (connection) =>
+    mapValues(connection, (operation) => (sql, ...parameters) => {
+      if (sql && !screen.queryByText('Continue Watching')) statements.push(sql);
+      return operation(sql, ...parameters);
+    });
+  await startWithUnfinishedFilm({
+    prepare: ({ device: { adapters } }) => {
+      const { open } = adapters.database;
+      adapters.database = { open: () => open().then(recordReads) };
+    },
+  });
+  await screen.findByText('Continue Watching');
+  expect(statements.length).toBeGreaterThan(0);
+  expect(statements.length).toBeLessThanOrEqual(10);
+});
+
+describe('with a played game', () => {
+  const playGame = (database) => recordGamePlayed(database, 'original:ember-watch');
+
+  test('the hero follows focus to the game', async () => {
+    await startWithUnfinishedFilm({ prepare: ({ database }) => playGame(database) });
+    const card = await findControl(/^Ember Watch/);
+
+    act(() => card.props.onFocus({}));
+
+    expect(await screen.findByText(/· Played /)).toBeOnTheScreen();
+  });
+
+  test('Home still offers to add a media folder', async () => {
+    await startApp({ prepare: ({ services }) => playGame(services.database) });
+    await findControl(/^Ember Watch/);
+    expect(await findControl(/^Add a media folder/)).toBeOnTheScreen();
+  });
+});
+
+describe('I have 40 minutes', () => {
+  test('says when lengths are known if nothing fits', async () => {
+    await startWithUnfinishedFilm();
+    await press(/^I have 40 minutes/);
+    expect(await screen.findByText(/once it has been matched/)).toBeOnTheScreen();
+  });
+
+  test('lists a film once the chosen length is enough', async () => {
+    await startWithUnfinishedFilm();
+    await press(/^I have 40 minutes/);
+    await press('1 h');
+    expect(await findControl('Low Orbit · 50 min left')).toBeOnTheScreen();
+  });
+
+  test('offers the time left on a timer', async () => {
+    await startWithUnfinishedFilm({ prepare: ({ database }) => storeTimer(database, 7200) });
+    await press(/^I have 40 minutes/);
+    await press('Until the timer ends');
+    expect(await findControl('Low Orbit · 50 min left')).toBeOnTheScreen();
+  });
 });

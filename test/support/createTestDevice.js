@@ -44,6 +44,10 @@ export const createTestDevice = async ({ files } = {}) => {
     appFiles: createNodeAppFiles(await mkdtemp(path.join(directory, 'files-')), storage),
     audio: createTestAudio(),
     buildSettings: DEVELOPMENT_BUILD_SETTINGS,
+    clock: {
+      startTimer: jest.fn(async () => true),
+      dismissExpiredTimers: jest.fn(async () => true),
+    },
     database: createNodeDatabase(path.join(directory, 'snug.db')),
     display: createDisplayStandIn(),
     focus: createFocusStandIn(),

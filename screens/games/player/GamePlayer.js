@@ -4,9 +4,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import ThemedText from '../../../components/ThemedText';
+import TimerBadge from '../../../components/timers/TimerBadge';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useBackKey } from '../../../hooks/useBackKey';
 import { useGamePage } from '../../../hooks/useGamePage';
+import { useHasFinishedTimer } from '../../../queries/timerQueries';
 import { BRAND_COLORS } from '../../../styles/colors';
 import CapturePrompt from '../controllers/CapturePrompt';
 import { useControllers } from '../controllers/useControllers';
@@ -23,11 +25,16 @@ const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
   const controllers = useControllers(page);
   const session = useGameSession({ page, gameId, slot });
   const { status, error, isPaused, game } = useStore(session.store);
+  const hasFinishedTimer = useHasFinishedTimer();
   const { requestFocus } = page;
   const isRunning = status === 'running';
   const isPlaying = isRunning && !isPaused;
 
   useBackKey(session.pause, isPlaying);
+
+  useEffect(() => {
+    if (isPlaying && hasFinishedTimer) session.pause();
+  }, [isPlaying, hasFinishedTimer, session]);
 
   useEffect(() => {
     if (isPlaying) requestFocus();
@@ -58,7 +65,9 @@ const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
           </ThemedText>
         </View>
       )}
-      {isRunning && isPaused && (
+      <TimerBadge />
+      {/* The window that opens last is on top, so the menu would cover the timer's alert. */}
+      {isRunning && isPaused && !hasFinishedTimer && (
         <PauseMenu session={session} controllers={controllers} onExit={onExit} />
       )}
       {controllers.isCapturing && (

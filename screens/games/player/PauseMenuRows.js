@@ -5,6 +5,7 @@ import ChoiceRow from '../../../components/controls/ChoiceRow';
 import ListRow from '../../../components/controls/ListRow';
 import SwitchRow from '../../../components/controls/SwitchRow';
 import { useTheme } from '../../../context/ThemeContext';
+import SoundtrackRows from './SoundtrackRows';
 
 /** Quit stays in the first five rows, which a TV shows without scrolling. */
 const PauseMenuRows = ({ session, isQuitting, onOpenSheet, onQuit }) => {
@@ -58,6 +59,7 @@ const PauseMenuRows = ({ session, isQuitting, onOpenSheet, onQuit }) => {
           onPress={() => session.pressControl('select')}
         />
       )}
+      <SoundtrackRows />
       {discCount > 1 && (
         <ChoiceRow
           icon="disc-outline"

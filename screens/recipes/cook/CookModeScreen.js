@@ -11,7 +11,6 @@ import Screen from '../../../components/layout/Screen';
 import Sheet from '../../../components/overlay/Sheet';
 import ProgressBar from '../../../components/status/ProgressBar';
 import ThemedText from '../../../components/ThemedText';
-import TimerAlert from '../../../components/timers/TimerAlert';
 import { useTheme } from '../../../context/ThemeContext';
 import { usePagePadding } from '../../../hooks/usePagePadding';
 import { useSaveStepIndex } from '../../../queries/recipeQueries';
@@ -99,7 +98,6 @@ const CookMode = ({ recipe }) => {
           <IngredientList ingredients={ingredients} />
         </Sheet>
       )}
-      <TimerAlert />
     </Screen>
   );
 };

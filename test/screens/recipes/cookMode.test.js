@@ -73,9 +73,9 @@ test('a finished timer covers the screen until it is dismissed', async () => {
   const getRealTime = Date.now;
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 600_000);
   await screen.findByText('Time’s up');
-  expect(queryControl('Next step')).toBeNull();
+  expect(queryControl('Previous')).toBeNull();
 
   await press('Done');
-  expect(await findControl('Next step')).toBeOnTheScreen();
+  expect(await findControl('Previous')).toBeOnTheScreen();
   clock.mockRestore();
 });

@@ -10,7 +10,7 @@ const listStates = () =>
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   database = await openTestDatabase();
-  service = createTimerService({ database });
+  service = createTimerService({ adapters: {}, database });
 });
 
 afterEach(async () => {
@@ -41,7 +41,7 @@ test('a deadline that passed while the app was closed is finished at launch', as
   service.stop();
   jest.advanceTimersByTime(600_000);
 
-  service = createTimerService({ database });
+  service = createTimerService({ adapters: {}, database });
   await service.loadTimers();
 
   expect(listStates()).toEqual([['Rice', true]]);
