@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import ThemedText from '../../../components/ThemedText';
 import TimerBadge from '../../../components/timers/TimerBadge';
 import { useAdapters } from '../../../context/AdaptersContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { useBackKey } from '../../../hooks/useBackKey';
 import { useGamePage } from '../../../hooks/useGamePage';
 import { useHasFinishedTimer } from '../../../queries/timerQueries';
@@ -21,6 +22,7 @@ import { useGameSession } from './useGameSession';
 const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
   const { t } = useTranslation();
   const { GameView } = useAdapters();
+  const { isTv, isLandscape } = useTheme();
   const page = useGamePage();
   const controllers = useControllers(page);
   const session = useGameSession({ page, gameId, slot });
@@ -65,7 +67,7 @@ const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
           </ThemedText>
         </View>
       )}
-      <TimerBadge />
+      <TimerBadge style={!isTv && isLandscape && styles.centredBadge} />
       {/* The window that opens last is on top, so the menu would cover the timer's alert. */}
       {isRunning && isPaused && !hasFinishedTimer && (
         <PauseMenu session={session} controllers={controllers} onExit={onExit} />
@@ -80,6 +82,8 @@ const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
 const styles = StyleSheet.create({
   player: { flex: 1, backgroundColor: BRAND_COLORS.black },
   page: { flex: 1 },
+  // The touch gamepad's shoulder buttons take the corners.
+  centredBadge: { right: 'auto', alignSelf: 'center', marginTop: 0 },
   loading: {
     position: 'absolute',
     inset: 0,

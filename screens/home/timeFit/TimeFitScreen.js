@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../components/controls/Chip';
-import ChipRow from '../../../components/controls/ChipRow';
+import FocusGroup from '../../../components/focus/FocusGroup';
 import Screen from '../../../components/layout/Screen';
 import QueryView from '../../../components/status/QueryView';
 import { MINUTE_MS, useNow } from '../../../hooks/useNow';
+import { usePagePadding } from '../../../hooks/usePagePadding';
 import { useTimeFit } from '../../../queries/timeFitQueries';
 import { useTimers } from '../../../queries/timerQueries';
 import { createStylesHook } from '../../../styles/createStylesHook';
@@ -18,6 +19,7 @@ const DEFAULT_LENGTH_SEC = 40 * 60;
 
 const TimeFitScreen = () => {
   const { t } = useTranslation();
+  const padding = usePagePadding();
   const styles = useStyles();
   const nowMs = useNow(MINUTE_MS);
   const timer = useTimers().find(({ isFinished }) => !isFinished);
@@ -33,7 +35,7 @@ const TimeFitScreen = () => {
 
   return (
     <Screen title={t('timeFit.title', { length })}>
-      <ChipRow style={styles.choices}>
+      <FocusGroup style={[styles.choices, padding.horizontal]}>
         {timer && (
           <Chip
             label={t('timeFit.timerChoice')}
@@ -51,7 +53,7 @@ const TimeFitScreen = () => {
             onPress={() => setChoice({ lengthSec, timerId: null })}
           />
         ))}
-      </ChipRow>
+      </FocusGroup>
       <QueryView
         query={query}
         emptyStatus={{
@@ -67,7 +69,14 @@ const TimeFitScreen = () => {
 };
 
 const useStyles = createStylesHook(({ isTv }) => ({
-  choices: { paddingTop: isTv ? 4 : 0, paddingBottom: isTv ? 14 : 4 },
+  // The chips wrap, so that the chosen one is never out of sight.
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 10,
+    paddingTop: isTv ? 4 : 0,
+    paddingBottom: isTv ? 14 : 4,
+  },
 }));
 
 export default TimeFitScreen;
