@@ -72,6 +72,7 @@ const RestorePreview = ({ preview, onConfirm, onClose }) => {
             )}
             <PillButton
               label={hasChanges ? t('common.cancel') : t('backup.close')}
+              isPreferred={replacedStateCount > 0}
               style={styles.action}
               onPress={close}
             />
