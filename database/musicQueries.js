@@ -7,8 +7,11 @@ const ALBUM_COLUMNS = `albums.id, albums.title, albums.artist, albums.year, ${AL
   EXISTS (SELECT 1 FROM tracks ${TRACK_SOURCE_JOIN} WHERE ${ALBUM_TRACKS} AND is_reachable)
     AS isReachable`;
 
-const MUSIC_DIRECTORIES = `FROM sources CROSS JOIN source_files ON source_id = sources.id
-  WHERE kind = 'music' AND is_present AND role = 'primary' GROUP BY sources.id, directory`;
+// Grouped in the order of an index, so that a page ends the search and nothing is sorted.
+const MUSIC_DIRECTORIES = `FROM source_files
+  WHERE source_id IN (SELECT id FROM sources WHERE is_removed = 0 AND kind = 'music')
+    AND is_present AND role = 'primary'
+  GROUP BY source_id, directory`;
 
 const getCount = async (database, sql) => (await database.getFirst(sql, [])).count;
 
@@ -29,14 +32,19 @@ export const listAlbumsByIds = (database, albumIds) =>
   );
 
 /** An album that was listed from its path gets another id from its tags; both ids find it. */
-export const getAlbum = (database, albumId) =>
-  database.getFirst(
-    `SELECT ${ALBUM_COLUMNS} FROM albums WHERE id = coalesce(
+export const getAlbum = async (database, albumId) => {
+  const album = await database.getFirst(
+    `SELECT ${ALBUM_COLUMNS},
+       (SELECT json_group_array(CAST(file_id AS TEXT) ORDER BY play_order, sort_name)
+        FROM tracks WHERE ${ALBUM_TRACKS}) AS trackIds
+     FROM albums WHERE id = coalesce(
        (SELECT album_id FROM tracks WHERE album_id = ? AND is_present = 1),
        (SELECT album_id FROM tracks WHERE directory_id = ? AND is_present)
      )`,
     [albumId, albumId],
   );
+  return album && { ...album, trackIds: JSON.parse(album.trackIds) };
+};
 
 export const listArtistAlbums = (database, artistKey) =>
   database.getAll(
@@ -81,9 +89,12 @@ export const countDirectories = (database) =>
 /** Lists the directories that hold tracks, source by source. */
 export const listDirectories = (database, { offset, limit }) =>
   database.getAll(
-    `SELECT sources.id AS sourceId, directory, label AS sourceLabel, is_reachable AS isReachable,
-       count(*) AS trackCount
-     ${MUSIC_DIRECTORIES} ORDER BY sources.id, directory LIMIT ? OFFSET ?`,
+    `SELECT source_id AS sourceId, directory, label AS sourceLabel, is_reachable AS isReachable,
+       trackCount
+     FROM (
+       SELECT source_id, directory, count(*) AS trackCount ${MUSIC_DIRECTORIES}
+       ORDER BY source_id, directory LIMIT ? OFFSET ?
+     ) CROSS JOIN sources ON sources.id = source_id ORDER BY source_id, directory`,
     [limit, offset],
   );
 

@@ -22,7 +22,7 @@ export const saveQueue = (database, playback) =>
 /** Returns the saved `{ queue, positionSec, repeatMode }`, or null. */
 export const loadQueue = async (database) => {
   const row = await database.getFirst(
-    'SELECT * FROM play_queue JOIN play_queue_position USING (id)',
+    'SELECT * FROM play_queue JOIN play_queue_position USING (id) WHERE id = 1',
   );
   return (
     row && {

@@ -17,12 +17,9 @@ import {
   listReachableTrackIds,
   TRACK_TABLES,
 } from '../database/trackRepository';
-import {
-  loadTrackList,
-  loadTrackListIds,
-  ORIGINAL_TRACK_LIST,
-} from '../services/music/loadTrackList';
+import { loadTrackList, ORIGINAL_TRACK_LIST } from '../services/music/loadTrackList';
 import { loadTracks } from '../services/music/loadTracks';
+import { hashText } from '../utils/hashText';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePagedRow } from './usePagedRow';
 
@@ -66,17 +63,19 @@ export const useTrackList = (listId) =>
   useDatabaseQuery({
     key: ['trackList', listId],
     tables: TRACK_TABLES,
-    load: (database) => loadTrackList(database, listId),
+    load: async (database) => {
+      const trackList = await loadTrackList(database, listId);
+      // Identifies the list's pages, without the cost of hashing every id in each row.
+      return trackList && { ...trackList, pageKey: hashText(trackList.trackIds.join()) };
+    },
   });
 
-export const useTrackAtIndex = (listId, index) =>
+export const useTrackAtIndex = ({ pageKey, trackIds }, index) =>
   usePagedRow({
-    key: ['trackPage', listId],
+    key: ['trackPage', pageKey],
     tables: TRACK_TABLES,
-    loadPage: async (database, { offset, limit }) => {
-      const trackIds = await loadTrackListIds(database, listId);
-      return loadTracks(database, trackIds.slice(offset, offset + limit));
-    },
+    loadPage: (database, { offset, limit }) =>
+      loadTracks(database, trackIds.slice(offset, offset + limit)),
     index,
   });
 

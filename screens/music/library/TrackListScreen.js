@@ -33,12 +33,7 @@ const TrackListScreen = ({ route }) => {
             itemCount={trackList.trackIds.length}
             header={<TrackListHeader trackList={trackList} onOpenOptions={setSelection} />}
             renderItem={(index) => (
-              <TrackRow
-                listId={listId}
-                trackList={trackList}
-                index={index}
-                onOpenOptions={setSelection}
-              />
+              <TrackRow trackList={trackList} index={index} onOpenOptions={setSelection} />
             )}
           />
         )}

@@ -19,14 +19,14 @@ import TrackMarker from './TrackMarker';
 
 const getDiscNumber = (track) => track?.discNumber ?? 1;
 
-const TrackRow = ({ listId, trackList, index, onOpenOptions }) => {
+const TrackRow = ({ trackList, index, onOpenOptions }) => {
   const { t } = useTranslation();
   const { isTv } = useTheme();
   const { audio } = useServices();
   const { showToast } = useToast();
   const styles = useStyles();
-  const track = useTrackAtIndex(listId, index);
-  const previousTrack = useTrackAtIndex(listId, Math.max(0, index - 1));
+  const track = useTrackAtIndex(trackList, index);
+  const previousTrack = useTrackAtIndex(trackList, Math.max(0, index - 1));
   const isCurrent = useCurrentTrackId() === track?.id;
 
   const { isAlbum, discCount, subtitle, trackIds } = trackList;
