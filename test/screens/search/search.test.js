@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveRecipes } from '../../../database/recipeRepository';
@@ -7,6 +9,7 @@ import { ROUTES } from '../../../navigation/routeNames';
 import { buildMp3 } from '../../support/buildMp3';
 import { buildRecipe, buildStation } from '../../support/searchActions';
 import { setUpApp } from '../../support/setUpApp';
+import { FIXTURE_PATH } from '../../support/setUpBackup';
 import { findControl, press, pressBack, queryControl, typeText } from '../../support/userActions';
 
 const startApp = setUpApp();
@@ -90,6 +93,24 @@ test('results catch up on returning from another screen', async () => {
   await pressBack();
 
   expect(await findControl(/^Apple Tart.*Favourite$/)).toBeOnTheScreen();
+});
+
+test('a restored station is found, and a restored show without its files is not', async () => {
+  await startApp({ files: { 'backup.zip': readFileSync(FIXTURE_PATH) } });
+  const restoreSteps = ['Settings', /^Backup and/, /^Restore a backup/, /^USB drive/, 'backup.zip'];
+  for (const name of [...restoreSteps, 'Restore']) {
+    await press(name);
+  }
+  await screen.findByText('Backup restored');
+  await press('Close');
+  await pressBack();
+  await pressBack();
+  await press('Search');
+
+  await typeText(FIELD, 'f');
+
+  await findControl(/^Harbour FM/);
+  expect(queryControl(/^Night Ferry/)).toBeNull();
 });
 
 test('a search without results repeats the text', async () => {
