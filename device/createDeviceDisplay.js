@@ -8,6 +8,11 @@ import { Platform } from 'react-native';
 // Android TV counts 1 GB and 1.5 GB devices as low on memory.
 const LOW_MEMORY_LIMIT_BYTES = 1.6 * 1024 ** 3;
 
+// The library takes the last `hidden` value as its default, so only an explicit false shows the bar again.
+const ThemedNavigationBar = ({ isDark }) => (
+  <NavigationBar style={isDark ? 'light' : 'dark'} hidden={false} />
+);
+
 const HiddenSystemBars = () => (
   <>
     <StatusBar hidden />
@@ -23,6 +28,7 @@ export const createDeviceDisplay = () => {
   return {
     isTelevision: Platform.isTV,
     isLowMemory: totalMemory < LOW_MEMORY_LIMIT_BYTES,
+    ThemedNavigationBar,
     HiddenSystemBars,
     hideSplashScreen: () => {
       SplashScreen.hide();

@@ -11,6 +11,7 @@ import { APPLICATION_ID, fakeDevice, resetFakeDevice } from './fakeDevice';
 import { fileAccessModule } from './fileAccessModule';
 import { fileSystemModule, legacyFileSystemModule } from './fileSystemModules';
 import { asyncStorageModule, secureStoreModule } from './keyValueModules';
+import { navigationBarModule } from './navigationBarModule';
 import { networkModule } from './networkModule';
 import { sqliteModule } from './sqliteModule';
 
@@ -20,6 +21,7 @@ const EXPO_MODULES = {
   ExpoDocumentPicker: documentPickerModule,
   ExpoIntentLauncher: intentLauncherModule,
   ExponentFileSystem: legacyFileSystemModule,
+  ExpoNavigationBar: navigationBarModule,
   ExpoNetwork: networkModule,
   ExpoSecureStore: secureStoreModule,
   ExpoSQLite: sqliteModule,
