@@ -1,4 +1,5 @@
-import { toEpisodeRecord, toTitleRecord } from './tmdbRecords';
+import { TmdbError } from './tmdbError';
+import { listRows, toEpisodeRecord, toTitleRecord } from './tmdbRecords';
 
 const FALLBACK_LANGUAGE = 'en-US';
 
@@ -13,37 +14,46 @@ const ENDPOINTS = {
  * 'film' or 'show'. `signal` cancels every call.
  */
 export const createTmdbClient = (request, { key, language, signal }) => {
-  const getBody = (path, params) => request(path, { language, ...params }, { key, signal });
+  /** A reply without `expectedField` is a proxy's, and must not count as "no results". */
+  const getBody = async (path, expectedField, params) => {
+    const body = await request(path, { language, ...params }, { key, signal });
+    if (body && body[expectedField] === undefined) {
+      throw new TmdbError('unreachable');
+    }
+    return body;
+  };
+
   // TMDB leaves untranslated text empty.
   const lacksTranslation = (record) => !language.startsWith('en') && record.overview === '';
 
   const fetchTitle = async (type, id, params) => {
-    const body = await getBody(`/${ENDPOINTS[type].resource}/${id}`, params);
+    const body = await getBody(`/${ENDPOINTS[type].resource}/${id}`, 'id', params);
     return body && toTitleRecord(type, body);
   };
 
   const fetchEpisodes = async (showId, season, params) => {
-    const body = await getBody(`/tv/${showId}/season/${season}`, params);
-    return (body?.episodes ?? []).map(toEpisodeRecord);
+    const body = await getBody(`/tv/${showId}/season/${season}`, 'episodes', params);
+    return listRows(body?.episodes).map(toEpisodeRecord);
   };
 
   return {
     /** Rejects unless TMDB accepts the key. */
-    checkKey: () => getBody('/configuration'),
+    checkKey: () => getBody('/configuration', 'images'),
 
     searchTitles: async (type, { title, year }) => {
       const { resource, yearParameter } = ENDPOINTS[type];
-      const body = await getBody(`/search/${resource}`, {
+      const body = await getBody(`/search/${resource}`, 'results', {
         query: title,
         [yearParameter]: year ?? undefined,
       });
-      return (body?.results ?? []).map((row) => toTitleRecord(type, row));
+      return listRows(body?.results).map((row) => toTitleRecord(type, row));
     },
 
     /** Returns TMDB's id for `imdbId`, or null. */
     findIdByImdbId: async (type, imdbId) => {
-      const body = await getBody(`/find/${imdbId}`, { external_source: 'imdb_id' });
-      return body?.[ENDPOINTS[type].findField]?.[0]?.id ?? null;
+      const { findField } = ENDPOINTS[type];
+      const body = await getBody(`/find/${imdbId}`, findField, { external_source: 'imdb_id' });
+      return listRows(body?.[findField])[0]?.id ?? null;
     },
 
     /** Returns a title's details, or null for an unknown `id`. */

@@ -4,6 +4,7 @@ const MESSAGE_KEYS = {
   rejected: 'tmdb.rejected',
   rateLimited: 'tmdb.rateLimited',
   unreachable: 'tmdb.unreachable',
+  keyUnreadable: 'tmdb.keyUnreadable',
   notFound: 'tmdb.notFound',
 };
 

@@ -10,6 +10,8 @@ const LOW_MEMORY_IMAGE_SIZES = { ...IMAGE_SIZES, poster: 'w342', backdrop: 'w780
 export const getTmdbImageUrl = (kind, source, { isLowMemory }) =>
   IMAGE_BASE_URL + (isLowMemory ? LOW_MEMORY_IMAGE_SIZES : IMAGE_SIZES)[kind] + source;
 
+export const listRows = (rows) => (rows ?? []).filter(Boolean);
+
 const toImageSource = (path) => (IMAGE_PATH_PATTERN.test(path) ? path : null);
 const toSeconds = (minutes) => (minutes > 0 ? minutes * 60 : null);
 
@@ -23,7 +25,7 @@ export const toTitleRecord = (type, row) => ({
   voteCount: row.vote_count ?? 0,
   countries: row.origin_country ?? [],
   overview: row.overview ?? '',
-  genres: (row.genres ?? []).map((genre) => genre.name),
+  genres: listRows(row.genres).flatMap((genre) => genre.name ?? []),
   runtimeSec: toSeconds(row.runtime ?? row.episode_run_time?.[0]),
   posterSource: toImageSource(row.poster_path),
   backdropSource: toImageSource(row.backdrop_path),

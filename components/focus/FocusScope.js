@@ -1,7 +1,7 @@
-import { useContext, useEffect, useState } from 'react';
+import { useContext, useEffect, useLayoutEffect, useState } from 'react';
 
 import { useTheme } from '../../context/ThemeContext';
-import { createFocusScope } from './createFocusManager';
+import { createFocusScope, setScopeActive } from './createFocusManager';
 import { FocusGroupContext, FocusManagerContext, FocusScopeContext } from './focusContexts';
 
 /** A screen or a dialog. In the TV layout it takes focus when it becomes active. */
@@ -10,6 +10,8 @@ const FocusScope = ({ isActive = true, children }) => {
   const ownsFocus = useTheme().isTv && isActive;
   const parentScope = useContext(FocusScopeContext);
   const [scope] = useState(() => createFocusScope(parentScope));
+
+  useLayoutEffect(() => setScopeActive(scope, isActive), [scope, isActive]);
 
   useEffect(
     () => (ownsFocus ? focusManager.activateScope(scope) : undefined),

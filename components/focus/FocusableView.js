@@ -38,11 +38,12 @@ const FocusableView = ({
   children,
   ...pressableProps
 }) => {
-  const { viewRef, isFocused, focus, reportFocus, reportBlur, reportPress } = useFocusTarget({
-    isPreferred,
-    isLastResort,
-    isReturnTarget,
-  });
+  const { viewRef, isFocused, isInActiveScope, focus, reportFocus, reportBlur, reportPress } =
+    useFocusTarget({
+      isPreferred,
+      isLastResort,
+      isReturnTarget,
+    });
   const [isPressed, setIsPressed] = useState(false);
   const restingScale = isFocused ? focusedScale : 1;
   const scale = useScaleAnimation(
@@ -53,8 +54,9 @@ const FocusableView = ({
 
   useImperativeHandle(ref, () => ({ focus }));
 
+  // A screen that is fading out still gets the second of two quick presses.
   const runAction = (action) => {
-    if (!isDisabled) {
+    if (!isDisabled && isInActiveScope()) {
       reportPress();
       action?.();
     }

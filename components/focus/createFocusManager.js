@@ -21,10 +21,16 @@ const selectTarget = ({ targets: targetSet, lastTarget, returnTarget }) => {
 
 export const createFocusScope = (parentScope) => ({
   depth: parentScope ? parentScope.depth + 1 : 0,
+  isActive: true,
   targets: new Set(),
   lastTarget: null,
   returnTarget: null,
 });
+
+/** The views of an inactive scope ignore presses. They read this without rendering again. */
+export const setScopeActive = (scope, isActive) => {
+  scope.isActive = isActive;
+};
 
 /**
  * Android moves focus between views; this decides where it starts. The scope (a screen or a dialog)

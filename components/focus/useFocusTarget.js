@@ -34,6 +34,7 @@ export const useFocusTarget = ({ isPreferred, isLastResort, isReturnTarget }) =>
   return {
     viewRef,
     isFocused,
+    isInActiveScope: () => scope?.isActive ?? true,
     focus: () => focusManager.focusTarget(target),
     reportFocus: () => focusManager.reportFocus(target),
     reportBlur: () => focusManager.reportBlur(target),

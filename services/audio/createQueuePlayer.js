@@ -3,8 +3,10 @@ import i18next from 'i18next';
 import { saveTrackDuration } from '../../database/trackRepository';
 import { clamp } from '../../utils/clamp';
 import { getImageUri } from '../../utils/getImageUri';
+import { getUnreachableText } from '../../utils/getUnreachableText';
 import { EMPTY_QUEUE, filterQueue, getCurrentTrackId } from '../../utils/playQueue';
 import { loadTracks } from '../music/loadTracks';
+import { findSourceFailure } from '../sources/reachability';
 
 // A missing drive fails every track, and a queue can hold 50,000.
 const MAXIMUM_FAILURE_COUNT = 10;
@@ -120,7 +122,7 @@ export const createQueuePlayer = ({
     failedIndexes.push(queue.index);
     const isStopping = failedIndexes.length >= Math.min(queue.order.length, MAXIMUM_FAILURE_COUNT);
     if (!track.isReachable) {
-      showToast(i18next.t('common.connectDrive', { label: track.sourceLabel }));
+      showToast(getUnreachableText(track));
     } else if (isStopping && failedIndexes.length > 1) {
       showToast(i18next.t('audio.queueFailed'));
     } else {
@@ -131,6 +133,24 @@ export const createQueuePlayer = ({
     }
     // Returning to the first failure lets Play carry on from there once the drive is back.
     await selectIndex(isStopping ? failedIndexes[0] : queue.index + 1);
+  };
+
+  /** A drive that was pulled pauses the queue at its position. Any other failure skips the track. */
+  const handleFailure = async () => {
+    detach();
+    const requestId = latestRequestId;
+    const { track } = getState();
+    const context = { database, storage: adapters.storage };
+    const sourceStatus = track.isOriginal ? null : await findSourceFailure(context, track.sourceId);
+    if (requestId !== latestRequestId || getState().station) {
+      return;
+    }
+    if (sourceStatus) {
+      showToast(getUnreachableText({ ...track, sourceStatus }));
+      unload();
+    } else {
+      await skipFailedTrack();
+    }
   };
 
   const playIndex = (index, queue) => {
@@ -171,7 +191,7 @@ export const createQueuePlayer = ({
     } else if (status.state !== 'failed') {
       recordProgress(status);
     } else if (isPlaying()) {
-      trackTask(skipFailedTrack());
+      trackTask(handleFailure());
     } else {
       unload();
     }

@@ -7,18 +7,26 @@ const POSITION_SAVE_INTERVAL_SEC = 10;
 /** Keeps the stored queue in step with the stores. Its entries are written only after an edit. */
 export const createQueueSaver = ({ database, playbackStore, positionStore, trackTask }) => {
   let saved = { queue: EMPTY_QUEUE, positionSec: 0, repeatMode: 'off' };
+  let hasFailed = false;
+
+  // The next save writes the entries too, or its index would refer to those of an older queue.
+  const handleFailure = (error) => {
+    hasFailed = true;
+    throw error;
+  };
 
   const save = () => {
     const { queue, repeatMode } = playbackStore.getState();
     const { positionSec } = positionStore.getState();
-    const isEdited = queue.order !== saved.queue.order;
+    const isEdited = queue.order !== saved.queue.order || hasFailed;
     if (
       queue !== saved.queue ||
       positionSec !== saved.positionSec ||
       repeatMode !== saved.repeatMode
     ) {
       saved = { queue, positionSec, repeatMode };
-      trackTask((isEdited ? saveQueue : saveQueuePosition)(database, saved));
+      hasFailed = false;
+      trackTask((isEdited ? saveQueue : saveQueuePosition)(database, saved).catch(handleFailure));
     }
   };
 

@@ -5,6 +5,7 @@ import {
   listMissingImages,
   saveImagePaths,
 } from '../../database/providerMetadataRepository';
+import { isDiskFullError } from '../../utils/getErrorText';
 import { downloadImage } from '../downloadImage';
 
 const IMAGE_DIRECTORY = 'cache/tmdb';
@@ -33,6 +34,10 @@ export const createImageCache = ({ adapters, database }) => {
         path: await saveImage(image, getTitleDirectory(title), signal),
       })),
     );
+    const diskFullError = results.map((result) => result.reason).find(isDiskFullError);
+    if (diskFullError) {
+      throw diskFullError;
+    }
     return {
       savedImages: results.map((result) => result.value).filter(Boolean),
       hasSucceeded: results.every((result) => result.value || result.reason.status === 404),
@@ -40,7 +45,7 @@ export const createImageCache = ({ adapters, database }) => {
   };
 
   return {
-    /** Resolves to false if a download failed. The title then stays pending. */
+    /** Resolves to false if a download failed, and rejects on a full disk. The title stays pending. */
     downloadMissingImages: async (title, signal) => {
       const pendingImages = await listMissingImages(database, title.id);
       let hasSucceeded;

@@ -12,6 +12,15 @@ const VISIBLE_CHARACTER_COUNT = 4;
 export const createKeyService = ({ adapters: { secureStore, storage }, checkKey, onChange }) => {
   const getKey = () => secureStore.getItem(SECURE_STORE_KEY);
 
+  /** For actions that a screen offers only once it has read a key. */
+  const requireKey = async () => {
+    const key = await getKey();
+    if (!key) {
+      throw new TmdbError('keyUnreadable');
+    }
+    return key;
+  };
+
   /** Saves the key in `text` if TMDB accepts it. Text that is not a key is never sent. */
   const saveKey = async (text) => {
     const key = extractTmdbKey(text);
@@ -25,12 +34,13 @@ export const createKeyService = ({ adapters: { secureStore, storage }, checkKey,
 
   return {
     getKey,
+    requireKey,
     saveKey,
 
     /** Returns the end of the saved key, or null if there is none. */
     getKeySuffix: async () => (await getKey())?.slice(-VISIBLE_CHARACTER_COUNT) ?? null,
 
-    testSavedKey: async () => saveKey((await getKey()) ?? ''),
+    testSavedKey: async () => saveKey(await requireKey()),
 
     importKeyFile: async ({ location, name }) => {
       const bytes = await storage.readBytes(location, {

@@ -1,7 +1,6 @@
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
-import { TmdbError } from '../../api/tmdbError';
 import { dropExpiredMetadata, runMatching } from './runMatching';
 
 /**
@@ -22,11 +21,10 @@ export const createMatcher = ({ database, network, imageCache, toastStore, conne
   };
 
   const handleFailure = (error) => {
-    if (!(error instanceof TmdbError)) {
-      console.error('Matching failed', error);
-    } else if (error.reason === 'rateLimited') {
+    // An outage needs nothing from the user: the titles wait for the next run.
+    if (error.reason === 'rateLimited') {
       retryTimeout = setTimeout(restart, error.retryAt - Date.now());
-    } else if (error.reason === 'rejected') {
+    } else if (error.reason !== 'unreachable') {
       toastStore.getState().showError(error);
     }
   };

@@ -78,16 +78,15 @@ export const createMediaServices = ({
     downloadThumbnail: imageCache.downloadThumbnail,
 
     searchTitles: async (text, signal) =>
-      searchFilmsAndShows((await connectToTmdb(signal)).tmdb, text),
+      searchFilmsAndShows(createClient(await keys.requireKey(), signal), text),
 
     /** Matches a film or a whole show to a result of `searchTitles`. A failure changes nothing. */
     setMatch: async (titleId, { type, id }) => {
-      const { tmdb, language } = await connectToTmdb();
-      const record = await tmdb.getTitle(type, id);
+      const record = await createClient(await keys.requireKey()).getTitle(type, id);
       if (!record) {
         throw new TmdbError('notFound');
       }
-      await saveManualMatch(titleId, { record, language });
+      await saveManualMatch(titleId, { record, language: i18next.resolvedLanguage });
     },
 
     clearMatch: (titleId) => saveManualMatch(titleId, { record: null }),

@@ -2,10 +2,10 @@ import { listUnfetchedEpisodes } from '../../database/matchRepository';
 import { saveEpisodes, saveMatch } from '../../database/providerMetadataRepository';
 import { lookUpTitle } from './lookUpTitle';
 
-/** Replaces the match of `title`, and deletes the images of the previous one. */
+/** Replaces the match of `title`. The previous images go last, so a failure loses no picture. */
 export const replaceMatch = async ({ database, imageCache }, title, match) => {
-  await imageCache.removeTitleImages(title);
   await saveMatch(database, title.id, match);
+  await imageCache.removeTitleImages(title);
 };
 
 const fetchRecord = async (tmdb, title) => {

@@ -1,5 +1,4 @@
-import { getSource } from '../../database/sourceRepository';
-import { listSourceRoot } from '../sources/reachability';
+import { findSourceFailure } from '../sources/reachability';
 
 /** Returns 'unsupported', 'damaged', 'fileMissing', 'unreachable' or 'accessNeeded'. */
 export const diagnoseFailure = async ({ database, storage }, item, { isDecoderError }) => {
@@ -7,7 +6,5 @@ export const diagnoseFailure = async ({ database, storage }, item, { isDecoderEr
   if (fileInfo) {
     return isDecoderError ? 'unsupported' : 'damaged';
   }
-  const source = await getSource(database, item.sourceId);
-  const { failure } = await listSourceRoot({ database, storage }, source);
-  return failure ?? 'fileMissing';
+  return (await findSourceFailure({ database, storage }, item.sourceId)) ?? 'fileMissing';
 };

@@ -17,10 +17,8 @@ import { isKnownFileReadable, locateSource } from './reachability';
 import { runScan } from './runScan';
 import { areOverlapping } from './sourcePaths';
 
-const reportScanError = (error) => console.error('A background scan failed', error);
-
 /** Adds, scans and removes sources. `handlers` holds one scan handler for each source kind. */
-export const createSourceService = ({ database, storage, handlers }) => {
+export const createSourceService = ({ database, storage, toastStore, handlers }) => {
   const context = { database, storage };
   const scanStore = createScanStore();
   const scansBySourceId = new Map();
@@ -29,6 +27,8 @@ export const createSourceService = ({ database, storage, handlers }) => {
   const removingSourceIds = new Set();
   let queuedRefresh = null;
   let isStopped = false;
+
+  const reportScanError = (error) => toastStore.getState().showError(error);
 
   const listActiveSources = async () =>
     (await listSourcesWithRemoved(database)).filter((source) => !source.isRemoved);

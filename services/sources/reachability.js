@@ -1,5 +1,5 @@
 import { getFirstPresentFile, listSampleFiles } from '../../database/sourceFileRepository';
-import { listSources, rebindSource } from '../../database/sourceRepository';
+import { getSource, listSources, rebindSource } from '../../database/sourceRepository';
 import { isPickedLocation } from './sourcePaths';
 
 // Enough to tell one drive from another, and few enough to check every few seconds.
@@ -20,6 +20,10 @@ export const listSourceRoot = async ({ database, storage }, source) => {
     (entries.length === 0 && (await getFirstPresentFile(database, source.id)) !== null);
   return isMissing ? { failure: 'unreachable' } : { entries };
 };
+
+/** Returns 'unreachable' or 'accessNeeded' if the source cannot be read now, and otherwise null. */
+export const findSourceFailure = async (context, sourceId) =>
+  (await listSourceRoot(context, await getSource(context.database, sourceId))).failure ?? null;
 
 const getFileInfo = (storage, location) => storage.getFileInfo(location).catch(() => null);
 
