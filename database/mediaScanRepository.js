@@ -78,7 +78,7 @@ export const saveVideos = async (transaction, videos) => {
 };
 
 const ITEM_MOVES = `
-  WITH moves AS (
+  WITH moves AS MATERIALIZED (
     SELECT old_item.id AS old_item_id, new_item.id AS new_item_id,
       old_title.id AS old_title_id, new_item.title_id AS new_title_id,
       old_title.is_present AS is_old_title_present, old_title.match_id AS old_match_id,

@@ -40,6 +40,7 @@ export const GAMES_MIGRATION = `
     disc_files TEXT
   );
   CREATE INDEX game_copies_by_game ON game_copies (game_id);
+  CREATE INDEX game_copies_by_box_art ON game_copies (box_art_file_id);
 
   -- Sources whose files have changed since their discs were grouped and their box art matched.
   CREATE TABLE changed_game_sources (source_id TEXT PRIMARY KEY REFERENCES sources (id));

@@ -18,7 +18,9 @@ export const RECIPES_MIGRATION = `
     ingredients TEXT NOT NULL,
     instructions TEXT NOT NULL
   );
-  CREATE INDEX recipes_by_name ON recipes (sort_name, meal_id);
+  -- Holds all that a list shows or searches, so that neither reads the long instructions.
+  CREATE INDEX recipes_by_name
+    ON recipes (sort_name, meal_id, name, category, area, thumb_url, search_text);
   CREATE INDEX recipes_by_category ON recipes (category, sort_name, meal_id);
   CREATE INDEX recipes_by_area ON recipes (area, sort_name, meal_id);
 
@@ -50,6 +52,7 @@ export const RECIPES_MIGRATION = `
     created_at INTEGER NOT NULL
   );
   CREATE INDEX grocery_items_in_order ON grocery_items (sort_order);
+  CREATE INDEX grocery_items_by_recipe ON grocery_items (source_meal_id);
 
   CREATE TABLE fridge_ingredients (name TEXT PRIMARY KEY, added_at INTEGER NOT NULL);
 
@@ -61,5 +64,6 @@ export const RECIPES_MIGRATION = `
     duration_sec INTEGER NOT NULL,
     deadline_ms INTEGER NOT NULL
   );
+  CREATE INDEX kitchen_timers_by_recipe ON kitchen_timers (meal_id);
   CREATE INDEX kitchen_timers_by_deadline ON kitchen_timers (deadline_ms)
 `;
