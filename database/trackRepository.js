@@ -28,14 +28,6 @@ export const listTracks = async (database, trackIds) => {
   return rows.map((row) => ({ ...row, isReachable: Boolean(row.isReachable) }));
 };
 
-export const listAlbumTrackIds = (database, albumId) =>
-  listIds(
-    database,
-    `SELECT ${TRACK_ID} FROM tracks WHERE album_id = ? AND is_present = 1
-     ORDER BY play_order, sort_name`,
-    [albumId],
-  );
-
 /** A directory with one album plays in its order, and any other in the order of its file names. */
 export const listDirectoryTrackIds = (database, { sourceId, directory }) =>
   listIds(
