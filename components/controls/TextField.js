@@ -44,6 +44,8 @@ const TextField = ({
       >
         {isSearch && <Icon name="search-outline" size={20} color="secondaryText" />}
         <TextInput
+          // A focus guide would keep offering focus to a disabled input, but forgets a removed one.
+          key={isDisabled}
           ref={inputRef}
           aria-label={label}
           editable={!isDisabled}

@@ -1,6 +1,8 @@
+import i18next from 'i18next';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Animated, Pressable } from 'react-native';
 
+import { useTheme } from '../../context/ThemeContext';
 import { DURATIONS_MS } from '../../styles/metrics';
 import { useFocusTarget } from './useFocusTarget';
 import { useScaleAnimation } from './useScaleAnimation';
@@ -14,7 +16,7 @@ const PRESS_AND_LONG_PRESS_ACTIONS = [...PRESS_ACTIONS, { name: 'longpress' }];
 
 /**
  * The one primitive for touch, the remote and TalkBack. `children` may be a function of
- * `isFocused`. A disabled view stays focusable, so that focus is never lost when it is disabled.
+ * `isFocused`. A disabled view stays focusable on a TV, so that focus is never lost.
  * `isPreferred` makes it the first to get focus on its screen, and `isLastResort` the last.
  * `isReturnTarget` lets Back return to a view outside any screen. `ref.focus()` moves focus to it.
  */
@@ -44,6 +46,7 @@ const FocusableView = ({
       isLastResort,
       isReturnTarget,
     });
+  const { isTv } = useTheme();
   const [isPressed, setIsPressed] = useState(false);
   const restingScale = isFocused ? focusedScale : 1;
   const scale = useScaleAnimation(
@@ -98,7 +101,9 @@ const FocusableView = ({
       ref={viewRef}
       role={role}
       aria-label={label}
-      aria-disabled={isDisabled}
+      // Android takes focus from a view with aria-disabled, so a TV tells TalkBack with a hint.
+      aria-disabled={isDisabled && !isTv}
+      accessibilityHint={isDisabled && isTv ? i18next.t('common.unavailable') : undefined}
       focusable={isFocusable}
       tabIndex={isFocusable ? 0 : -1}
       // On a television, Pressable drops TalkBack's click, so the actions are declared.

@@ -81,3 +81,8 @@ test('a disabled view stays focusable', async () => {
   await renderButton({ isDisabled: true });
   expect(screen.getByRole('button').props.focusable).toBe(true);
 });
+
+test('on a TV a disabled view has no disabled state, with which Android would take its focus', async () => {
+  await renderButton({ isDisabled: true });
+  expect(screen.getByRole('button')).toBeEnabled();
+});

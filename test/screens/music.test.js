@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMp3 } from '../support/buildMp3';
 import { setUpApp } from '../support/setUpApp';
-import { findControl, listControlLabels, longPress, press } from '../support/userActions';
+import {
+  findControl,
+  isDisabledOnTv,
+  listControlLabels,
+  longPress,
+  press,
+} from '../support/userActions';
 
 const startApp = setUpApp();
 
@@ -124,7 +130,7 @@ test('an album on a missing drive says which drive to connect', async () => {
   await press('Live · Boats');
 
   await screen.findByText('Connect the drive that holds “USB” to play this.');
-  expect(await findControl('Play')).toBeDisabled();
+  expect(isDisabledOnTv(await findControl('Play'))).toBe(true);
 });
 
 test('progress shows while tags are being read', async () => {

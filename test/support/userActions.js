@@ -25,6 +25,9 @@ export const findControl = (name) =>
     return control;
   });
 
+/** In the TV layout a disabled control has a hint instead of Android's disabled state. */
+export const isDisabledOnTv = (control) => control.props.accessibilityHint === 'Unavailable';
+
 /** Presses OK on the control named `name`. */
 export const press = async (name) => {
   const control = await findControl(name);

@@ -2,7 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addFavouriteStation } from '../../../database/stationRepository';
 import { setUpApp } from '../../support/setUpApp';
-import { findControl, press, queryControl, typeText } from '../../support/userActions';
+import {
+  findControl,
+  isDisabledOnTv,
+  press,
+  queryControl,
+  typeText,
+} from '../../support/userActions';
 
 const startApp = setUpApp();
 
@@ -78,5 +84,5 @@ test('when the provider is down, Retry loads the genres once it is back', async 
   await screen.findByText(/^The station directory could not be reached/);
   fakes.radio.failingServers.clear();
   await press('Retry');
-  expect(await findControl('Jazz · 10 stations')).toBeEnabled();
+  expect(isDisabledOnTv(await findControl('Jazz · 10 stations'))).toBe(false);
 });

@@ -3,7 +3,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { saveServings } from '../../../database/recipeRepository';
 import { openRecipe, startRecipes } from '../../support/recipeActions';
 import { setUpApp } from '../../support/setUpApp';
-import { findControl, press, pressBack, queryControl, typeText } from '../../support/userActions';
+import {
+  findControl,
+  isDisabledOnTv,
+  press,
+  pressBack,
+  queryControl,
+  typeText,
+} from '../../support/userActions';
 
 const startApp = setUpApp();
 const NAMES = ['Shakshuka', 'Island Salad', 'Butter Bean Bake'];
@@ -63,7 +70,7 @@ test('after a provider failure, Retry loads the recipes and removes the banner',
   await screen.findByText('No saved recipes yet');
   await screen.findByText('TheMealDB isn’t answering. Showing saved recipes.');
 
-  await waitFor(() => expect(queryControl('Retry')).toBeEnabled());
+  await waitFor(() => expect(isDisabledOnTv(queryControl('Retry'))).toBe(false));
 
   fakes.mealDb.setOverride(null);
   await press('Retry');
