@@ -25,6 +25,7 @@ test('a kitchen timer interrupts a game and leads to the next step', async ({ pa
   await expectFocus(page, 'Next step');
   await pressKeys(page, 'Enter');
   await expect(page.getByText('Step 2 of 4')).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
 
   await expectFocus(page, 'Next step');
   await pressKeys(page, 'Escape');

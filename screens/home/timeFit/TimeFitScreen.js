@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../components/controls/Chip';
+import ChipGrid from '../../../components/controls/ChipGrid';
 import FocusGroup from '../../../components/focus/FocusGroup';
 import Screen from '../../../components/layout/Screen';
 import QueryView from '../../../components/status/QueryView';
@@ -36,23 +37,25 @@ const TimeFitScreen = () => {
   return (
     <Screen title={t('timeFit.title', { length })}>
       <FocusGroup style={[styles.choices, padding.horizontal]}>
-        {timer && (
-          <Chip
-            label={t('timeFit.timerChoice')}
-            icon={isTimerChosen ? undefined : 'timer-outline'}
-            isSelected={isTimerChosen}
-            onPress={() => setChoice({ ...choice, timerId: timer.id, chosenAtMs: Date.now() })}
-          />
-        )}
-        {LENGTHS_SEC.map((lengthSec) => (
-          <Chip
-            key={lengthSec}
-            label={formatDuration(lengthSec)}
-            isSelected={!isTimerChosen && lengthSec === choice.lengthSec}
-            isPreferred={lengthSec === DEFAULT_LENGTH_SEC}
-            onPress={() => setChoice({ lengthSec, timerId: null })}
-          />
-        ))}
+        <ChipGrid>
+          {timer && (
+            <Chip
+              label={t('timeFit.timerChoice')}
+              icon={isTimerChosen ? undefined : 'timer-outline'}
+              isSelected={isTimerChosen}
+              onPress={() => setChoice({ ...choice, timerId: timer.id, chosenAtMs: Date.now() })}
+            />
+          )}
+          {LENGTHS_SEC.map((lengthSec) => (
+            <Chip
+              key={lengthSec}
+              label={formatDuration(lengthSec)}
+              isSelected={!isTimerChosen && lengthSec === choice.lengthSec}
+              isPreferred={lengthSec === DEFAULT_LENGTH_SEC}
+              onPress={() => setChoice({ lengthSec, timerId: null })}
+            />
+          ))}
+        </ChipGrid>
       </FocusGroup>
       <QueryView
         query={query}
@@ -69,11 +72,7 @@ const TimeFitScreen = () => {
 };
 
 const useStyles = createStylesHook(({ isTv }) => ({
-  // The chips wrap, so that the chosen one is never out of sight.
   choices: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 10,
     paddingTop: isTv ? 4 : 0,
     paddingBottom: isTv ? 14 : 4,
   },
