@@ -2,6 +2,7 @@
 export const createDisplayStandIn = () => ({
   isTelevision: false,
   isLowMemory: false,
+  ThemedNavigationBar: () => null,
   HiddenSystemBars: () => null,
   hideSplashScreen: () => {},
   lockLandscape: () => () => {},
