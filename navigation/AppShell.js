@@ -7,6 +7,7 @@ import { useSetting } from '../hooks/useSetting';
 import FinishedTimers from './FinishedTimers';
 import RootNavigator from './RootNavigator';
 import SystemBars from './SystemBars';
+import TouchModeView from './TouchModeView';
 import { useAudioKeys } from './useAudioKeys';
 
 /** The screens, and what is drawn over all of them. */
@@ -21,7 +22,9 @@ const AppShell = () => {
   return (
     <ThemeProvider layout={layout} appearance={appearance}>
       <SystemBars />
-      <RootNavigator />
+      <TouchModeView>
+        <RootNavigator />
+      </TouchModeView>
       <Toast />
       <FinishedTimers />
     </ThemeProvider>

@@ -35,6 +35,7 @@ const TextField = ({
       <FocusableView
         role="none"
         accessible={false}
+        isTextEntry
         isPreferred={isPreferred}
         isDisabled={isDisabled}
         pressedScale={1}

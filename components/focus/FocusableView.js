@@ -19,6 +19,7 @@ const PRESS_AND_LONG_PRESS_ACTIONS = [...PRESS_ACTIONS, { name: 'longpress' }];
  * `isFocused`. A disabled view stays focusable on a TV, so that focus is never lost.
  * `isPreferred` makes it the first to get focus on its screen, and `isLastResort` the last.
  * `isReturnTarget` lets Back return to a view outside any screen. `ref.focus()` moves focus to it.
+ * `isTextEntry` shows its focus after a touch too.
  */
 const FocusableView = ({
   ref,
@@ -27,6 +28,7 @@ const FocusableView = ({
   isPreferred = false,
   isLastResort = false,
   isReturnTarget = false,
+  isTextEntry = false,
   isDisabled = false,
   isFocusable = true,
   focusedScale = 1,
@@ -45,6 +47,7 @@ const FocusableView = ({
       isPreferred,
       isLastResort,
       isReturnTarget,
+      isTextEntry,
     });
   const { isTv } = useTheme();
   const [isPressed, setIsPressed] = useState(false);

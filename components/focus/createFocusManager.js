@@ -42,14 +42,18 @@ export const createFocusManager = (requestFocus) => {
   let focusedTarget = null;
   let targetCount = 0;
   let timeout = null;
+  let isTouchMode = false;
   // Null once the user has taken over.
   let request = null;
+
+  const updateIndicator = () =>
+    focusedTarget?.setIsFocused(!isTouchMode || Boolean(focusedTarget.isTextEntry));
 
   const showFocus = (target) => {
     if (focusedTarget !== target) {
       focusedTarget?.setIsFocused(false);
       focusedTarget = target;
-      target?.setIsFocused(true);
+      updateIndicator();
     }
   };
 
@@ -96,6 +100,12 @@ export const createFocusManager = (requestFocus) => {
   return {
     restoreFocus,
     reportPress: recordUserChoice,
+
+    /** In touch mode only a text field shows that it has focus. */
+    setTouchMode: (value) => {
+      isTouchMode = value;
+      updateIndicator();
+    },
 
     /** Moves focus to `target`, as if the user had. */
     focusTarget: (target) => {

@@ -8,7 +8,7 @@ import {
 } from './focusContexts';
 
 /** Registers one view with the focus manager, and returns its focus state and event handlers. */
-export const useFocusTarget = ({ isPreferred, isLastResort, isReturnTarget }) => {
+export const useFocusTarget = ({ isPreferred, isLastResort, isReturnTarget, isTextEntry }) => {
   const focusManager = useContext(FocusManagerContext);
   const scope = useContext(FocusScopeContext);
   const group = useContext(FocusGroupContext);
@@ -21,8 +21,8 @@ export const useFocusTarget = ({ isPreferred, isLastResort, isReturnTarget }) =>
   useLayoutEffect(() => focusManager.registerTarget(target), [focusManager, target]);
 
   useEffect(() => {
-    focusManager.updateTarget(target, { isPreferred, isLastResort, isReturnTarget });
-  }, [focusManager, target, isPreferred, isLastResort, isReturnTarget]);
+    focusManager.updateTarget(target, { isPreferred, isLastResort, isReturnTarget, isTextEntry });
+  }, [focusManager, target, isPreferred, isLastResort, isReturnTarget, isTextEntry]);
 
   useEffect(() => {
     if (completeFocusRequest) {

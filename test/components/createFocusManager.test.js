@@ -87,3 +87,27 @@ test('the next target of the group takes over from a removed one', () => {
   rows[1].remove();
   expect(getFocusedName()).toBe('c');
 });
+
+describe('in touch mode', () => {
+  const focusInTouchMode = (properties) => {
+    const { manager, addTarget, moveFocus } = setUpManager();
+    const setIsFocused = jest.fn();
+    manager.setTouchMode(true);
+    moveFocus(addTarget('control', { setIsFocused, ...properties }));
+    return { manager, setIsFocused };
+  };
+
+  test('a control that Android focuses shows no indicator', () => {
+    expect(focusInTouchMode().setIsFocused).toHaveBeenLastCalledWith(false);
+  });
+
+  test('a text field shows its indicator', () => {
+    expect(focusInTouchMode({ isTextEntry: true }).setIsFocused).toHaveBeenLastCalledWith(true);
+  });
+
+  test('the indicator appears when touch mode ends', () => {
+    const { manager, setIsFocused } = focusInTouchMode();
+    manager.setTouchMode(false);
+    expect(setIsFocused).toHaveBeenLastCalledWith(true);
+  });
+});
