@@ -1,6 +1,8 @@
 const {
   AndroidConfig,
   withAndroidManifest,
+  withAndroidStyles,
+  withAppBuildGradle,
   withDangerousMod,
   XML,
 } = require('expo/config-plugins');
@@ -22,6 +24,9 @@ const OPTIONAL_FEATURES = [
 const FILE_PROVIDER_ROOTS = ['storage', 'mnt'];
 
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+
+// The path is relative to android/app/.
+const APPLY_SIGNING_SCRIPT = 'apply from: "../../plugins/releaseSigning.gradle"';
 
 /** Replaces any element of the same name, since prebuild may run again on its own output. */
 const addNamedElement = (elements = [], name, attributes = {}) => [
@@ -106,15 +111,38 @@ const writeResources = async ({ projectRoot, platformProjectRoot }, bannerPath) 
   await fs.cp(path.join(projectRoot, bannerPath), resolveResource('drawable-xhdpi/tv_banner.png'));
 };
 
+/** Outside TV mode Android tints the focused view, on top of Snug's own focus indicator. */
+const disableFocusHighlight = (styles) =>
+  AndroidConfig.Styles.assignStylesValue(styles, {
+    add: true,
+    parent: AndroidConfig.Styles.getAppThemeGroup(),
+    name: 'android:defaultFocusHighlightEnabled',
+    value: 'false',
+    targetApi: '26',
+  });
+
+const applyReleaseSigning = (buildScript) =>
+  buildScript.includes(APPLY_SIGNING_SCRIPT)
+    ? buildScript
+    : `${buildScript}\n${APPLY_SIGNING_SCRIPT}\n`;
+
 /** The Android settings that app.json cannot express. See docs/android.md. */
 const withSnugAndroid = (config, { banner }) => {
-  const configWithManifest = withAndroidManifest(config, (modConfig) => {
+  config = withAndroidManifest(config, (modConfig) => {
     addTvSupport(modConfig.modResults);
     handleNavigationChanges(modConfig.modResults);
     configureApplication(modConfig.modResults);
     return modConfig;
   });
-  return withDangerousMod(configWithManifest, [
+  config = withAndroidStyles(config, (modConfig) => {
+    modConfig.modResults = disableFocusHighlight(modConfig.modResults);
+    return modConfig;
+  });
+  config = withAppBuildGradle(config, (modConfig) => {
+    modConfig.modResults.contents = applyReleaseSigning(modConfig.modResults.contents);
+    return modConfig;
+  });
+  return withDangerousMod(config, [
     'android',
     async (modConfig) => {
       await writeResources(modConfig.modRequest, banner);

@@ -34,6 +34,13 @@ const APPLICATION_ATTRIBUTES = {
 
 const WEBVIEW_META_DATA = { MetricsOptOut: 'true', EnableSafeBrowsing: 'false' };
 
+const SIGNING_VARIABLES = {
+  storeFile: 'SNUG_KEYSTORE_FILE',
+  storePassword: 'SNUG_KEYSTORE_PASSWORD',
+  keyAlias: 'SNUG_KEY_ALIAS',
+  keyPassword: 'SNUG_KEY_PASSWORD',
+};
+
 const getName = (element) => element.$['android:name'];
 const findAttributes = (elements, name) => elements?.find((item) => getName(item) === name)?.$;
 
@@ -109,6 +116,31 @@ const checkResources = ({ dataExtractionRules, fileProviderPaths, hasBanner }) =
   ['the TV banner image exists', hasBanner],
 ];
 
+const checkTheme = (styles) => {
+  const { item: items } = styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+  const highlight = items.find(({ $ }) => $.name === 'android:defaultFocusHighlightEnabled');
+  return [["Android's focus highlight is off", highlight?._ === 'false']];
+};
+
+const checkReleaseSigning = (buildScript) => {
+  // Gradle uses the last assignment, and the template's is the debug key.
+  const lastAssignment = buildScript.match(/^.*\bsigningConfig\b.*$/gm).at(-1);
+  return [
+    [
+      'a release is not signed with the debug key',
+      lastAssignment === 'android.buildTypes.release.signingConfig = releaseSigning',
+    ],
+    ...Object.entries(SIGNING_VARIABLES).map(([property, name]) => [
+      `the release ${property} comes from ${name}`,
+      new RegExp(`releaseSigning.${property} = .*getenv\\('${name}'\\)`).test(buildScript),
+    ]),
+    [
+      'a release build fails without its signing values',
+      /preReleaseBuild.*\s+throw new GradleException/.test(buildScript),
+    ],
+  ];
+};
+
 const checkGradleProperties = (properties) => [
   ['armeabi-v7a is built', properties.reactNativeArchitectures.split(',').includes('armeabi-v7a')],
   ['Hermes is enabled', properties.hermesEnabled === 'true'],
@@ -126,6 +158,8 @@ export const findProjectProblems = (project) => {
     ...checkApplication(application),
     ...checkActivity(application.activity.find((item) => getName(item) === '.MainActivity')),
     ...checkResources(project),
+    ...checkTheme(project.styles),
+    ...checkReleaseSigning(project.appBuildScript),
     ...checkGradleProperties(project.gradleProperties),
   ]
     .filter(([, isMet]) => !isMet)

@@ -1,5 +1,5 @@
 import { AndroidConfig, XML } from 'expo/config-plugins';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 
@@ -30,6 +30,14 @@ const readGradleProperties = async (filePath) =>
       .map(({ key, value }) => [key, value]),
   );
 
+/** Returns app/build.gradle with each local script that it applies in place of the `apply` line. */
+const readAppBuildScript = (appDirectory) => {
+  const readScript = (name) => readFileSync(path.join(appDirectory, name), 'utf8');
+  return readScript('build.gradle').replace(/^apply from: "([^"]+)"$/gm, (_, name) =>
+    readScript(name),
+  );
+};
+
 /** Generates the native project in `outputDirectory` and returns its parsed configuration. */
 export const prebuildProject = async (projectDirectory, outputDirectory) => {
   await copyInputs(projectDirectory, outputDirectory);
@@ -42,7 +50,9 @@ export const prebuildProject = async (projectDirectory, outputDirectory) => {
     manifest: (await readXml('AndroidManifest.xml')).manifest,
     dataExtractionRules: await readXml('res/xml/data_extraction_rules.xml'),
     fileProviderPaths: await readXml('res/xml/file_system_provider_paths.xml'),
+    styles: await readXml('res/values/styles.xml'),
     hasBanner: existsSync(resolveMainPath('res/drawable-xhdpi/tv_banner.png')),
     gradleProperties: await readGradleProperties(path.join(androidDirectory, 'gradle.properties')),
+    appBuildScript: readAppBuildScript(path.join(androidDirectory, 'app')),
   };
 };

@@ -105,8 +105,7 @@ const PlayerOverlay = ({ session, item, onPlayNext, onLeave }) => {
 };
 
 const styles = StyleSheet.create({
-  // Outside TV mode, Android tints the focused view. At an opacity of 0, TalkBack would skip it.
-  picture: { position: 'absolute', inset: 0, opacity: 0.01 },
+  picture: { position: 'absolute', inset: 0 },
   spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
 
