@@ -58,18 +58,24 @@ const addTerms = (firstTerm, secondTerm) => {
   return formatAmount(total) + (first.suffix === second.suffix ? first.suffix : unitText);
 };
 
+/** Only terms with the same key can be added, so a term is compared with one other at most. */
+const getTermKey = (term) => parseTerm(term)?.dimension ?? `text ${term.toLowerCase()}`;
+
 const splitTerms = (quantityText) => quantityText.split(TERM_SEPARATOR).filter(Boolean);
 
 /** Adds amounts of one unit, and lists the others: "2 tbsp" and "50g" give "2 tbsp + 50g". */
 export const addQuantities = (firstText, secondText) => {
   const terms = splitTerms(firstText);
+  const indexesByKey = new Map(terms.map((term, index) => [getTermKey(term), index]).reverse());
   for (const newTerm of splitTerms(secondText)) {
-    const sums = terms.map((term) => addTerms(term, newTerm));
-    const index = sums.findIndex((sum) => sum !== null);
-    if (index === -1) {
+    const key = getTermKey(newTerm);
+    const index = indexesByKey.get(key);
+    const sum = index === undefined ? null : addTerms(terms[index], newTerm);
+    if (sum === null) {
+      indexesByKey.set(key, terms.length);
       terms.push(newTerm);
     } else {
-      terms[index] = sums[index];
+      terms[index] = sum;
     }
   }
   return terms.join(TERM_SEPARATOR);
