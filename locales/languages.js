@@ -8,4 +8,7 @@ export const FALLBACK_LANGUAGE = 'en';
  */
 export const LANGUAGES = {
   en: { name: 'English', loadTranslations: () => ENGLISH },
+  de: { name: 'Deutsch', loadTranslations: () => require('./de.json') },
+  es: { name: 'Español', loadTranslations: () => require('./es.json') },
+  fr: { name: 'Français', loadTranslations: () => require('./fr.json') },
 };
