@@ -1,16 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagePadding } from '../../hooks/usePagePadding';
 import { useDirectoryEntries } from '../../queries/storageQueries';
-import { createStylesHook } from '../../styles/createStylesHook';
-import ListRow from '../controls/ListRow';
-import PillButton from '../controls/PillButton';
-import FocusGroup from '../focus/FocusGroup';
 import VirtualGrid from '../lists/VirtualGrid';
 import QueryView from '../status/QueryView';
 import StatusView from '../status/StatusView';
-import ThemedText from '../ThemedText';
+import DirectorySummary from './DirectorySummary';
+import LocationRow from './LocationRow';
 
 const DirectoryListing = ({
   directory,
@@ -22,13 +18,10 @@ const DirectoryListing = ({
   onBack,
 }) => {
   const { t } = useTranslation();
-  const padding = usePagePadding();
-  const styles = useStyles();
   const listRef = useRef(null);
   const entriesQuery = useDirectoryEntries(directory.location);
 
   const allEntries = entriesQuery.data ?? [];
-  const fileCount = allEntries.filter((entry) => !entry.isDirectory).length;
   const entries = allEntries.filter((entry) => entry.isDirectory || isFileAccepted?.(entry.name));
   const preferredIndex = entries.findIndex(({ location }) => location === preferredLocation);
 
@@ -41,10 +34,10 @@ const DirectoryListing = ({
   const renderEntry = (index) => {
     const entry = entries[index];
     return (
-      <ListRow
+      <LocationRow
         title={entry.name}
-        icon={entry.isDirectory ? 'folder-outline' : 'document-outline'}
-        trailingIcon={entry.isDirectory ? 'chevron-forward' : undefined}
+        icon={entry.isDirectory ? 'folder' : 'document'}
+        isDirectory={entry.isDirectory}
         onPress={() => (entry.isDirectory ? onOpen(entry) : onPick(entry))}
       />
     );
@@ -55,17 +48,11 @@ const DirectoryListing = ({
       {() => (
         <>
           {isDirectoryAccepted && (
-            <FocusGroup style={[styles.toolbar, padding.horizontal]}>
-              <PillButton
-                label={t('picker.useDirectory')}
-                icon="checkmark"
-                variant="primary"
-                onPress={() => onPick(directory)}
-              />
-              <ThemedText variant="metadata" color="secondaryText">
-                {t('picker.fileCount', { count: fileCount })}
-              </ThemedText>
-            </FocusGroup>
+            <DirectorySummary
+              name={directory.name}
+              entries={allEntries}
+              onPick={() => onPick(directory)}
+            />
           )}
           {entries.length > 0 ? (
             <VirtualGrid ref={listRef} itemCount={entries.length} renderItem={renderEntry} />
@@ -81,9 +68,5 @@ const DirectoryListing = ({
     </QueryView>
   );
 };
-
-const useStyles = createStylesHook(() => ({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingBottom: 8 },
-}));
 
 export default DirectoryListing;

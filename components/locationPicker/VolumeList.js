@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useVolumes } from '../../queries/storageQueries';
 import { createStylesHook } from '../../styles/createStylesHook';
-import ListRow from '../controls/ListRow';
 import PillButton from '../controls/PillButton';
 import PageScrollView from '../layout/PageScrollView';
 import QueryView from '../status/QueryView';
 import ThemedText from '../ThemedText';
+import LocationRow from './LocationRow';
 
 const VolumeList = ({ preferredLocation, systemPickerAction, onOpen }) => {
   const { t } = useTranslation();
@@ -16,11 +16,11 @@ const VolumeList = ({ preferredLocation, systemPickerAction, onOpen }) => {
   const renderVolume = ({ location, name, isRemovable }, index) => {
     const title = isRemovable ? t('picker.removableVolume', { name }) : t('picker.internalVolume');
     return (
-      <ListRow
+      <LocationRow
         key={location}
         title={title}
-        icon={isRemovable ? 'server-outline' : 'hardware-chip-outline'}
-        trailingIcon="chevron-forward"
+        icon={isRemovable ? 'server' : 'hardware-chip'}
+        isDirectory
         isPreferred={preferredLocation ? location === preferredLocation : index === 0}
         onPress={() => onOpen({ location, name: title, isDirectory: true })}
       />

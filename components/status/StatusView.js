@@ -42,7 +42,7 @@ const StatusView = ({ illustration, title, message, actions = [] }) => {
 
 const useStyles = createStylesHook(({ isLandscape }) => ({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, padding: 20 },
-  text: { maxWidth: 480, textAlign: 'center' },
+  text: { maxWidth: 420, textAlign: 'center' },
   actions: { flexDirection: isLandscape ? 'row' : 'column', gap: 10, marginTop: 12 },
   action: { paddingHorizontal: 24 },
 }));
