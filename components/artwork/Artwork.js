@@ -12,7 +12,15 @@ import GeneratedTile from './GeneratedTile';
  * Fills `style` with `image` (see useImageSource). Without one, or when it cannot be read, it is a
  * generated tile that shows `tileTitle` and `tileCaption`. Other props go to GeneratedTile.
  */
-const Artwork = ({ image, contentFit = 'cover', tileTitle, tileCaption, style, ...tileProps }) => {
+const Artwork = ({
+  image,
+  contentFit = 'cover',
+  blurRadius,
+  tileTitle,
+  tileCaption,
+  style,
+  ...tileProps
+}) => {
   const styles = useStyles();
   const source = useImageSource(image);
   const [failedImage, setFailedImage] = useState(null);
@@ -26,6 +34,7 @@ const Artwork = ({ image, contentFit = 'cover', tileTitle, tileCaption, style, .
           // Clears the previous picture when a list recycles the card.
           recyclingKey={source.uri}
           contentFit={contentFit}
+          blurRadius={blurRadius}
           // The file is local already, so a disk cache would only store it twice.
           cachePolicy="memory"
           accessible={false}

@@ -11,6 +11,8 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_SCALE = 0.97;
 const DISABLED_STYLE = { opacity: 0.45 };
+// Still dimmer than an enabled control, but bright enough to show where focus is.
+const FOCUSED_DISABLED_STYLE = { opacity: 0.8 };
 const PRESS_ACTIONS = [{ name: 'activate' }];
 const PRESS_AND_LONG_PRESS_ACTIONS = [...PRESS_ACTIONS, { name: 'longpress' }];
 
@@ -123,7 +125,7 @@ const FocusableView = ({
       onBlur={handleBlur}
       style={[
         style,
-        isDisabled && DISABLED_STYLE,
+        isDisabled && (isFocused ? FOCUSED_DISABLED_STYLE : DISABLED_STYLE),
         isFocused && focusedStyle,
         { transform: [{ scale }] },
       ]}

@@ -3,6 +3,8 @@ import i18next from 'i18next';
 import { getSystemName } from '../../utils/gameSystems';
 import { joinDetails } from '../../utils/joinDetails';
 
+const BACKDROP_BLUR_RADIUS = 40;
+
 /** Artwork props. Boxes come in every shape, so box art is never cropped. */
 export const getGameArtwork = (game) => ({
   image: game.boxArt ?? game.thumbnailPath,
@@ -10,6 +12,13 @@ export const getGameArtwork = (game) => ({
   motif: 'game',
   seed: game.title,
   paletteSeed: game.system ?? game.title,
+});
+
+/** Artwork props for a TV's backdrop: the colours of the box, without its lettering. */
+export const getGameBackdrop = (game) => ({
+  ...getGameArtwork(game),
+  contentFit: 'cover',
+  blurRadius: BACKDROP_BLUR_RADIUS,
 });
 
 /** Returns a game's system, or "Original game". */

@@ -4,6 +4,7 @@ import { TabScreenContext, useIsScreenActive } from '../../context/ScreenContext
 import { useTheme } from '../../context/ThemeContext';
 import { BRAND_COLORS } from '../../styles/colors';
 import FocusScope from '../focus/FocusScope';
+import ToastOutlet from '../status/ToastOutlet';
 
 /**
  * The base of dialogs and sheets. It is a window of its own, so Android keeps focus inside it. It
@@ -34,6 +35,7 @@ const Overlay = ({ style, onClose, children }) => {
             <FocusScope>{children}</FocusScope>
           </TabScreenContext>
         </KeyboardAvoidingView>
+        <ToastOutlet />
       </Modal>
     )
   );

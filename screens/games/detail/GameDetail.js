@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getGameArtwork, getGameSystemLabel } from '../../../components/games/gameCardProps';
+import {
+  getGameArtwork,
+  getGameBackdrop,
+  getGameSystemLabel,
+} from '../../../components/games/gameCardProps';
 import DetailLayout from '../../../components/layout/DetailLayout';
 import Banner from '../../../components/status/Banner';
 import { useTheme } from '../../../context/ThemeContext';
@@ -67,7 +71,7 @@ const GameDetail = ({ game, core, states }) => {
       <DetailLayout
         poster={{ ...artwork, tileTitle: game.title }}
         // A phone has no poster, so its header shows the box.
-        backdrop={isTv ? { ...artwork, image: null } : artwork}
+        backdrop={isTv ? getGameBackdrop(game) : artwork}
         title={game.title}
         details={joinDetails(getGameSystemLabel(game), game.edition, lastPlayed)}
         overview={game.description}
