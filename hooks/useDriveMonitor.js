@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { AppState } from 'react-native';
 
-import { useIsScreenActive } from '../context/ScreenContext';
 import { useServices } from '../context/ServicesContext';
-import { useAppStateChange } from './useAppStateChange';
 import { useToast } from './useToast';
 
 // Android sends no event when a drive is plugged in or pulled out.
@@ -12,19 +12,24 @@ const POLL_INTERVAL_MS = 4000;
 export const useDriveMonitor = (isEnabled = true) => {
   const { sources } = useServices();
   const { showError } = useToast();
-  const isMonitoring = useIsScreenActive() && isEnabled;
 
-  const checkDrives = () => sources.refreshReachability().catch(showError);
-  const checkDrivesInEffect = useEffectEvent(checkDrives);
-
-  useAppStateChange((isForeground) => isForeground && isMonitoring && checkDrives());
-
-  useEffect(() => {
-    if (!isMonitoring) {
-      return undefined;
-    }
-    checkDrivesInEffect();
-    const interval = setInterval(() => checkDrivesInEffect(), POLL_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [isMonitoring]);
+  // Unlike useIsScreenActive, this does not render the whole screen when it is covered or shown.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) {
+        return undefined;
+      }
+      const checkDrives = () => sources.refreshReachability().catch(showError);
+      checkDrives();
+      const interval = setInterval(checkDrives, POLL_INTERVAL_MS);
+      const subscription = AppState.addEventListener(
+        'change',
+        (state) => state === 'active' && checkDrives(),
+      );
+      return () => {
+        clearInterval(interval);
+        subscription.remove();
+      };
+    }, [isEnabled, showError, sources]),
+  );
 };
