@@ -1,8 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useTheme } from '../context/ThemeContext';
+import { refetchOutdatedQueries } from '../queries/refetchOnDatabaseChange';
 import MainTabs from './MainTabs';
 import { navigationRef } from './navigationRef';
 import { ROUTES } from './routeNames';
@@ -15,6 +17,7 @@ const renderScreenContainer = ({ children }) => <ScreenContainer>{children}</Scr
 
 const RootNavigator = () => {
   const { colors, isDark, isTv, isMotionReduced } = useTheme();
+  const queryClient = useQueryClient();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -29,6 +32,7 @@ const RootNavigator = () => {
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
+      onStateChange={() => refetchOutdatedQueries(queryClient)}
     >
       <Stack.Navigator
         screenOptions={{

@@ -9,7 +9,7 @@ export const useCore = (system) =>
   useDatabaseQuery({
     key: ['core', system],
     tables: CORE_TABLES,
-    load: (database) => getCore(database, system),
+    load: async (database) => system && getCore(database, system),
   });
 
 /** The data is `{ coresBySystem, bios }`. */

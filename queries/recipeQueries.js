@@ -71,12 +71,11 @@ export const useSaveStepIndex = () => useDatabaseMutation(saveStepIndex);
 /** Returns Artwork props for `recipe`, or undefined while its image loads. */
 export const useRecipeArtwork = (recipe) => {
   const { images } = useServices().recipes;
-  const isScreenActive = useIsScreenActive();
   const url = recipe?.thumbUrl;
   const { data: image, isFetched } = useQuery({
     queryKey: [IMAGE_QUERY_KEY, url],
     queryFn: ({ signal }) => images.loadImage(url, signal),
-    enabled: Boolean(url) && isScreenActive,
+    enabled: Boolean(url),
     gcTime: IMAGE_PATH_LIFETIME_MS,
   });
   const isLoading = !recipe || (Boolean(url) && !isFetched);

@@ -35,3 +35,14 @@ export const refetchOnDatabaseChange = (queryClient, database) => {
     clearTimeout(throttleTimeout);
   };
 };
+
+/** Loads what the visible screen's database queries missed while that screen was covered. */
+export const refetchOutdatedQueries = (queryClient) =>
+  queryClient.refetchQueries(
+    {
+      type: 'active',
+      predicate: (query) =>
+        Boolean(query.meta?.tables) && query.isStaleByTime(query.options.staleTime),
+    },
+    { cancelRefetch: false },
+  );

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import RecipeSummaryCard from '../../../components/cards/RecipeSummaryCard';
 import { useRecipeAtIndex } from '../../../queries/recipeQueries';
 
@@ -5,4 +7,4 @@ const RecipeCard = ({ filter, index }) => (
   <RecipeSummaryCard recipe={useRecipeAtIndex(filter, index)} isPreferred={index === 0} />
 );
 
-export default RecipeCard;
+export default memo(RecipeCard);

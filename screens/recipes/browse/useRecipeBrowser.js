@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -14,7 +14,7 @@ export const useRecipeBrowser = () => {
   const [typedText, setTypedText] = useState('');
   const [choices, setChoices] = useState(NO_CHOICES);
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
-  const filter = { ...choices, searchText };
+  const filter = useMemo(() => ({ ...choices, searchText }), [choices, searchText]);
   const provider = useRecipeProvider(filter);
   const countQuery = useRecipeCount(filter);
   const isNarrowed = Boolean(searchText || choices.category || choices.area);
