@@ -1,7 +1,6 @@
 import { useAssets } from 'expo-asset';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WebView } from 'react-native-webview';
 
 import gamePageAsset from '../assets/generated/game-page.html';
 
@@ -12,6 +11,8 @@ const denyNavigation = () => false;
 
 /** Shows the game page. expo-asset copies it from the APK to a file:// URI in the cache. */
 const GameView = ({ ref, onMessage, onCrash, style }) => {
+  // Loaded with the first game, to keep it off the startup path.
+  const { WebView } = require('react-native-webview');
   const webViewRef = useRef(null);
   const [assets, assetError] = useAssets(gamePageAsset);
 

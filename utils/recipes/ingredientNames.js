@@ -1,5 +1,3 @@
-import pluralize from 'pluralize';
-
 import { getComparableTitle } from '../titleKeys';
 import {
   CHEESE_NAMES,
@@ -35,7 +33,8 @@ const memoize = (compute) => {
 };
 
 const normalizeWord = memoize((word) => {
-  const singular = word.endsWith('s') ? pluralize.singular(word) : word;
+  // pluralize compiles its rules when it loads, so it stays off the startup path.
+  const singular = word.endsWith('s') ? require('pluralize').singular(word) : word;
   return WORD_ALIASES.get(singular) ?? singular;
 });
 
