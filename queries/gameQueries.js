@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { useTranslation } from 'react-i18next';
 
 import {
   countGamesBySystem,
@@ -26,12 +27,15 @@ const addOriginalDetails = (game) => {
     : game;
 };
 
-const useGameList = (name, loadGames) =>
-  useDatabaseQuery({
-    key: [name],
+const useGameList = (name, loadGames) => {
+  const { i18n } = useTranslation();
+  return useDatabaseQuery({
+    // The data holds the original games' translated descriptions.
+    key: [name, i18n.resolvedLanguage],
     tables: GAME_TABLES,
     load: async (database) => (await loadGames(database)).map(addOriginalDetails),
   });
+};
 
 /** The data is null when the game has no file any more. */
 export const useGame = (id) =>

@@ -3,11 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { TEST_TMDB_API_KEY } from '../../dev/tmdbKeys';
 import { LANGUAGES } from '../../locales/languages';
 import { setUpApp } from '../support/setUpApp';
-import { play } from '../support/setUpGamePlayer';
+import { play, quitGame } from '../support/setUpGamePlayer';
 import { findControl, press, pressBack } from '../support/userActions';
 
 const startApp = setUpApp();
 
+const ENGLISH = LANGUAGES.en.loadTranslations();
 const GERMAN = LANGUAGES.de.loadTranslations();
 const FRENCH = LANGUAGES.fr.loadTranslations();
 
@@ -58,7 +59,7 @@ test('choosing a language shows TMDB’s titles in that language', async () => {
     },
   });
 
-  await chooseFrench(LANGUAGES.en.loadTranslations());
+  await chooseFrench(ENGLISH);
   await pressBack();
   await press(FRENCH.areas.media);
 
@@ -73,4 +74,36 @@ test('an original game starts with its strings in the app’s language', async (
   const game = await play(device, GERMAN.gameDetail.play);
 
   expect(game.parameters.game.strings).toEqual(GERMAN.originalGames.tuckIn.strings);
+});
+
+test('a recently played original game is described in the newly chosen language', async () => {
+  const device = await startApp();
+  await press('Games');
+  await press(/^Tuck In/);
+  await play(device);
+  await quitGame();
+  await pressBack();
+  await press('Home');
+  await screen.findByText(ENGLISH.originalGames.tuckIn.description);
+
+  await chooseFrench(ENGLISH);
+  await pressBack();
+
+  expect(await screen.findByText(FRENCH.originalGames.tuckIn.description)).toBeOnTheScreen();
+});
+
+test('a card that was already drawn changes to the newly chosen language', async () => {
+  await startApp({ files: ['The River (2001).mkv'], sourceKind: 'video' });
+  await press('Media');
+  await screen.findByText('1 film');
+  await press(/^The River/);
+  await press('More');
+  await press('Mark as watched');
+  await pressBack();
+  await findControl(/^The River.*Watched/);
+
+  await chooseFrench(ENGLISH);
+  await pressBack();
+
+  expect(await findControl(new RegExp(`^The River.*${FRENCH.media.watched}`))).toBeOnTheScreen();
 });
