@@ -1,11 +1,13 @@
 import { createDeviceHttp } from '../device/createDeviceHttp';
 import { DEVELOPMENT_BUILD_SETTINGS } from './buildSettings';
+import { addFontFallback } from './preview/addFontFallback';
 import { createPreviewAudio } from './preview/createPreviewAudio';
 import { createPreviewFocus } from './preview/createPreviewFocus';
 import { createPreviewRemote } from './preview/createPreviewRemote';
 import { createPreviewSharing } from './preview/createPreviewSharing';
 import { createPreviewSystemUi } from './preview/createPreviewSystemUi';
 import { createPreviewVideo } from './preview/createPreviewVideo';
+import { exposeApp } from './preview/exposeApp';
 import { createDisplayStandIn } from './standIns/createDisplayStandIn';
 import { createNetworkStandIn } from './standIns/createNetworkStandIn';
 import { createServerAdapters, STAND_IN_URL } from './standIns/createServerAdapters';
@@ -18,6 +20,8 @@ export const createPreviewAdapters = () => {
   const parameters = new URLSearchParams(window.location.search);
   const { toggleDrive, ...server } = createServerAdapters(parameters.get('session') ?? 'preview');
   const network = createNetworkStandIn();
+  addFontFallback();
+  exposeApp();
 
   window.addEventListener(
     'keydown',

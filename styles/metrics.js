@@ -1,5 +1,8 @@
 export const TV_DESIGN_SIZE = { width: 960, height: 540 };
 
+/** Strong enough to leave the colours of box art and none of its lettering. */
+export const BACKDROP_BLUR_RADIUS = 40;
+
 export const RADII = { small: 8, card: 12, large: 16, sheet: 20, pill: 999 };
 
 export const DURATIONS_MS = { press: 100, focus: 150, rail: 200, sheet: 300, crossfade: 400 };

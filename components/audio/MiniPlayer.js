@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTabScreen } from '../../context/ScreenContext';
 import { useServices } from '../../context/ServicesContext';
-import { DarkThemeProvider } from '../../context/ThemeContext';
+import { DarkThemeProvider, useTheme } from '../../context/ThemeContext';
 import { BRAND_COLORS } from '../../styles/colors';
 import { createStylesHook } from '../../styles/createStylesHook';
 import { RADII } from '../../styles/metrics';
@@ -21,13 +21,15 @@ import { useNowPlaying, useOpenNowPlaying } from './useNowPlaying';
 const MiniPlayer = ({ isAboveFooter }) => {
   const { t } = useTranslation();
   const { audio } = useServices();
+  const { isLandscape } = useTheme();
   const nowPlaying = useNowPlaying();
   const openNowPlaying = useOpenNowPlaying();
   const insets = useSafeAreaInsets();
   const isAboveBar = useIsTabScreen() || isAboveFooter;
   const styles = useStyles();
 
-  if (!nowPlaying) {
+  // Two bars would leave a landscape window no room for its content.
+  if (!nowPlaying || (isLandscape && isAboveFooter)) {
     return null;
   }
   const { title, detail, artwork, track } = nowPlaying;
@@ -71,7 +73,7 @@ const MiniPlayer = ({ isAboveFooter }) => {
   );
 };
 
-const useStyles = createStylesHook(() => ({
+const useStyles = createStylesHook(({ isLandscape }) => ({
   container: { marginTop: 'auto', paddingHorizontal: 8, paddingTop: 4, paddingBottom: 6 },
   bar: {
     flexDirection: 'row',
@@ -86,7 +88,7 @@ const useStyles = createStylesHook(() => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    padding: 8,
+    padding: isLandscape ? 4 : 8,
     borderRadius: RADII.large,
   },
   focusedSummary: { backgroundColor: BRAND_COLORS.midnight },

@@ -19,11 +19,21 @@ const TextField = ({
   isPreferred = false,
   isDisabled = false,
   style,
+  onSubmitEditing,
   ...inputProps
 }) => {
-  const { colors } = useTheme();
+  const { colors, isTv } = useTheme();
   const styles = useStyles();
+  const frameRef = useRef(null);
   const inputRef = useRef(null);
+
+  // A submitted input gives up focus, which would leave the remote with none.
+  const handleSubmit = (event) => {
+    if (isTv) {
+      frameRef.current.focus();
+    }
+    onSubmitEditing?.(event);
+  };
 
   return (
     <View style={[styles.field, style]}>
@@ -33,6 +43,7 @@ const TextField = ({
         </ThemedText>
       )}
       <FocusableView
+        ref={frameRef}
         role="none"
         accessible={false}
         isTextEntry
@@ -57,6 +68,7 @@ const TextField = ({
           autoCorrect={false}
           disableFullscreenUI
           style={styles.input}
+          onSubmitEditing={handleSubmit}
           {...inputProps}
         />
       </FocusableView>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStylesHook } from '../../styles/createStylesHook';
-import { RADII } from '../../styles/metrics';
+import { BACKDROP_BLUR_RADIUS, RADII } from '../../styles/metrics';
 import Artwork from '../artwork/Artwork';
 import LabelledIconButton from '../controls/LabelledIconButton';
 import PillButton from '../controls/PillButton';
@@ -27,6 +27,7 @@ const PhoneDetailLayout = ({
 }) => {
   const padding = usePagePadding();
   const styles = useStyles();
+  const artwork = { shape: 'landscape', ...backdrop, image: backdrop.image ?? poster?.image };
   const footerActions = [...otherActions.filter((action) => action.isInFooter), mainAction];
   const panelActions = otherActions.filter((action) => !action.isInFooter);
 
@@ -42,12 +43,17 @@ const PhoneDetailLayout = ({
       ))}
     >
       <FocusScrollView contentContainerStyle={styles.content}>
-        <Artwork
-          shape="landscape"
-          style={styles.artwork}
-          {...backdrop}
-          image={backdrop.image ?? poster?.image}
-        />
+        <View style={styles.header}>
+          {artwork.contentFit === 'contain' && (
+            <Artwork
+              {...artwork}
+              contentFit="cover"
+              blurRadius={BACKDROP_BLUR_RADIUS}
+              style={styles.artwork}
+            />
+          )}
+          <Artwork {...artwork} style={styles.artwork} />
+        </View>
         <View style={[styles.panel, padding.horizontal]}>
           <ThemedText role="heading" variant="hero">
             {title}
@@ -75,7 +81,9 @@ const PhoneDetailLayout = ({
 
 const useStyles = createStylesHook(({ colors, window }) => ({
   content: { paddingBottom: 16 },
-  artwork: { height: Math.min(400, window.height * 0.42) },
+  header: { height: Math.min(400, window.height * 0.42), backgroundColor: colors.surface },
+  // An uncropped picture shows its blurred copy on either side.
+  artwork: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
   panel: {
     gap: 8,
     marginTop: -PANEL_OVERLAP,

@@ -58,19 +58,22 @@ const ControllerSettings = ({ portHints, onRetry }) => {
   return (
     <>
       <HiddenGamePage page={page} />
-      <Screen title={t('controllers.title')}>
-        <PageScrollView contentStyle={styles.content}>
-          <FocusGroup trappedDirections={ALL_DIRECTIONS} style={styles.rows}>
-            <ControllerRows controllers={controllers} />
-          </FocusGroup>
-          <View style={styles.help}>
-            <Illustration name="controller" size={toDp(isTv ? 160 : 120)} />
-            <ThemedText color="secondaryText" style={styles.helpText}>
-              {t('controllers.help')}
-            </ThemedText>
-          </View>
-        </PageScrollView>
-      </Screen>
+      <FocusGroup trappedDirections={ALL_DIRECTIONS} style={styles.screen}>
+        {' '}
+        <Screen title={t('controllers.title')}>
+          <PageScrollView contentStyle={styles.content}>
+            <FocusGroup style={styles.rows}>
+              <ControllerRows controllers={controllers} />
+            </FocusGroup>
+            <View style={styles.help}>
+              <Illustration name="controller" size={toDp(isTv ? 160 : 120)} />
+              <ThemedText color="secondaryText" style={styles.helpText}>
+                {t('controllers.help')}
+              </ThemedText>
+            </View>
+          </PageScrollView>
+        </Screen>
+      </FocusGroup>
       {controllers.remappedGamepad && !controllers.isCapturing && (
         <ButtonMappingSheet controllers={controllers} />
       )}
@@ -82,6 +85,7 @@ const ControllerSettings = ({ portHints, onRetry }) => {
 };
 
 const useStyles = createStylesHook(({ isTv }) => ({
+  screen: { flex: 1 },
   content: isTv ? { flexDirection: 'row', alignItems: 'flex-start', gap: 56 } : { gap: 24 },
   rows: isTv ? { flex: 3 } : {},
   help: { alignItems: 'center', gap: 8, ...(isTv && { flex: 2, paddingTop: 16 }) },

@@ -7,6 +7,9 @@ import { useTheme } from '../../../context/ThemeContext';
 import { CORE_DOWNLOAD_URL } from '../../../services/games/cores/publishedCores';
 import { createStylesHook } from '../../../styles/createStylesHook';
 
+// Zero-width spaces let it wrap between words. A phone's text can be copied, so it stays exact.
+const WRAPPABLE_URL = CORE_DOWNLOAD_URL.replaceAll('/', '/\u200b');
+
 const CoreHelp = () => {
   const { t } = useTranslation();
   const { isTv } = useTheme();
@@ -25,7 +28,7 @@ const CoreHelp = () => {
       <View style={styles.download}>
         <QrCode text={CORE_DOWNLOAD_URL} label={t('cores.qrLabel')} size={88} />
         <ThemedText variant="metadata" color="secondaryText" selectable={!isTv} style={styles.url}>
-          {CORE_DOWNLOAD_URL}
+          {isTv ? WRAPPABLE_URL : CORE_DOWNLOAD_URL}
         </ThemedText>
       </View>
     </View>

@@ -33,6 +33,8 @@ const CoreRow = ({ system, core, isHighlighted, onAdd }) => {
   return (
     <>
       <ListRow
+        // The detail names the file to download, so it is never cut short.
+        detailLineCount={0}
         title={system.name}
         leading={<Thumbnail motif="game" seed={system.name} paletteSeed={system.id} />}
         isPreferred={isHighlighted}

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 const MAXIMUM_KEY_COUNT = 40;
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
-const isTv = (page) => page.viewportSize().width >= 960;
+export const isTv = (page) => page.viewportSize().width >= 960;
 
 /** The control named `name`: exactly for a string, else by pattern. An open dialog hides the rest. */
 export const getControl = (page, name) => {

@@ -1,0 +1,56 @@
+import path from 'node:path';
+
+import { SCENES } from '../../test/e2e/support/scenes/scenes';
+import { test } from '../../test/e2e/support/scenes/sceneTest';
+import { LAYOUTS, TIGHT_SCENE_NAMES } from './variants';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+// Covers a focus animation, a skeleton's delay and the fade of an image.
+const ANIMATION_TIME_MS = 400;
+
+/** Returns CSS that scales the text on the page, but not its icons, as Android's font size does. */
+const createTextScaleCss = (page, textScale) =>
+  page.evaluate((scale) => {
+    const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')];
+    return elements
+      .map((element, index) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        element.dataset.textIndex = index;
+        return fontFamily.includes('Figtree')
+          ? `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important;
+              line-height: calc(${lineHeight} * ${scale}) !important }`
+          : '';
+      })
+      .join('\n');
+  }, textScale);
+
+const applyVariant = async (page, { viewport, colorScheme = 'light', language = 'en' }) => {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((code) => window.snug.showLanguage(code), language);
+};
+
+const captureVariant = async (page, variant, filePath) => {
+  await applyVariant(page, variant);
+  await page.waitForTimeout(ANIMATION_TIME_MS);
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
+  const style = variant.textScale && (await createTextScaleCss(page, variant.textScale));
+  await page.screenshot({ path: filePath, style });
+};
+
+for (const [layoutName, { viewport, variants }] of Object.entries(LAYOUTS)) {
+  for (const scene of SCENES) {
+    test(`${layoutName} ${scene.name}`, async ({ openScene }) => {
+      const page = await openScene(scene, viewport);
+      for (const [variantName, variant] of Object.entries(variants)) {
+        if (!variant.isTightOnly || TIGHT_SCENE_NAMES.includes(scene.name)) {
+          const filePath = path.join(OUTPUT_DIRECTORY, variantName, `${scene.name}.png`);
+          await captureVariant(page, { viewport, ...variant }, filePath);
+        }
+      }
+      await applyVariant(page, { viewport });
+    });
+  }
+}

@@ -1,0 +1,50 @@
+import { PHONE_OPTIONS, TV_OPTIONS } from '../../test/e2e/support/previewTest';
+
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
+
+/** The screens with the least room to spare, which the `isTightOnly` variants capture. */
+export const TIGHT_SCENE_NAMES = [
+  'home-first-run',
+  'home',
+  'media',
+  'show',
+  'player',
+  'games',
+  'game-long-text',
+  'core-manager',
+  'recipes',
+  'recipe',
+  'cook-mode',
+  'fridge',
+  'grocery-long-text',
+  'music',
+  'stations',
+  'now-playing',
+  'settings',
+  'sources',
+  'keys-empty',
+];
+
+/** A scene is opened once in each layout, and then captured in each of its variants. */
+export const LAYOUTS = {
+  tv: {
+    viewport: TV_OPTIONS.viewport,
+    variants: {
+      tv: {},
+      'tv-german': { language: 'de', isTightOnly: true },
+      'tv-large-text': { textScale: 1.3, isTightOnly: true },
+    },
+  },
+  phone: {
+    viewport: PHONE_OPTIONS.viewport,
+    variants: {
+      'phone-light': {},
+      'phone-dark': { colorScheme: 'dark' },
+      'phone-german': { viewport: SMALL_VIEWPORT, language: 'de', isTightOnly: true },
+      'phone-small': { viewport: SMALL_VIEWPORT, isTightOnly: true },
+      'phone-large-text': { viewport: SMALL_VIEWPORT, textScale: 1.3, isTightOnly: true },
+      'phone-landscape': { viewport: LANDSCAPE_VIEWPORT, isTightOnly: true },
+    },
+  },
+};
