@@ -1,9 +1,8 @@
 import i18next from 'i18next';
 
+import { BACKDROP_BLUR_RADIUS } from '../../styles/metrics';
 import { getSystemName } from '../../utils/gameSystems';
 import { joinDetails } from '../../utils/joinDetails';
-
-const BACKDROP_BLUR_RADIUS = 40;
 
 /** Artwork props. Boxes come in every shape, so box art is never cropped. */
 export const getGameArtwork = (game) => ({

@@ -39,7 +39,7 @@ const GamesLibraryScreen = () => {
         gameCount > 0 && t('games.count', { count: gameCount }),
         isScanning && t('games.scanning'),
       )}
-      actions={isTv && <LibraryLinks hasAddChip={gameCount > 0} />}
+      actions={isTv && <LibraryLinks />}
     >
       {gameCount > 0 && (
         <SystemChips

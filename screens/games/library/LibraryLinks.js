@@ -5,13 +5,11 @@ import Chip from '../../../components/controls/Chip';
 import FocusGroup from '../../../components/focus/FocusGroup';
 import { ROUTES } from '../../../navigation/routeNames';
 import { createStylesHook } from '../../../styles/createStylesHook';
-import { useAddRomAction } from './useAddRomAction';
 
-const LibraryLinks = ({ hasAddChip = false }) => {
+const LibraryLinks = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const addRomAction = useAddRomAction();
 
   return (
     <FocusGroup trappedDirections={['right']} style={styles.links}>
@@ -25,7 +23,6 @@ const LibraryLinks = ({ hasAddChip = false }) => {
         icon="game-controller-outline"
         onPress={() => navigation.navigate(ROUTES.controllers)}
       />
-      {hasAddChip && <Chip {...addRomAction} />}
     </FocusGroup>
   );
 };

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import Chip from '../../../components/controls/Chip';
 import ChipRow from '../../../components/controls/ChipRow';
 import LetterSheet from '../../../components/lists/LetterSheet';
+import { useTheme } from '../../../context/ThemeContext';
 import { useGameInitials } from '../../../queries/gameQueries';
 import { GAME_SYSTEMS } from '../../../utils/gameSystems';
+import { useAddRomAction } from './useAddRomAction';
 
 // Initials are queried only while the sheet is open.
 const GameLetterSheet = ({ system, ...sheetProps }) => (
@@ -15,6 +17,8 @@ const GameLetterSheet = ({ system, ...sheetProps }) => (
 
 const SystemChips = ({ counts, system, onChange, onJump }) => {
   const { t } = useTranslation();
+  const { isTv } = useTheme();
+  const addRomAction = useAddRomAction();
   const [isJumping, setIsJumping] = useState(false);
   const choices = [
     { id: null, name: t('games.all') },
@@ -28,6 +32,7 @@ const SystemChips = ({ counts, system, onChange, onJump }) => {
           <Chip key={name} label={name} isSelected={id === system} onPress={() => onChange(id)} />
         ))}
         <View style={styles.spacer} />
+        {isTv && <Chip {...addRomAction} />}
         <Chip label={t('media.jump')} onPress={() => setIsJumping(true)} />
       </ChipRow>
       {isJumping && (
