@@ -9,14 +9,16 @@ const loadPlayable = async (database, itemId) => {
     return null;
   }
   const nameIndex = item.relativePath.lastIndexOf('/') + 1;
+  const directory = item.relativePath.slice(0, nameIndex);
+  const name = item.relativePath.slice(nameIndex);
   const [nextEpisode, files] = await Promise.all([
     getNextEpisode(database, itemId),
-    listSubtitleCandidates(database, item.sourceId, item.relativePath.slice(0, nameIndex)),
+    listSubtitleCandidates(database, { sourceId: item.sourceId, directory, name }),
   ]);
   return {
     item,
     nextEpisode: nextEpisode?.isReachable ? nextEpisode : null,
-    sidecarTracks: findSidecarTracks(item.relativePath.slice(nameIndex), files),
+    sidecarTracks: findSidecarTracks(name, files),
   };
 };
 
