@@ -1,3 +1,5 @@
+import { useId } from 'react';
+
 import { useAdapters } from '../context/AdaptersContext';
 import { BATTERY_SAVE_COPY_TABLES, listBatterySaveCopies } from '../database/batterySaveRepository';
 import { listSaveStates, SAVE_STATE_TABLES } from '../database/saveStateRepository';
@@ -6,10 +8,13 @@ import { deleteSaveState } from '../services/games/saves/saveStates';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-/** The data is a game's states, the automatic one included, newest first. */
+/**
+ * The data is a game's states, the automatic one included, newest first. Each caller reads them
+ * afresh, because a cached list could show a slot that was just filled as empty.
+ */
 export const useSaveStates = (gameId) =>
   useDatabaseQuery({
-    key: ['saveStates', gameId],
+    key: ['saveStates', gameId, useId()],
     tables: SAVE_STATE_TABLES,
     load: (database) => listSaveStates(database, gameId),
     gcTime: 0,

@@ -103,6 +103,7 @@ test('a restored station is found, and a restored show without its files is not'
   }
   await screen.findByText('Backup restored');
   await press('Close');
+  await findControl(/^Restore a backup/);
   await pressBack();
   await pressBack();
   await press('Search');
