@@ -6,7 +6,7 @@ import {
 import { composeAccents } from '../../utils/titleKeys';
 
 // The JavaScript for one batch must fit in a frame. The thread is free during each native call.
-const BATCH_ENTRY_COUNT = 64;
+const BATCH_ENTRY_COUNT = 48;
 // On a slow drive a part-filled batch is written after this time, so that titles keep appearing.
 const MAX_BATCH_AGE_MS = 1000;
 
