@@ -42,15 +42,18 @@ const captureVariant = async (page, variant, filePath) => {
 
 for (const [layoutName, { viewport, variants }] of Object.entries(LAYOUTS)) {
   for (const scene of SCENES) {
-    test(`${layoutName} ${scene.name}`, async ({ openScene }) => {
-      const page = await openScene(scene, viewport);
-      for (const [variantName, variant] of Object.entries(variants)) {
-        if (!variant.isTightOnly || TIGHT_SCENE_NAMES.includes(scene.name)) {
+    const sceneVariants = Object.entries(variants).filter(
+      ([, { isTightOnly }]) => !isTightOnly || TIGHT_SCENE_NAMES.includes(scene.name),
+    );
+    if (sceneVariants.length > 0) {
+      test(`${layoutName} ${scene.name}`, async ({ openScene }) => {
+        const page = await openScene(scene, viewport);
+        for (const [variantName, variant] of sceneVariants) {
           const filePath = path.join(OUTPUT_DIRECTORY, variantName, `${scene.name}.png`);
           await captureVariant(page, { viewport, ...variant }, filePath);
         }
-      }
-      await applyVariant(page, { viewport });
-    });
+        await applyVariant(page, { viewport });
+      });
+    }
   }
 }

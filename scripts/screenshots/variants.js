@@ -32,7 +32,6 @@ export const LAYOUTS = {
     viewport: TV_OPTIONS.viewport,
     variants: {
       tv: {},
-      'tv-german': { language: 'de', isTightOnly: true },
       'tv-large-text': { textScale: 1.3, isTightOnly: true },
     },
   },
@@ -41,10 +40,18 @@ export const LAYOUTS = {
     variants: {
       'phone-light': {},
       'phone-dark': { colorScheme: 'dark' },
-      'phone-german': { viewport: SMALL_VIEWPORT, language: 'de', isTightOnly: true },
       'phone-small': { viewport: SMALL_VIEWPORT, isTightOnly: true },
       'phone-large-text': { viewport: SMALL_VIEWPORT, textScale: 1.3, isTightOnly: true },
       'phone-landscape': { viewport: LANDSCAPE_VIEWPORT, isTightOnly: true },
     },
+  },
+  // These come last, because a change of language fetches every poster again.
+  'tv-german': {
+    viewport: TV_OPTIONS.viewport,
+    variants: { 'tv-german': { language: 'de', isTightOnly: true } },
+  },
+  'phone-german': {
+    viewport: SMALL_VIEWPORT,
+    variants: { 'phone-german': { language: 'de', isTightOnly: true } },
   },
 };

@@ -13,6 +13,8 @@ import {
   waitForText,
 } from './steps';
 
+// Past the first minute even of a two-minute episode, so that each can be resumed.
+const WATCHED_FRACTION = 0.6;
 const LONG_ITEM_NAME =
   'Unsweetened oat milk, the barista kind in the grey carton from the top shelf';
 
@@ -26,12 +28,18 @@ const addSource = (kind, directoryName, firstEntryName) => [
 
 const openTitle = (...names) => [resetToHome(), openRoute(ROUTES.mediaLibrary), ...press(...names)];
 
-const watchHalf = (...names) => [
+const seekPastMiddle = () => async (page) => {
+  const slider = page.getByRole('slider');
+  const { width, height } = await slider.boundingBox();
+  await slider.tap({ position: { x: width * WATCHED_FRACTION, y: height / 2 } });
+  await page.waitForFunction(() => document.querySelector('video').currentTime > 60);
+};
+
+const watchPartly = (...names) => [
   ...openTitle(...names),
   pressPlay(),
   pauseVideo(),
-  (page) => page.getByRole('slider').tap(),
-  (page) => page.waitForFunction(() => document.querySelector('video').currentTime > 60),
+  seekPastMiddle(),
   ...press('Back'),
   waitForControl(/^Resume/),
 ];
@@ -55,10 +63,10 @@ export const LIBRARY_STEPS = [
   addSource('music', 'Music', 'Compilations'),
   waitForControl('Sunday Kitchen · Various artists'),
 
-  watchHalf(/^The Ninth Orchard/),
-  watchHalf(/^Copper Line/),
-  watchHalf('Shows', /^Night Ferry/),
-  watchHalf(/^The Long Thaw/),
+  watchPartly(/^The Ninth Orchard/),
+  watchPartly(/^Copper Line/),
+  watchPartly('Shows', /^Night Ferry/),
+  watchPartly(/^The Long Thaw/),
   ...[/^Glasswing/, /^Low Orbit/, /^Paper Kingdoms/].map(addToWatchlist),
 
   resetToHome(),
