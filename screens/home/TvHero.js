@@ -64,7 +64,7 @@ const TvHero = ({ rows, focusStore }) => {
 const useStyles = createStylesHook(({ metrics }) => ({
   hero: { height: 244, paddingTop: metrics.verticalMargin },
   statusBar: { justifyContent: 'flex-end' },
-  texts: { flex: 1, justifyContent: 'center', gap: 6, width: 500, paddingBottom: 30 },
+  texts: { flex: 1, justifyContent: 'center', gap: 6, width: 500, paddingBottom: 14 },
   overview: { width: 420 },
 }));
 
