@@ -1,7 +1,5 @@
 import { buildNextEpisodeQuery, PLAY_ORDER, selectItems } from './mediaQueries';
 
-export { MEDIA_TABLES } from './mediaQueries';
-
 const selectItem = async (database, idExpression, id) => {
   const [item] = await selectItems(database, {
     clauses: `WHERE media_items.id = ${idExpression}`,

@@ -1,7 +1,5 @@
 import { selectTitles } from './mediaQueries';
 
-export { MEDIA_TABLES } from './mediaQueries';
-
 const ENTRIES_WITH_TITLES =
   'watchlist_entries CROSS JOIN titles ON titles.id = watchlist_entries.title_id';
 

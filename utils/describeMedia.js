@@ -7,7 +7,7 @@ import { isResumable } from './playbackRules';
 
 // Text about a playable item (a film or an episode), or a title (a film or a show).
 
-export const getRemainingSec = (item) =>
+const getRemainingSec = (item) =>
   isResumable(item) ? item.durationSec - item.positionSec : item.durationSec;
 
 /** From 0 to 1; 0 unless the item can be resumed. */

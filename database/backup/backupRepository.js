@@ -2,7 +2,7 @@ import { GAME_RECORD_TABLES, readGameRecords, writeGameRecords } from './gameRec
 import { LIST_RECORD_TABLES, readListRecords, writeListRecords } from './listRecords';
 import { MEDIA_RECORD_TABLES, readMediaRecords, writeMediaRecords } from './mediaRecords';
 
-export const BACKUP_TABLES = [...MEDIA_RECORD_TABLES, ...LIST_RECORD_TABLES, ...GAME_RECORD_TABLES];
+const BACKUP_TABLES = [...MEDIA_RECORD_TABLES, ...LIST_RECORD_TABLES, ...GAME_RECORD_TABLES];
 
 /** Passes `task` a database whose every `write` joins one transaction. */
 const writeAtomically = (database, changedTables, task) =>

@@ -13,7 +13,7 @@ import {
 } from './svg';
 
 export const ICON_SIZE = 1024;
-export const BANNER_SIZE = { width: 320, height: 180 };
+const BANNER_SIZE = { width: 320, height: 180 };
 
 const BRAND_COLORS = { outline: NAVY, chair: CORAL, cushion: AMBER, play: CREAM };
 // Used as an alpha channel: white is opaque and black is transparent.

@@ -17,7 +17,7 @@ import {
 export const SCENE_WIDTH = 1600;
 export const SCENE_HEIGHT = 900;
 export const SUBJECT_X = 1060;
-export const TITLE_TOP = 495;
+const TITLE_TOP = 495;
 
 /** Extends `palette` with the tones between its colours. */
 export const createTones = (palette) => ({

@@ -13,7 +13,7 @@ const drawElement = (name, attributes, ...children) => {
 export const drawDocument = (width, height, ...children) =>
   drawElement('svg', { xmlns: 'http://www.w3.org/2000/svg', width, height }, children);
 
-export const drawGroup = (attributes, ...children) => drawElement('g', attributes, children);
+const drawGroup = (attributes, ...children) => drawElement('g', attributes, children);
 
 export const drawTransformed = (transform, ...children) => drawGroup({ transform }, children);
 

@@ -12,7 +12,7 @@ export const computeBytesSha256 = async (appFiles, bytes) => {
 };
 
 /** Returns null when `path` is null or its file is missing. */
-export const findFileSha256 = async (appFiles, path) =>
+const findFileSha256 = async (appFiles, path) =>
   path && (await appFiles.exists(path)) ? appFiles.computeSha256(path) : null;
 
 /** Adds `sha256` and `thumbSha256` to each of `saves`, and leaves out those whose file is missing. */

@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import { hashText } from '../../utils/hashText';
 import { downloadImage } from '../downloadImage';
 
-export const RECIPE_IMAGE_DIRECTORY = 'cache/recipes';
+const RECIPE_IMAGE_DIRECTORY = 'cache/recipes';
 // Each download is held in memory, and a TV box has little.
 const MAXIMUM_CONCURRENT_DOWNLOAD_COUNT = 4;
 

@@ -3,7 +3,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
-import translations from '../../locales/en/originalGames.json';
+import translations from '../../locales/en.json';
 import { pollUntil, test } from '../support/gamePage/fixtures';
 import { LABELS } from '../support/gamePage/openGamePage';
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { strFromU8 } from 'fflate';
 
-import locale from '../../locales/en/originalGames.json';
+import locale from '../../locales/en.json';
 import { pollUntil, test } from '../support/gamePage/fixtures';
 import { LABELS } from '../support/gamePage/openGamePage';
 

@@ -2,7 +2,7 @@ import { pathToFileURL } from 'node:url';
 
 import { createGamePageClient } from '../../../services/games/page/createGamePageClient';
 import { getControlLabels } from '../../../services/games/page/controls';
-import translations from '../../../locales/en/gamePage.json';
+import translations from '../../../locales/en.json';
 import { getChromiumLaunchOptions } from '../chromium';
 
 export const LABELS = getControlLabels((key) =>

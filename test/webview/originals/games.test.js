@@ -1,4 +1,4 @@
-import locale from '../../../locales/en/originalGames.json';
+import locale from '../../../locales/en.json';
 import { ORIGINAL_GAMES } from '../../../services/games/originalGames';
 import { createSession } from '../../../webview/originals/engine/createSession';
 import { GAMES } from '../../../webview/originals/games';

@@ -1,4 +1,4 @@
-import translations from '../../../../locales/en/gamePage.json';
+import translations from '../../../../locales/en.json';
 import {
   createGamePageClient,
   READY_TIMEOUT_MS,
