@@ -20,6 +20,13 @@ const TouchModeView = ({ children }) => {
     [remote, focusManager],
   );
 
+  // The TV layout may have been chosen by touch, and always shows focus.
+  useEffect(() => {
+    if (isTv) {
+      focusManager.setTouchMode(false);
+    }
+  }, [isTv, focusManager]);
+
   return (
     <View style={styles.view} onTouchStart={() => focusManager.setTouchMode(!isTv)}>
       {children}

@@ -82,7 +82,7 @@ const LIBRARY = {
   'player-dialog': [
     playFilm,
     runByLayout({
-      tv: [waitForFocus('Play'), pressKey('ContextMenu')],
+      tv: [waitForFocus('Play'), pressKey('ArrowUp')],
       phone: press('Audio and subtitles'),
     }),
     waitForControl(/^Subtitles/),
