@@ -23,6 +23,12 @@ const rejectLinkedVideos = async (transaction, videos) => {
   return videos.filter((video) => !linkedIds.has(video.id));
 };
 
+/** The episodes of a show all describe the same title. */
+const listFirstVideoPerTitle = (videos) => {
+  const titleIds = new Set();
+  return videos.filter(({ media }) => !titleIds.has(media.titleId) && titleIds.add(media.titleId));
+};
+
 /**
  * Links each file of `videos` to the item that its `media` describes, and creates the items and
  * titles that are new. A file that already has an item keeps it, and no metadata is overwritten.
@@ -39,7 +45,7 @@ export const saveVideos = async (transaction, videos) => {
      FROM json_each(?) WHERE true ON CONFLICT DO NOTHING`,
     [
       addedAt,
-      serializeRows(newVideos, ({ media }) => [
+      serializeRows(listFirstVideoPerTitle(newVideos), ({ media }) => [
         media.titleId,
         media.type,
         media.title,

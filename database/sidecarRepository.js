@@ -15,11 +15,13 @@ const toSidecar = (row) => ({ ...row, nfo: JSON.parse(row.nfo) });
 /** Saves the `sidecar` of each of `files`, and records that the source's files have changed. */
 export const saveSidecars = async (transaction, sourceId, files) => {
   const rows = files.map(({ id, sidecar }) => [id, sidecar.kind, sidecar.videoStem, sidecar.nfo]);
-  await transaction.run(
-    `INSERT OR REPLACE INTO media_sidecars (file_id, kind, video_stem, nfo)
+  if (rows.length > 0) {
+    await transaction.run(
+      `INSERT OR REPLACE INTO media_sidecars (file_id, kind, video_stem, nfo)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
-    [JSON.stringify(rows)],
-  );
+      [JSON.stringify(rows)],
+    );
+  }
   await transaction.run('INSERT OR IGNORE INTO changed_video_sources VALUES (?)', [sourceId]);
 };
 
@@ -126,8 +128,11 @@ export const saveLocalMetadata = (database, { titles, episodes }) =>
     const changedShows = await transaction.getAll(
       `WITH listed AS MATERIALIZED (SELECT value ->> 0 AS id, value ->> 1 AS fields FROM json_each(?)),
        expected AS MATERIALIZED (
-         SELECT row_id, coalesce(fields, '{}') AS fields FROM media_items LEFT JOIN listed USING (id)
-         WHERE title_id IN ${LISTED_VALUES}
+         SELECT row_id, fields FROM listed CROSS JOIN media_items USING (id)
+         UNION ALL
+         SELECT row_id, '{}' FROM media_items
+         WHERE title_id IN ${LISTED_VALUES} AND local_metadata <> '{}'
+           AND id NOT IN (SELECT id FROM listed)
        )
        UPDATE media_items SET local_metadata = fields
        FROM expected WHERE media_items.row_id = expected.row_id AND local_metadata <> fields

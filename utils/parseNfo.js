@@ -18,6 +18,10 @@ const parser = new XMLParser({
   parseTagValue: false,
   // getText decodes entities, so that a file's own DOCTYPE entities are never expanded.
   processEntities: false,
+  // The cast and the stream details are most of a file, and Snug shows neither.
+  stopNodes: ['*.actor', '*.fileinfo'],
+  // Otherwise the parser builds a path string for every element.
+  jPath: false,
 });
 
 // Invalid UTF-8 decodes to U+FFFD, and UTF-16 to NULs.

@@ -29,9 +29,26 @@ const holdsOnlyOneTitle = (type, { filmCount, showCount, episodeCount }) =>
     ? filmCount === 1 && showCount === 0
     : showCount === 1 && episodeCount > filmCount;
 
-/** Returns the directories that hold one title alone. `contentsByKey` caches the counts. */
-const listOwnDirectories = async (database, videos, contentsByKey) => {
-  const candidates = videos.flatMap(listCandidateDirectories);
+/** Returns the directories around `videos` that have `sidecars`, or `nameIds` in their own name. */
+const listDescribedDirectories = async (database, videos) => {
+  const directories = videos.flatMap(listCandidateDirectories).map((entry) => ({
+    ...entry,
+    sidecars: [],
+    nameIds: omitEmptyValues(parseNameIds(getDirectoryName(entry.directory))),
+  }));
+  for (const sidecar of await listDirectorySidecars(database, directories)) {
+    directories[sidecar.directoryIndex].sidecars.push(sidecar);
+  }
+  return directories.filter(
+    ({ sidecars, nameIds }) => sidecars.length > 0 || Object.keys(nameIds).length > 0,
+  );
+};
+
+/** Returns the `candidates` that hold one title alone. `contentsByKey` caches the counts. */
+const listOwnDirectories = async (database, candidates, contentsByKey) => {
+  if (candidates.length === 0) {
+    return [];
+  }
   const candidatesByKey = new Map(candidates.map((entry) => [getDirectoryKey(entry), entry]));
   const uncountedKeys = [...candidatesByKey.keys()].filter((key) => !contentsByKey.has(key));
   const contents = await countDirectoryContents(
@@ -66,7 +83,8 @@ const createFieldCollector = (ids = []) => {
 
 const applyToTitles = async (database, titleIds, contentsByKey) => {
   const videos = await listVideoDirectories(database, titleIds);
-  const ownDirectories = await listOwnDirectories(database, videos, contentsByKey);
+  const describedDirectories = await listDescribedDirectories(database, videos);
+  const ownDirectories = await listOwnDirectories(database, describedDirectories, contentsByKey);
   const films = videos.filter((video) => video.type === 'film');
   const filmIds = new Set(films.map((film) => film.titleId));
   const titles = createFieldCollector(videos.map((video) => video.titleId));
@@ -79,16 +97,15 @@ const applyToTitles = async (database, titleIds, contentsByKey) => {
       episodes.addFields(sidecar.itemId, getSidecarFields(sidecar, 'episode'));
     }
   }
-  for (const sidecar of await listDirectorySidecars(database, ownDirectories)) {
-    const { titleId, type } = ownDirectories[sidecar.directoryIndex];
-    titles.addFields(titleId, getSidecarFields(sidecar, type));
+  for (const { titleId, type, sidecars } of ownDirectories) {
+    sidecars.forEach((sidecar) => titles.addFields(titleId, getSidecarFields(sidecar, type)));
   }
   // An id in an episode's name may be the episode's own, so a show takes it from a directory only.
   for (const { titleId, name } of films) {
     titles.addFields(titleId, omitEmptyValues(parseNameIds(name)));
   }
-  for (const { titleId, directory } of ownDirectories) {
-    titles.addFields(titleId, omitEmptyValues(parseNameIds(getDirectoryName(directory))));
+  for (const { titleId, nameIds } of ownDirectories) {
+    titles.addFields(titleId, nameIds);
   }
 
   await saveLocalMetadata(database, {

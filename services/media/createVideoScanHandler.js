@@ -46,6 +46,9 @@ const isDifferentVideo = (first, second) =>
 const separateSameNamedFilms = async (files, { database, source }) => {
   const isFilm = (file) => file.media?.type === 'film';
   const filmIds = files.filter(isFilm).map((file) => file.media.itemId);
+  if (filmIds.length === 0) {
+    return files;
+  }
   const knownFiles = await listItemFiles(database, source.id, filmIds);
   const firstFiles = new Map(knownFiles.map((file) => [`${file.itemId}/${file.name}`, file]));
 
