@@ -111,6 +111,9 @@ export const createFocusManager = (requestFocus) => {
     focusTarget: (target) => {
       target.scope.lastTarget = target;
       restoreFocus();
+      // A delayed request would undo the user's next move.
+      clearTimeout(timeout);
+      applyRequest();
     },
 
     activateScope: (scope) => {

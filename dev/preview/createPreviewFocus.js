@@ -38,20 +38,29 @@ const isCaretMove = (element, direction) =>
   ((direction === 'left' && element.selectionStart > 0) ||
     (direction === 'right' && element.selectionEnd < element.value.length));
 
-const requestFocus = (element) => {
-  element.focus({ preventScroll: true });
-  scrollToFocus(element);
-};
-
 /** The `focus` adapter for a browser, which moves focus with the arrow keys. */
 export const createPreviewFocus = () => {
   const lastFocusedByGuide = new WeakMap();
   let lastFocusedElement = null;
+  let requestedElement = null;
+
+  const requestFocus = (element) => {
+    requestedElement = element;
+    element.focus({ preventScroll: true });
+    scrollToFocus(element);
+  };
 
   // The app draws its own focus indicator.
   document.head.insertAdjacentHTML('beforeend', '<style>* { outline: none !important }</style>');
 
   document.addEventListener('focusin', ({ target }) => {
+    // Once a modal has faded in, react-native-web focuses its scrim. Android does no such thing.
+    const isScrim =
+      target.tabIndex === -1 && target.closest('[aria-modal]')?.contains(requestedElement);
+    if (isScrim && target !== requestedElement) {
+      requestFocus(requestedElement);
+      return;
+    }
     lastFocusedElement = isTextInput(target) ? target.parentElement : target;
     listEnclosingGuides(target).forEach((guide) =>
       lastFocusedByGuide.set(guide, lastFocusedElement),
