@@ -1,4 +1,5 @@
-const NON_ASCII_PATTERN = /[^ -~]/;
+import { isAscii } from './isAscii';
+
 // Marks on other scripts make different letters, such as й and が.
 const LATIN_OR_GREEK_MARKS_PATTERN = /([a-zα-ω])[\u0300-\u036f]+/g;
 const BASE_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
@@ -9,9 +10,6 @@ export const LEADING_ARTICLE_PATTERN = /^(the|an|a) /;
 const LETTER_PATTERN = /^\p{L}/u;
 // Enough digits for "2" to sort before "10" and "20000".
 const SORTED_NUMBER_WIDTH = 6;
-
-// On Android, Hermes normalises through Java, which is too slow to call for every name.
-const isAscii = (text) => !NON_ASCII_PATTERN.test(text);
 
 /** Returns `text` with decomposed accents, which macOS writes in file names, composed. */
 export const composeAccents = (text) => (isAscii(text) ? text : text.normalize('NFC'));

@@ -1,21 +1,10 @@
+import { groupBy } from '../../utils/groupBy';
 import { getComparableTitle, getSortTitle } from '../../utils/titleKeys';
 
 const GUEST_PATTERN = / [([]?(feat\.?|ft\.|featuring) .*/i;
 const VARIOUS_ARTISTS_PATTERN = /^(various( artists)?|va|v\.a\.?)$/i;
 // A few guest tracks do not make an album a compilation.
 const MINIMUM_MAIN_ARTIST_SHARE = 0.75;
-
-const groupBy = (items, getKey) => {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  }
-  return [...groups.values()];
-};
 
 const findLargestGroup = (groups) =>
   groups.reduce((largest, group) => (group.length > largest.length ? group : largest), []);

@@ -1,12 +1,10 @@
-const NON_ASCII_PATTERN = /[^ -~]/;
+import { isAscii } from '../isAscii';
+
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 // Chinese, Japanese and Korean join a counter to the number, with no space before or after.
 const SEASON_COUNTER_PATTERN = /第 ?(\d{1,2}|[一二三四五六七八九十]) ?[季期]/g;
 const EPISODE_COUNTER_PATTERN = /第 ?(\d{1,4}) ?[話话集]|(\d{1,4})[화회](?![가-힣])/g;
 const HAN_NUMERALS = '一二三四五六七八九十';
-
-// Hermes normalises through a Java call, so ASCII text skips it.
-const isAscii = (text) => !NON_ASCII_PATTERN.test(text);
 
 export const removeAccents = (text) =>
   isAscii(text) ? text : text.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '');

@@ -4,6 +4,7 @@ import {
   removeFileExtension,
   splitDirectory,
 } from '../../../utils/filePaths';
+import { groupBy } from '../../../utils/groupBy';
 import { parseRomName } from '../../../utils/parseRomName';
 import { getNameKey, identifyDiscGame, parseGamePath } from './identifyGame';
 
@@ -65,18 +66,6 @@ const getSetKey = ({ file, parsedName: { title, tags, discTags } }) => {
   }
   const sharedTags = tags.slice(0, tags.length - discTags.length);
   return [...directoryNames, getNameKey({ title, tags: sharedTags })].join('/');
-};
-
-const groupBy = (discs, getKey) => {
-  const groups = new Map();
-  for (const disc of discs) {
-    const key = getKey(disc);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(disc);
-  }
-  return [...groups.values()];
 };
 
 const getVariant = ({ file, parsedName }) =>

@@ -1,6 +1,8 @@
+import { clamp } from '../../../utils/clamp';
+
 export const FULL_TURN = Math.PI * 2;
 
-export const clamp = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));
+export { clamp };
 
 export const interpolate = (start, end, progress) => start + (end - start) * progress;
 
