@@ -12,11 +12,10 @@ export const markCoversPending = (transaction, directoryIds) =>
 
 /** Forgets every cover that was saved from tags. */
 export const resetSavedCovers = (database) =>
-  database.write(['albums'], (transaction) =>
-    transaction.run(
-      'UPDATE albums SET cover_path = NULL, is_cover_pending = 1 WHERE cover_path IS NOT NULL',
-      [],
-    ),
+  database.writeStatement(
+    ['albums'],
+    'UPDATE albums SET cover_path = NULL, is_cover_pending = 1 WHERE cover_path IS NOT NULL',
+    [],
   );
 
 export const hasSavedCovers = async (database) =>
@@ -52,9 +51,8 @@ export const listImageFiles = (database, sourceId, directories) =>
   );
 
 export const saveCover = (database, albumId, { fileId = null, path = null }) =>
-  database.write(['albums'], (transaction) =>
-    transaction.run(
-      'UPDATE albums SET cover_file_id = ?, cover_path = ?, is_cover_pending = 0 WHERE id = ?',
-      [fileId, path, albumId],
-    ),
+  database.writeStatement(
+    ['albums'],
+    'UPDATE albums SET cover_file_id = ?, cover_path = ?, is_cover_pending = 0 WHERE id = ?',
+    [fileId, path, albumId],
   );

@@ -26,17 +26,15 @@ export const listBatterySaveCopies = (database, gameId) =>
 
 /** A copy with the same `filePath` is replaced. */
 export const recordBatterySaveCopy = (database, gameId, { filePath, savedAt }) =>
-  database.write(BATTERY_SAVE_COPY_TABLES, (transaction) =>
-    transaction.run(
-      'INSERT OR REPLACE INTO battery_save_copies (game_id, file_path, saved_at) VALUES (?, ?, ?)',
-      [gameId, filePath, savedAt],
-    ),
+  database.writeStatement(
+    BATTERY_SAVE_COPY_TABLES,
+    'INSERT OR REPLACE INTO battery_save_copies (game_id, file_path, saved_at) VALUES (?, ?, ?)',
+    [gameId, filePath, savedAt],
   );
 
 export const deleteBatterySaveCopyRecord = (database, gameId, filePath) =>
-  database.write(BATTERY_SAVE_COPY_TABLES, (transaction) =>
-    transaction.run('DELETE FROM battery_save_copies WHERE game_id = ? AND file_path = ?', [
-      gameId,
-      filePath,
-    ]),
+  database.writeStatement(
+    BATTERY_SAVE_COPY_TABLES,
+    'DELETE FROM battery_save_copies WHERE game_id = ? AND file_path = ?',
+    [gameId, filePath],
   );

@@ -35,9 +35,8 @@ export const getButtonMappings = async (database) => {
 
 /** An empty `mapping` restores the standard layout. */
 export const saveButtonMapping = (database, deviceId, mapping) =>
-  database.write([BUTTON_MAPPINGS_TABLE], (transaction) =>
-    transaction.run('INSERT OR REPLACE INTO button_mappings (device_id, mapping) VALUES (?, ?)', [
-      deviceId,
-      JSON.stringify(mapping),
-    ]),
+  database.writeStatement(
+    [BUTTON_MAPPINGS_TABLE],
+    'INSERT OR REPLACE INTO button_mappings (device_id, mapping) VALUES (?, ?)',
+    [deviceId, JSON.stringify(mapping)],
   );

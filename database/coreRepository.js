@@ -3,8 +3,7 @@ export const CORE_TABLES = ['cores', 'bios_files'];
 
 const CORE_COLUMNS = 'name, version, sha256, script_path AS scriptPath, wasm_path AS wasmPath';
 
-const write = (database, sql, parameters) =>
-  database.write(CORE_TABLES, (transaction) => transaction.run(sql, parameters));
+const write = (database, sql, parameters) => database.writeStatement(CORE_TABLES, sql, parameters);
 
 export const getCore = (database, system) =>
   database.getFirst(`SELECT ${CORE_COLUMNS} FROM cores WHERE system = ?`, [system]);

@@ -6,14 +6,11 @@ export const listFridgeNames = async (database) => {
 };
 
 export const addFridgeIngredient = (database, name) =>
-  database.write(FRIDGE_TABLES, (transaction) =>
-    transaction.run('INSERT OR IGNORE INTO fridge_ingredients (name, added_at) VALUES (?, ?)', [
-      name,
-      Date.now(),
-    ]),
+  database.writeStatement(
+    FRIDGE_TABLES,
+    'INSERT OR IGNORE INTO fridge_ingredients (name, added_at) VALUES (?, ?)',
+    [name, Date.now()],
   );
 
 export const removeFridgeIngredient = (database, name) =>
-  database.write(FRIDGE_TABLES, (transaction) =>
-    transaction.run('DELETE FROM fridge_ingredients WHERE name = ?', [name]),
-  );
+  database.writeStatement(FRIDGE_TABLES, 'DELETE FROM fridge_ingredients WHERE name = ?', [name]);

@@ -122,6 +122,7 @@ export const listGameFiles = (database, id) =>
   );
 
 export const recordGamePlayed = (database, id) =>
-  database.write(['games'], (transaction) =>
-    transaction.run('UPDATE games SET last_played_at = ? WHERE id = ?', [Date.now(), id]),
-  );
+  database.writeStatement(['games'], 'UPDATE games SET last_played_at = ? WHERE id = ?', [
+    Date.now(),
+    id,
+  ]);

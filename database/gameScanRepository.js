@@ -10,9 +10,7 @@ export const isSourceChanged = async (database, sourceId) =>
   );
 
 export const clearSourceChange = (database, sourceId) =>
-  database.write([], (transaction) =>
-    transaction.run('DELETE FROM changed_game_sources WHERE source_id = ?', [sourceId]),
-  );
+  database.writeStatement([], 'DELETE FROM changed_game_sources WHERE source_id = ?', [sourceId]);
 
 /** Records each file's `inspection`. A file whose content has changed leaves its game. */
 export const saveInspections = async (transaction, files) => {
@@ -64,23 +62,21 @@ export const saveGameCopies = async (transaction, copies) => {
 
 /** Drops the source's disc games whose launch file has become a part of another game. */
 export const deleteDiscCopiesExcept = (database, sourceId, keptFileIds) =>
-  database.write(GAME_SCAN_TABLES, (transaction) =>
-    transaction.run(
-      `DELETE FROM game_copies WHERE disc_files IS NOT NULL
+  database.writeStatement(
+    GAME_SCAN_TABLES,
+    `DELETE FROM game_copies WHERE disc_files IS NOT NULL
          AND file_id IN (SELECT id FROM source_files WHERE source_id = ? AND is_present)
          AND file_id NOT IN (SELECT value FROM json_each(?))`,
-      [sourceId, JSON.stringify(keptFileIds)],
-    ),
+    [sourceId, JSON.stringify(keptFileIds)],
   );
 
 /** `matches` holds `[launchFileId, imageFileId]` pairs. A null image removes the box art. */
 export const saveBoxArt = (database, matches) =>
-  database.write(GAME_SCAN_TABLES, (transaction) =>
-    transaction.run(
-      `UPDATE game_copies SET box_art_file_id = value ->> 1
+  database.writeStatement(
+    GAME_SCAN_TABLES,
+    `UPDATE game_copies SET box_art_file_id = value ->> 1
        FROM json_each(?) WHERE file_id = value ->> 0`,
-      [JSON.stringify(matches)],
-    ),
+    [JSON.stringify(matches)],
   );
 
 // The scanner pairs files by size and time, which many ROMs of one set share, so compare content.

@@ -55,15 +55,14 @@ export const listTitlesFetchedBefore = (database, time) =>
 
 /** Queues another lookup for the titles of a source that TMDB had no result for. */
 export const requeueUnmatchedTitles = (database, sourceId) =>
-  database.write([], (transaction) =>
-    transaction.run(
-      `UPDATE titles SET needs_lookup = 1
+  database.writeStatement(
+    [],
+    `UPDATE titles SET needs_lookup = 1
        WHERE is_present AND match_id IS NULL AND match_status = 'unmatched' AND NOT needs_lookup
        AND EXISTS (
          SELECT 1 FROM media_items CROSS JOIN media_files ON item_id = media_items.id
          CROSS JOIN source_files ON source_files.id = file_id
          WHERE title_id = titles.id AND source_id = ?
        )`,
-      [sourceId],
-    ),
+    [sourceId],
   );

@@ -55,6 +55,12 @@ export const openDatabase = async (databaseAdapter, migrations = MIGRATIONS) => 
     throw error;
   };
 
+  const enqueueWrite = async (changedTables, write) => {
+    const result = await writeQueue.add(write).catch(inspectError);
+    listeners.forEach((listener) => listener(changedTables));
+    return result;
+  };
+
   const database = {
     getAll: (sql, parameters) => connection.getAll(sql, parameters).catch(inspectError),
     getFirst: (sql, parameters) => connection.getFirst(sql, parameters).catch(inspectError),
@@ -63,13 +69,12 @@ export const openDatabase = async (databaseAdapter, migrations = MIGRATIONS) => 
     whenDamaged,
 
     /** Runs `task(transaction)` atomically, then reports `changedTables` to the subscribers. */
-    write: async (changedTables, task) => {
-      const result = await writeQueue
-        .add(() => runTransaction(connection, task))
-        .catch(inspectError);
-      listeners.forEach((listener) => listener(changedTables));
-      return result;
-    },
+    write: (changedTables, task) =>
+      enqueueWrite(changedTables, () => runTransaction(connection, task)),
+
+    /** As `write` for one statement, which is atomic without the calls for BEGIN and COMMIT. */
+    writeStatement: (changedTables, sql, parameters) =>
+      enqueueWrite(changedTables, () => connection.run(sql, parameters)),
 
     subscribe: (listener) => {
       listeners.add(listener);

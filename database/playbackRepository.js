@@ -10,7 +10,7 @@ const IS_IN_CONTINUE_WATCHING =
   'progress.is_resumable = 1 AND progress.is_finished = 0 AND NOT progress.is_dismissed';
 
 const writePlayback = (database, sql, parameters) =>
-  database.write(['playback_states'], (transaction) => transaction.run(sql, parameters));
+  database.writeStatement(['playback_states'], sql, parameters);
 
 /** Ignores the values that a player reports before it has loaded or after an error. */
 export const savePosition = async (database, { itemId, positionSec, durationSec }) => {

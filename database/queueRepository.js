@@ -1,13 +1,19 @@
-const writePosition = (transaction, { queue, positionSec, repeatMode }) =>
-  transaction.run(
-    `REPLACE INTO play_queue_position (id, queue_index, position_sec, repeat_mode)
-     VALUES (1, ?, ?, ?)`,
-    [queue.index, positionSec, repeatMode],
-  );
+const SAVE_POSITION_SQL = `REPLACE INTO play_queue_position (id, queue_index, position_sec, repeat_mode)
+  VALUES (1, ?, ?, ?)`;
+
+const getPositionParameters = ({ queue, positionSec, repeatMode }) => [
+  queue.index,
+  positionSec,
+  repeatMode,
+];
 
 /** `playback` is `{ queue, positionSec, repeatMode }`. Writes all of it but the queue's entries. */
 export const saveQueuePosition = (database, playback) =>
-  database.write(['play_queue_position'], (transaction) => writePosition(transaction, playback));
+  database.writeStatement(
+    ['play_queue_position'],
+    SAVE_POSITION_SQL,
+    getPositionParameters(playback),
+  );
 
 export const saveQueue = (database, playback) =>
   database.write(['play_queue', 'play_queue_position'], async (transaction) => {
@@ -16,7 +22,7 @@ export const saveQueue = (database, playback) =>
       'REPLACE INTO play_queue (id, track_ids, play_order, unshuffled_order) VALUES (1, ?, ?, ?)',
       [trackIds, order, unshuffledOrder].map((array) => array && JSON.stringify(array)),
     );
-    await writePosition(transaction, playback);
+    await transaction.run(SAVE_POSITION_SQL, getPositionParameters(playback));
   });
 
 /** Returns the saved `{ queue, positionSec, repeatMode }`, or null. */

@@ -9,11 +9,10 @@ export const listSyncedResources = async (database, sinceMs) => {
 };
 
 export const recordSync = (database, resource) =>
-  database.write(['recipe_syncs'], (transaction) =>
-    transaction.run('INSERT OR REPLACE INTO recipe_syncs (resource, synced_at) VALUES (?, ?)', [
-      resource,
-      Date.now(),
-    ]),
+  database.writeStatement(
+    ['recipe_syncs'],
+    'INSERT OR REPLACE INTO recipe_syncs (resource, synced_at) VALUES (?, ?)',
+    [resource, Date.now()],
   );
 
 export const listProviderIngredients = async (database) => {
@@ -22,11 +21,10 @@ export const listProviderIngredients = async (database) => {
 };
 
 export const saveProviderIngredients = (database, names) =>
-  database.write(['provider_ingredients'], (transaction) =>
-    transaction.run(
-      'INSERT OR IGNORE INTO provider_ingredients (name) SELECT value FROM json_each(?)',
-      [JSON.stringify(names)],
-    ),
+  database.writeStatement(
+    ['provider_ingredients'],
+    'INSERT OR IGNORE INTO provider_ingredients (name) SELECT value FROM json_each(?)',
+    [JSON.stringify(names)],
   );
 
 /**

@@ -129,9 +129,9 @@ export const saveRecipes = (database, recipes) => {
     JSON.stringify(recipe.ingredients),
     recipe.instructions,
   ]);
-  return database.write(['recipes'], (transaction) =>
-    transaction.run(
-      `INSERT INTO recipes (meal_id, name, sort_name, search_text, category, area, thumb_url,
+  return database.writeStatement(
+    ['recipes'],
+    `INSERT INTO recipes (meal_id, name, sort_name, search_text, category, area, thumb_url,
          base_servings, ingredients, instructions, cached_at)
        SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
          value ->> 6, value ->> 7, value ->> 8, value ->> 9, ?
@@ -141,18 +141,16 @@ export const saveRecipes = (database, recipes) => {
          thumb_url = excluded.thumb_url, base_servings = excluded.base_servings,
          ingredients = excluded.ingredients, instructions = excluded.instructions,
          cached_at = excluded.cached_at`,
-      [Date.now(), JSON.stringify(rows)],
-    ),
+    [Date.now(), JSON.stringify(rows)],
   );
 };
 
 const saveStateColumn = (database, mealId, column, value) =>
-  database.write(['recipe_states'], (transaction) =>
-    transaction.run(
-      `INSERT INTO recipe_states (meal_id, ${column}) VALUES (?, ?)
+  database.writeStatement(
+    ['recipe_states'],
+    `INSERT INTO recipe_states (meal_id, ${column}) VALUES (?, ?)
        ON CONFLICT DO UPDATE SET ${column} = excluded.${column}`,
-      [mealId, value],
-    ),
+    [mealId, value],
   );
 
 export const saveFavourite = (database, { mealId, isFavourite }) =>

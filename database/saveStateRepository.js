@@ -22,16 +22,17 @@ export const getSaveState = async (database, gameId, slot) => {
 };
 
 export const recordSaveState = (database, { gameId, slot, filePath, thumbPath, core }) =>
-  database.write(SAVE_STATE_TABLES, (transaction) =>
-    transaction.run(
-      `INSERT OR REPLACE INTO save_states
+  database.writeStatement(
+    SAVE_STATE_TABLES,
+    `INSERT OR REPLACE INTO save_states
          (game_id, slot, file_path, thumb_path, core_name, core_version, created_at)
        VALUES (?, ?, ?, ?, ?, ?, ?)`,
-      [gameId, slot, filePath, thumbPath, core.name, core.version, Date.now()],
-    ),
+    [gameId, slot, filePath, thumbPath, core.name, core.version, Date.now()],
   );
 
 export const deleteSaveStateRecord = (database, gameId, slot) =>
-  database.write(SAVE_STATE_TABLES, (transaction) =>
-    transaction.run('DELETE FROM save_states WHERE game_id = ? AND slot = ?', [gameId, slot]),
+  database.writeStatement(
+    SAVE_STATE_TABLES,
+    'DELETE FROM save_states WHERE game_id = ? AND slot = ?',
+    [gameId, slot],
   );

@@ -39,9 +39,7 @@ export const listChangedTitleIds = async (database, sourceId) => {
 };
 
 export const clearSourceChange = (database, sourceId) =>
-  database.write([], (transaction) =>
-    transaction.run('DELETE FROM changed_video_sources WHERE source_id = ?', [sourceId]),
-  );
+  database.writeStatement([], 'DELETE FROM changed_video_sources WHERE source_id = ?', [sourceId]);
 
 /** Returns one present video of `titleIds` for each title and directory. */
 export const listVideoDirectories = (database, titleIds) =>

@@ -44,9 +44,10 @@ export const saveSource = (database, { id = uuid.v4(), kind, path, pathInVolume,
   });
 
 export const setSourceStatus = (database, id, status) =>
-  database.write(SOURCE_TABLES, (transaction) =>
-    transaction.run('UPDATE sources SET status = ? WHERE id = ?', [status, id]),
-  );
+  database.writeStatement(SOURCE_TABLES, 'UPDATE sources SET status = ? WHERE id = ?', [
+    status,
+    id,
+  ]);
 
 /** Points a source and its files at `path`, where its drive is now mounted. */
 export const rebindSource = (database, source, path) =>

@@ -13,35 +13,31 @@ export const isFavouriteStation = async (database, uuid) =>
   Boolean(await database.getFirst('SELECT 1 FROM favourite_stations WHERE uuid = ?', [uuid]));
 
 export const addFavouriteStation = (database, station) =>
-  database.write(STATION_TABLES, (transaction) =>
-    transaction.run(
-      `INSERT INTO favourite_stations
+  database.writeStatement(
+    STATION_TABLES,
+    `INSERT INTO favourite_stations
          (uuid, name, stream_url, is_hls, tags, codec, bitrate, country, added_at)
        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`,
-      [
-        station.uuid,
-        station.name,
-        station.streamUrl,
-        Number(station.isHls),
-        JSON.stringify(station.tags),
-        station.codec,
-        station.bitrate,
-        station.country,
-        Date.now(),
-      ],
-    ),
+    [
+      station.uuid,
+      station.name,
+      station.streamUrl,
+      Number(station.isHls),
+      JSON.stringify(station.tags),
+      station.codec,
+      station.bitrate,
+      station.country,
+      Date.now(),
+    ],
   );
 
 export const removeFavouriteStation = (database, uuid) =>
-  database.write(STATION_TABLES, (transaction) =>
-    transaction.run('DELETE FROM favourite_stations WHERE uuid = ?', [uuid]),
-  );
+  database.writeStatement(STATION_TABLES, 'DELETE FROM favourite_stations WHERE uuid = ?', [uuid]);
 
 export const updateFavouriteStream = (database, { uuid, streamUrl, isHls, codec, bitrate }) =>
-  database.write(STATION_TABLES, (transaction) =>
-    transaction.run(
-      `UPDATE favourite_stations SET stream_url = ?, is_hls = ?, codec = ?, bitrate = ?
+  database.writeStatement(
+    STATION_TABLES,
+    `UPDATE favourite_stations SET stream_url = ?, is_hls = ?, codec = ?, bitrate = ?
        WHERE uuid = ?`,
-      [streamUrl, Number(isHls), codec, bitrate, uuid],
-    ),
+    [streamUrl, Number(isHls), codec, bitrate, uuid],
   );

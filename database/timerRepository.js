@@ -9,24 +9,20 @@ export const listTimers = (database) =>
   );
 
 export const insertTimer = (database, { id, label, mealId, stepIndex, durationSec, deadlineMs }) =>
-  database.write(TIMER_TABLES, (transaction) =>
-    transaction.run(
-      `INSERT INTO kitchen_timers (id, label, meal_id, step_index, duration_sec, deadline_ms)
+  database.writeStatement(
+    TIMER_TABLES,
+    `INSERT INTO kitchen_timers (id, label, meal_id, step_index, duration_sec, deadline_ms)
        VALUES (?, ?, ?, ?, ?, ?)`,
-      [id, label, mealId, stepIndex, durationSec, deadlineMs],
-    ),
+    [id, label, mealId, stepIndex, durationSec, deadlineMs],
   );
 
 /** A finished timer runs for `extensionMs` from now. */
 export const extendDeadline = (database, id, extensionMs) =>
-  database.write(TIMER_TABLES, (transaction) =>
-    transaction.run(
-      'UPDATE kitchen_timers SET deadline_ms = max(deadline_ms, ?) + ? WHERE id = ?',
-      [Date.now(), extensionMs, id],
-    ),
+  database.writeStatement(
+    TIMER_TABLES,
+    'UPDATE kitchen_timers SET deadline_ms = max(deadline_ms, ?) + ? WHERE id = ?',
+    [Date.now(), extensionMs, id],
   );
 
 export const deleteTimer = (database, id) =>
-  database.write(TIMER_TABLES, (transaction) =>
-    transaction.run('DELETE FROM kitchen_timers WHERE id = ?', [id]),
-  );
+  database.writeStatement(TIMER_TABLES, 'DELETE FROM kitchen_timers WHERE id = ?', [id]);

@@ -61,6 +61,7 @@ export const listReachableTrackIds = (database) =>
 
 /** Stores the length that the player measured, for a file whose tags give none. */
 export const saveTrackDuration = (database, trackId, durationSec) =>
-  database.write(['tracks'], (transaction) =>
-    transaction.run('UPDATE tracks SET duration_sec = ? WHERE file_id = ?', [durationSec, trackId]),
-  );
+  database.writeStatement(['tracks'], 'UPDATE tracks SET duration_sec = ? WHERE file_id = ?', [
+    durationSec,
+    trackId,
+  ]);

@@ -4,10 +4,14 @@ import { MEDIA_RECORD_TABLES, readMediaRecords, writeMediaRecords } from './medi
 
 const BACKUP_TABLES = [...MEDIA_RECORD_TABLES, ...LIST_RECORD_TABLES, ...GAME_RECORD_TABLES];
 
-/** Passes `task` a database whose every `write` joins one transaction. */
+/** Passes `task` a database whose every write joins one transaction. */
 const writeAtomically = (database, changedTables, task) =>
   database.write(changedTables, (transaction) =>
-    task({ ...transaction, write: (_tables, innerTask) => innerTask(transaction) }),
+    task({
+      ...transaction,
+      write: (_tables, innerTask) => innerTask(transaction),
+      writeStatement: (_tables, sql, parameters) => transaction.run(sql, parameters),
+    }),
   );
 
 /** Returns everything that a backup holds. A save has paths in place of its files. */

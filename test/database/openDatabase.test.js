@@ -34,6 +34,14 @@ test('a failed write is rolled back without affecting a concurrent one', async (
   expect(await database.getAll('SELECT text FROM notes')).toEqual([{ text: 'kept' }]);
 });
 
+test('a single statement is not rolled back with a concurrent failed write', async () => {
+  await Promise.allSettled([
+    writeAndFail(),
+    database.writeStatement(['notes'], 'INSERT INTO notes VALUES (?)', ['kept']),
+  ]);
+  expect(await database.getAll('SELECT text FROM notes')).toEqual([{ text: 'kept' }]);
+});
+
 test('a write that SQLite rolled back itself rejects with its own error', async () => {
   const write = database.write([], (transaction) =>
     transaction.run("INSERT OR ROLLBACK INTO notes VALUES ('same'), ('same')"),

@@ -1,4 +1,18 @@
 const FILE_WRITES = ['writeBytes', 'copyFromStorage', 'remove'];
+const SQL_WRITES = ['execute', 'run'];
+
+/** Returns `isCommit(sql)`, true for COMMIT and for a write outside a transaction. It must see every write. */
+const createCommitDetector = () => {
+  let isInTransaction = false;
+  return (sql) => {
+    if (sql === 'ROLLBACK') {
+      isInTransaction = false;
+      return false;
+    }
+    isInTransaction = sql.startsWith('BEGIN') || (isInTransaction && sql !== 'COMMIT');
+    return !isInTransaction;
+  };
+};
 
 const wrapFunctions = (adapter, names, wrap) => ({
   ...adapter,
@@ -15,19 +29,14 @@ export const injectKill = (adapters, writeIndex) => {
   const startedCalls = [];
   let connection = null;
   let writeCount = 0;
-  let isInTransaction = false;
   let reportKill;
   const killed = new Promise((resolve) => {
     reportKill = resolve;
   });
 
-  const isWrite = (name, [sql]) => {
-    if (name !== 'execute' && name !== 'run') {
-      return FILE_WRITES.includes(name);
-    }
-    isInTransaction = sql.startsWith('BEGIN') || (isInTransaction && sql !== 'COMMIT');
-    return !isInTransaction;
-  };
+  const isCommit = createCommitDetector();
+  const isWrite = (name, [sql]) =>
+    SQL_WRITES.includes(name) ? isCommit(sql) : FILE_WRITES.includes(name);
 
   const wrap =
     (call, name) =>
@@ -65,10 +74,11 @@ export const injectFullDisk = (adapters) => {
   const disk = { isFull: false, isDatabaseSpared: false };
   const { database, appFiles } = adapters;
 
-  const failCommit = (execute) => (sql) =>
-    disk.isFull && !disk.isDatabaseSpared && sql === 'COMMIT'
+  const isCommit = createCommitDetector();
+  const failCommit = (call) => (sql, parameters) =>
+    isCommit(sql) && disk.isFull && !disk.isDatabaseSpared
       ? Promise.reject(new Error('Error code 13: database or disk is full'))
-      : execute(sql);
+      : call(sql, parameters);
   const failFileWrite =
     (write) =>
     (...parameters) =>
@@ -78,7 +88,7 @@ export const injectFullDisk = (adapters) => {
 
   adapters.database = {
     ...database,
-    open: async () => wrapFunctions(await database.open(), ['execute'], failCommit),
+    open: async () => wrapFunctions(await database.open(), SQL_WRITES, failCommit),
   };
   adapters.appFiles = wrapFunctions(appFiles, ['writeBytes', 'copyFromStorage'], failFileWrite);
   return disk;

@@ -186,7 +186,7 @@ describe('storage', () => {
 
   test('a minute of playback writes the position six times', async () => {
     await playTracks(THREE_TRACKS);
-    const write = jest.spyOn(context.services.database, 'write');
+    const write = jest.spyOn(context.services.database, 'writeStatement');
     for (let tickCount = 0; tickCount < 120; tickCount += 1) {
       context.output.advance(0.5);
     }
@@ -195,8 +195,9 @@ describe('storage', () => {
 
   test('moving through a queue of 50,000 does not write its entries again', async () => {
     await playTracks(Array(50_000).fill(WALK), { isShuffled: true });
-    const write = jest.spyOn(context.services.database, 'write');
+    const listener = jest.fn();
+    context.services.database.subscribe(listener);
     await finishTrack();
-    expect(write.mock.calls.map(([tables]) => tables)).toEqual([['play_queue_position']]);
+    expect(listener.mock.calls.map(([tables]) => tables)).toEqual([['play_queue_position']]);
   });
 });

@@ -47,7 +47,9 @@ const getState = () => getSaveState(database, GAME_ID, 1);
 /** Resolves when a save has written its files. Its database write never happens. */
 const killWhileSaving = (text) =>
   new Promise((resolve) => {
-    saveState(text, { database: { ...database, write: () => new Promise(() => resolve()) } });
+    saveState(text, {
+      database: { ...database, writeStatement: () => new Promise(() => resolve()) },
+    });
   });
 
 const saveInGame = (text) => writeBatterySave({ database, appFiles }, GAME_ID, Buffer.from(text));
@@ -81,7 +83,7 @@ describe('save states', () => {
   test('a failed database write keeps the old state and no new file', async () => {
     await saveState('old');
     const paths = await appFiles.listPaths();
-    jest.spyOn(database, 'write').mockRejectedValue(new Error('disk is full'));
+    jest.spyOn(database, 'writeStatement').mockRejectedValue(new Error('disk is full'));
 
     await expect(saveState('new')).rejects.toThrow('disk is full');
 
