@@ -1,12 +1,16 @@
 // A scan commits many batches a second; screens follow it at this pace.
 const MINIMUM_REFETCH_INTERVAL_MS = 250;
 
-/** Refetches each query that reads a table after a write to it. Returns a function that stops. */
+/**
+ * Refetches each query that reads a table after a write to it. Background writes are throttled; a
+ * mutation is the user's own action, and refetches as it ends. Returns a function that stops.
+ */
 export const refetchOnDatabaseChange = (queryClient, database) => {
   let pendingTables = new Set();
   let throttleTimeout = null;
 
   const refetchPendingTables = async () => {
+    clearTimeout(throttleTimeout);
     throttleTimeout = null;
     if (pendingTables.size === 0) {
       return;
@@ -23,15 +27,22 @@ export const refetchOnDatabaseChange = (queryClient, database) => {
     await queryClient.invalidateQueries(filters);
   };
 
-  const unsubscribe = database.subscribe((tables) => {
+  const unsubscribeFromWrites = database.subscribe((tables) => {
     tables.forEach((table) => pendingTables.add(table));
     if (throttleTimeout === null) {
       refetchPendingTables();
     }
   });
 
+  const unsubscribeFromMutations = queryClient.getMutationCache().subscribe(({ action }) => {
+    if (action?.type === 'success') {
+      refetchPendingTables();
+    }
+  });
+
   return () => {
-    unsubscribe();
+    unsubscribeFromWrites();
+    unsubscribeFromMutations();
     clearTimeout(throttleTimeout);
   };
 };
