@@ -18,7 +18,7 @@ const PRESS_AND_LONG_PRESS_ACTIONS = [...PRESS_ACTIONS, { name: 'longpress' }];
 
 /**
  * The one primitive for touch, the remote and TalkBack. `children` may be a function of
- * `isFocused`. A disabled view stays focusable on a TV, so that focus is never lost.
+ * `isFocused`. A disabled view stays focusable on a TV, and on a phone while it has focus.
  * `isPreferred` makes it the first to get focus on its screen, and `isLastResort` the last.
  * `isReturnTarget` lets Back return to a view outside any screen. `ref.focus()` moves focus to it.
  * `isTextEntry` shows its focus after a touch too.
@@ -59,6 +59,8 @@ const FocusableView = ({
     isPressed ? DURATIONS_MS.press : DURATIONS_MS.focus,
   );
   const isPressPendingRef = useRef(false);
+  // Android takes focus from a view with aria-disabled, so such a view tells TalkBack with a hint.
+  const retainsFocus = isTv || isFocused;
 
   useImperativeHandle(ref, () => ({ focus }));
 
@@ -106,9 +108,8 @@ const FocusableView = ({
       ref={viewRef}
       role={role}
       aria-label={label}
-      // Android takes focus from a view with aria-disabled, so a TV tells TalkBack with a hint.
-      aria-disabled={isDisabled && !isTv}
-      accessibilityHint={isDisabled && isTv ? i18next.t('common.unavailable') : undefined}
+      aria-disabled={isDisabled && !retainsFocus}
+      accessibilityHint={isDisabled && retainsFocus ? i18next.t('common.unavailable') : undefined}
       focusable={isFocusable}
       tabIndex={isFocusable ? 0 : -1}
       // On a television, Pressable drops TalkBack's click, so the actions are declared.

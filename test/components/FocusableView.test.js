@@ -10,12 +10,12 @@ import { createDisplayStandIn } from '../../dev/standIns/createDisplayStandIn';
 
 const LONG_PRESS_MS = 600;
 
-const renderButton = async (props) => {
+const renderButton = async ({ layout = 'tv', ...props } = {}) => {
   const handlers = { onPress: jest.fn(), onLongPress: jest.fn() };
   render(
     <AdaptersContext value={{ display: createDisplayStandIn() }}>
       <FocusManagerContext value={createFocusManager(() => {})}>
-        <ThemeProvider layout="tv" appearance="dark">
+        <ThemeProvider layout={layout} appearance="dark">
           <FocusableView label="Play" {...handlers} {...props} />
         </ThemeProvider>
       </FocusManagerContext>
@@ -85,4 +85,19 @@ test('a disabled view stays focusable', async () => {
 test('on a TV a disabled view has no disabled state, with which Android would take its focus', async () => {
   await renderButton({ isDisabled: true });
   expect(screen.getByRole('button')).toBeEnabled();
+});
+
+describe('in the phone layout', () => {
+  test('a disabled view has no disabled state while it has focus', async () => {
+    await renderButton({ layout: 'phone', isDisabled: true });
+    sendNativeEvent('onFocus');
+    expect(screen.getByRole('button')).toBeEnabled();
+  });
+
+  test('a disabled view has the disabled state once focus has left it', async () => {
+    await renderButton({ layout: 'phone', isDisabled: true });
+    sendNativeEvent('onFocus');
+    sendNativeEvent('onBlur');
+    expect(screen.getByRole('button')).toBeDisabled();
+  });
 });
