@@ -3,14 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTabScreen } from '../context/ScreenContext';
 import { useTheme } from '../context/ThemeContext';
 
-/**
- * Returns, in dp, the padding that keeps content clear of each edge of the screen, and the width
- * that remains. Rows and grids pad their own content, so that they scroll to the edge.
- */
-export const usePagePadding = () => {
+const usePadding = (isTabScreen) => {
   const { isTv, metrics, toDp, window } = useTheme();
   const insets = useSafeAreaInsets();
-  const isTabScreen = useIsTabScreen();
 
   const railWidth = isTabScreen ? toDp(metrics.railWidth) : 0;
   const left = insets.left + toDp(isTabScreen ? metrics.railGap : metrics.margin);
@@ -26,3 +21,12 @@ export const usePagePadding = () => {
     contentWidth: toDp(window.width) - railWidth - left - right,
   };
 };
+
+/**
+ * Returns, in dp, the padding that keeps content clear of each edge of the screen, and the width
+ * that remains. Rows and grids pad their own content, so that they scroll to the edge.
+ */
+export const usePagePadding = () => usePadding(useIsTabScreen());
+
+/** As `usePagePadding`, for an overlay, which covers the rail and the bottom bar too. */
+export const useWindowPadding = () => usePadding(false);

@@ -16,7 +16,6 @@ export const BRAND_COLORS = {
 export const DARK_COLORS = {
   background: BRAND_COLORS.midnight,
   surface: '#162933',
-  raisedSurface: BRAND_COLORS.navy,
   control: 'rgba(255, 245, 232, 0.12)',
   divider: '#22343E',
   switchTrack: '#647985',
@@ -39,7 +38,6 @@ export const DARK_COLORS = {
 export const LIGHT_COLORS = {
   background: BRAND_COLORS.white,
   surface: '#F5F6FA',
-  raisedSurface: BRAND_COLORS.white,
   control: 'rgba(33, 62, 77, 0.07)',
   divider: '#E6E8EC',
   switchTrack: '#87939A',

@@ -5,7 +5,7 @@ export const BACKDROP_BLUR_RADIUS = 40;
 
 export const RADII = { small: 8, card: 12, large: 16, sheet: 20, pill: 999 };
 
-export const DURATIONS_MS = { press: 100, focus: 150, rail: 200, sheet: 300, crossfade: 400 };
+export const DURATIONS_MS = { press: 100, focus: 150, crossfade: 400 };
 
 /** Width divided by height, for each card shape. */
 export const ASPECT_RATIOS = { poster: 2 / 3, landscape: 16 / 9, square: 1, photo: 4 / 3 };

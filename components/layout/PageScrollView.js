@@ -1,29 +1,22 @@
-import { KeyboardAvoidingView } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { usePagePadding } from '../../hooks/usePagePadding';
-import { createStylesHook } from '../../styles/createStylesHook';
 import FocusScrollView from '../focus/FocusScrollView';
 
-/** A screen's scrolling body for rows and forms, inside the page margins and above the keyboard. */
+/** A screen's scrolling body for rows and forms, inside the page margins. */
 const PageScrollView = ({ contentStyle, children }) => {
   const padding = usePagePadding();
-  const styles = useStyles();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <FocusScrollView
-        contentContainerStyle={[
-          padding.horizontal,
-          { paddingBottom: padding.bottom },
-          contentStyle,
-        ]}
-      >
-        {children}
-      </FocusScrollView>
-    </KeyboardAvoidingView>
+    <FocusScrollView
+      style={styles.page}
+      contentContainerStyle={[padding.horizontal, { paddingBottom: padding.bottom }, contentStyle]}
+    >
+      {children}
+    </FocusScrollView>
   );
 };
 
-const useStyles = createStylesHook(() => ({ page: { flex: 1 } }));
+const styles = StyleSheet.create({ page: { flex: 1 } });
 
 export default PageScrollView;

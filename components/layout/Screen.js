@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 
 import { useAdapters } from '../../context/AdaptersContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -11,8 +11,8 @@ import ScreenHeader from './ScreenHeader';
 
 /**
  * The root of a screen. With a `title` it has a header, which takes the other props. `background`
- * is drawn behind everything, and `footer` is a row of buttons fixed at the bottom. A player sets
- * `hasMiniPlayer` to false, and then shows a running timer only as a badge.
+ * is drawn behind everything, `children` stay above the keyboard, and `footer` is a row of buttons
+ * at the bottom. A player sets `hasMiniPlayer` to false, and shows a running timer only as a badge.
  */
 const Screen = ({ title, background, footer, hasMiniPlayer = true, children, ...headerProps }) => {
   const { FocusGuide } = useAdapters().focus;
@@ -23,12 +23,15 @@ const Screen = ({ title, background, footer, hasMiniPlayer = true, children, ...
     <FocusGuide autoFocus trapFocusUp trapFocusDown style={styles.screen}>
       {background}
       {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
-      {children}
+      {/* Android does not resize an edge-to-edge window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        {children}
+      </KeyboardAvoidingView>
       {!isTv && hasMiniPlayer && (
-        <View style={styles.bars}>
+        <>
           <TimerBar isAboveFooter={Boolean(footer)} />
           <MiniPlayer isAboveFooter={Boolean(footer)} />
-        </View>
+        </>
       )}
       {!hasMiniPlayer && <TimerBadge />}
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
@@ -38,7 +41,7 @@ const Screen = ({ title, background, footer, hasMiniPlayer = true, children, ...
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  bars: { marginTop: 'auto' },
+  body: { flex: 1 },
 }));
 
 export default Screen;

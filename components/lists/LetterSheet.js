@@ -11,7 +11,7 @@ const LetterSheet = ({ initials = [], onJump, onClose }) => {
   const closeWith = useCloseOnce(onClose);
 
   return (
-    <Sheet title={t('media.jumpTitle')} onClose={onClose}>
+    <Sheet title={t('media.jumpTitle')} onClose={() => closeWith()}>
       <ChipGrid>
         {initials.map(({ initial, offset }) => (
           <Chip key={offset} label={initial} onPress={() => closeWith(() => onJump(offset))} />

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../styles/createStylesHook';
 import { RADII } from '../../styles/metrics';
@@ -14,11 +15,13 @@ import { useCloseOnce } from './useCloseOnce';
  */
 const Dialog = ({ title, message, actions, onClose, children }) => {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const insetStyle = { marginTop: insets.top, marginBottom: insets.bottom };
   const closeWith = useCloseOnce(onClose);
 
   return (
     <Overlay style={styles.overlay} onClose={() => closeWith()}>
-      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+      <View role="alertdialog" aria-label={title} style={[styles.dialog, insetStyle]}>
         <FocusScrollView contentContainerStyle={styles.content}>
           <ThemedText role="heading" variant="subtitle">
             {title}
@@ -44,6 +47,7 @@ const Dialog = ({ title, message, actions, onClose, children }) => {
 const useStyles = createStylesHook(({ colors, isDark }) => ({
   overlay: { alignItems: 'center', justifyContent: 'center' },
   dialog: {
+    flexShrink: 1,
     width: '86%',
     maxWidth: 420,
     maxHeight: '90%',

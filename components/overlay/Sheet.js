@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { useWindowPadding } from '../../hooks/usePagePadding';
 import { createStylesHook } from '../../styles/createStylesHook';
 import { RADII } from '../../styles/metrics';
 import IconButton from '../controls/IconButton';
@@ -14,7 +14,7 @@ import Overlay from './Overlay';
 const Sheet = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const { isTv, isLandscape } = useTheme();
-  const padding = usePagePadding();
+  const padding = useWindowPadding();
   const styles = useStyles();
 
   return (

@@ -4,7 +4,7 @@ import { create, useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { useWindowPadding } from '../../hooks/usePagePadding';
 import { BRAND_COLORS } from '../../styles/colors';
 import { createStylesHook } from '../../styles/createStylesHook';
 import { RADII } from '../../styles/metrics';
@@ -35,7 +35,7 @@ const ToastOutlet = () => {
   const toast = useStore(useServices().toastStore, (state) => state.toast);
   const isTopOutlet = useIsTopOutlet();
   const { isTv } = useTheme();
-  const padding = usePagePadding();
+  const padding = useWindowPadding();
   const styles = useStyles();
 
   if (!toast || !isTopOutlet) {
