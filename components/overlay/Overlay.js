@@ -8,9 +8,9 @@ import ToastOutlet from '../status/ToastOutlet';
 
 /**
  * The base of dialogs and sheets. It is a window of its own, so Android keeps focus inside it. It
- * is open while mounted; Back and a tap on the scrim call `onClose`.
+ * is open while mounted; a tap on the scrim calls `onClose`, and so does Back without `onBack`.
  */
-const Overlay = ({ style, onClose, children }) => {
+const Overlay = ({ style, onClose, onBack = onClose, children }) => {
   const { isMotionReduced } = useTheme();
   // A screen that is opened from an overlay would otherwise appear behind it.
   const isScreenActive = useIsScreenActive();
@@ -22,7 +22,7 @@ const Overlay = ({ style, onClose, children }) => {
         statusBarTranslucent
         navigationBarTranslucent
         animationType={isMotionReduced ? 'none' : 'fade'}
-        onRequestClose={onClose}
+        onRequestClose={onBack}
       >
         <View
           focusable={false}

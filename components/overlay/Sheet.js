@@ -11,14 +11,14 @@ import ThemedText from '../ThemedText';
 import Overlay from './Overlay';
 
 /** Scrolling content in a panel: at the bottom of a portrait window, or else at the right. */
-const Sheet = ({ title, onClose, children }) => {
+const Sheet = ({ title, onClose, onBack, children }) => {
   const { t } = useTranslation();
   const { isTv, isLandscape } = useTheme();
   const padding = useWindowPadding();
   const styles = useStyles();
 
   return (
-    <Overlay style={styles.overlay} onClose={onClose}>
+    <Overlay style={styles.overlay} onClose={onClose} onBack={onBack}>
       <View
         role="dialog"
         aria-label={title}

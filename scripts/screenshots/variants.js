@@ -12,6 +12,8 @@ export const TIGHT_SCENE_NAMES = [
   'player',
   'games',
   'game-long-text',
+  'game-player',
+  'game-player-dialog',
   'core-manager',
   'recipes',
   'recipe',

@@ -46,8 +46,10 @@ for (const scene of SCENES) {
   }) => {
     const page = await openScene(scene, TV_OPTIONS.viewport);
 
-    // A label that changes during a crawl, as when a scan ends, calls for a second one.
-    await expect.poll(() => page.evaluate(crawlFocus), { timeout: 90_000 }).toEqual([]);
+    if (scene.hasControls !== false) {
+      // A label that changes during a crawl, as when a scan ends, calls for a second one.
+      await expect.poll(() => page.evaluate(crawlFocus), { timeout: 90_000 }).toEqual([]);
+    }
     await runSteps(page, scene.exitSteps ?? []);
     await pressBackUntilHome(page);
   });
