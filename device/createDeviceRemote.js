@@ -11,8 +11,8 @@ const HELD_KEYS = {
   longRight: 'right',
 };
 
-// The fork sends its focus changes as key events too.
-const FOCUS_EVENT_TYPES = ['focus', 'blur'];
+// The fork also reports TalkBack's click as the OK key. Only that event has the `tag` of a view.
+const isAccessibilityAction = (event) => 'tag' in event;
 
 /**
  * The fork reports a short press on release only. It reports a held key once after 300 ms and once
@@ -27,7 +27,7 @@ const toKeyEvent = ({ eventType, eventKeyAction }) =>
 export const createDeviceRemote = () => ({
   subscribeToKeys: (listener) => {
     const subscription = TVEventHandler.addListener((event) => {
-      if (!FOCUS_EVENT_TYPES.includes(event.eventType)) {
+      if (!isAccessibilityAction(event)) {
         listener(toKeyEvent(event));
       }
     });

@@ -5,8 +5,8 @@ import { createDeviceRemote } from '../../device/createDeviceRemote';
 const recordKeys = (nativeEvents) => {
   const keyEvents = [];
   const unsubscribe = createDeviceRemote().subscribeToKeys((event) => keyEvents.push(event));
-  nativeEvents.forEach(([eventType, eventKeyAction]) =>
-    DeviceEventEmitter.emit('onHWKeyEvent', { eventType, eventKeyAction }),
+  nativeEvents.forEach(([eventType, eventKeyAction, otherFields]) =>
+    DeviceEventEmitter.emit('onHWKeyEvent', { eventType, eventKeyAction, ...otherFields }),
   );
   unsubscribe();
   return keyEvents;
@@ -28,13 +28,8 @@ test('a held key starts and ends', () => {
   ]);
 });
 
-test('focus changes are not keys', () => {
-  expect(
-    recordKeys([
-      ['focus', -1],
-      ['blur', -1],
-    ]),
-  ).toEqual([]);
+test.each(['select', 'longSelect'])("TalkBack's %s on a view is not a key", (eventType) => {
+  expect(recordKeys([[eventType, 1, { tag: 42, target: 42 }]])).toEqual([]);
 });
 
 test('an intercepted Back does not leave the app', () => {
