@@ -1,4 +1,5 @@
 import { startActivityAsync } from 'expo-intent-launcher';
+import PQueue from 'p-queue';
 
 // The values of android.provider.AlarmClock's constants.
 const ACTION_SET_TIMER = 'android.intent.action.SET_TIMER';
@@ -17,9 +18,15 @@ const sendIntent = (action, extra) =>
   );
 
 /** The `clock` adapter: the timers of the device's clock app. See docs/hub.md. */
-export const createDeviceClock = () => ({
-  startTimer: async ({ label, durationSec }) =>
-    durationSec <= MAXIMUM_LENGTH_SEC &&
-    sendIntent(ACTION_SET_TIMER, { [EXTRA_LENGTH]: durationSec, [EXTRA_MESSAGE]: label }),
-  dismissExpiredTimers: () => sendIntent(ACTION_DISMISS_TIMER),
-});
+export const createDeviceClock = () => {
+  // expo-intent-launcher rejects an intent while it awaits the result of another.
+  const intentQueue = new PQueue({ concurrency: 1 });
+  const queueIntent = (action, extra) => intentQueue.add(() => sendIntent(action, extra));
+
+  return {
+    startTimer: async ({ label, durationSec }) =>
+      durationSec <= MAXIMUM_LENGTH_SEC &&
+      queueIntent(ACTION_SET_TIMER, { [EXTRA_LENGTH]: durationSec, [EXTRA_MESSAGE]: label }),
+    dismissExpiredTimers: () => queueIntent(ACTION_DISMISS_TIMER),
+  };
+};

@@ -1,4 +1,4 @@
-import { nativeApplicationVersion } from 'expo-application';
+import Constants from 'expo-constants';
 import { modelName, osVersion, platformApiLevel, totalMemory } from 'expo-device';
 import { Image } from 'expo-image';
 import { getLocales } from 'expo-localization';
@@ -7,7 +7,7 @@ import { getLocales } from 'expo-localization';
 export const createDeviceSystemInfo = () => ({
   androidVersion: osVersion,
   apiLevel: platformApiLevel,
-  appVersion: nativeApplicationVersion,
+  appVersion: Constants.expoConfig.version,
   memoryBytes: totalMemory,
   modelName,
   getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),

@@ -1,10 +1,11 @@
-import { applicationId } from 'expo-application';
+import Constants from 'expo-constants';
 import { makeDirectoryAsync } from 'expo-file-system/legacy';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { ActivityAction } from 'expo-intent-launcher';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { UserFacingError } from '../../utils/UserFacingError';
 import { getUri, INTERNAL_VOLUME_LOCATION } from './locations';
+import { openActivity } from './openActivity';
 
 const ANDROID_11_API_LEVEL = 30;
 const ANDROID_13_API_LEVEL = 33;
@@ -41,7 +42,7 @@ export const hasAccess = async (kind) => {
 
 /** Returns the settings screens that can grant access to `kind`, the most direct first. */
 const listSettingsIntents = (kind) => {
-  const data = `package:${applicationId}`;
+  const data = `package:${Constants.expoConfig.android.package}`;
   const appDetailsIntent = { action: ActivityAction.APPLICATION_DETAILS_SETTINGS, data };
   // Android TV 11 and 12 grant All files access only among the app's own permissions.
   const hasAllFilesScreen = !Platform.isTV || Platform.Version >= ANDROID_13_API_LEVEL;
@@ -60,7 +61,7 @@ export const openAccessSettings = async (kind) => {
   let cause;
   for (const { action, ...parameters } of listSettingsIntents(kind)) {
     try {
-      await startActivityAsync(action, parameters);
+      await openActivity(action, parameters);
       return;
     } catch (error) {
       cause = error;

@@ -1,9 +1,9 @@
 import { File } from 'expo-file-system';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { FileSystem } from 'react-native-file-access';
 
 import { UserFacingError } from '../../utils/UserFacingError';
 import { getUri, isContentUri } from './locations';
+import { openActivity } from './openActivity';
 
 const ACTION_VIEW = 'android.intent.action.VIEW';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -23,7 +23,7 @@ export const openInOtherApp = async (location, mimeType) => {
       messageKey: 'device.errors.fileMissing',
     });
   }
-  await startActivityAsync(ACTION_VIEW, {
+  await openActivity(ACTION_VIEW, {
     data: getContentUri(location),
     type: mimeType,
     flags: FLAG_GRANT_READ_URI_PERMISSION,

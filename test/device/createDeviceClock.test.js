@@ -33,3 +33,9 @@ test('a device with no clock app refuses the timer', async () => {
 test('a timer of more than a day is refused', async () => {
   expect(await startTimer(86_401)).toBe(false);
 });
+
+test('two timers that start together both reach the clock app', async () => {
+  const clock = createDeviceClock();
+  const timers = ['Rice', 'Eggs'].map((label) => ({ label, durationSec: 600 }));
+  expect(await Promise.all(timers.map(clock.startTimer))).toEqual([true, true]);
+});

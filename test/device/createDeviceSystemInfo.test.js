@@ -1,5 +1,8 @@
+import '../support/native/installNativeModules';
+
 import ImageModule from 'expo-image/src/ImageModule';
 
+import appJson from '../../app.json';
 import { createDeviceSystemInfo } from '../../device/createDeviceSystemInfo';
 
 test('clearing the image cache empties the memory cache and the disk cache', async () => {
@@ -10,4 +13,8 @@ test('clearing the image cache empties the memory cache and the disk cache', asy
 
   expect(nativeFunctions.clearMemoryCache).toHaveBeenCalledTimes(1);
   expect(nativeFunctions.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test('the app version comes from the embedded app config', () => {
+  expect(createDeviceSystemInfo().appVersion).toBe(appJson.expo.version);
 });

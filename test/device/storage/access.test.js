@@ -81,3 +81,9 @@ test('a device without a settings screen rejects with the manual steps', async (
     messageKey: 'device.errors.settingsUnavailable',
   });
 });
+
+test('a double press opens the settings screen once, without an error', async () => {
+  installSettingsScreens([APP_DETAILS]);
+  await Promise.all([openAccessSettings('video'), openAccessSettings('video')]);
+  expect(fakeDevice.startedIntents).toHaveLength(1);
+});

@@ -42,3 +42,8 @@ test('rejects with a message for the user when the file is missing', async () =>
     messageKey: 'device.errors.fileMissing',
   });
 });
+
+test('a double press opens the other app once, without an error', async () => {
+  await Promise.all([openInOtherApp(FILM, 'video/*'), openInOtherApp(FILM, 'video/*')]);
+  expect(fakeDevice.startedIntents).toHaveLength(1);
+});

@@ -2,12 +2,18 @@ import * as fs from 'node:fs';
 import path from 'node:path';
 
 import { resolveLocation } from './documentProviders';
-import { fakeDevice, getHostPath, startActivity } from './fakeDevice';
+import { createCodedError, fakeDevice, getHostPath, startActivity } from './fakeDevice';
 
-/** IntentLauncherModule.kt of expo-intent-launcher. */
+/** IntentLauncherModule.kt of expo-intent-launcher, which awaits one activity at a time. */
 export const intentLauncherModule = {
   startActivity: async (action, parameters) => {
-    startActivity({ action, ...parameters });
+    if (fakeDevice.isIntentResultPending) {
+      throw createCodedError('E_ACTIVITY_ALREADY_STARTED', 'An activity is already started.');
+    }
+    const activityResult = startActivity({ action, ...parameters });
+    fakeDevice.isIntentResultPending = true;
+    await activityResult;
+    fakeDevice.isIntentResultPending = false;
     return { resultCode: 0 };
   },
 };

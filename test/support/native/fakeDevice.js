@@ -38,6 +38,7 @@ export const resetFakeDevice = (rootDirectory) => {
     // An intent action maps to what the user does in that activity. Other actions have no activity.
     activitiesByAction: {},
     startedIntents: [],
+    isIntentResultPending: false,
     documentPathsByUri: new Map(),
     providerQueryCount: 0,
     secureValues: new Map(),

@@ -5,9 +5,10 @@ import os from 'node:os';
 import path from 'node:path';
 import { NativeModules, Platform } from 'react-native';
 
+import appJson from '../../../app.json';
 import { documentPickerModule, intentLauncherModule, permissionsModule } from './activityModules';
 import { audioModule } from './audioModule';
-import { APPLICATION_ID, fakeDevice, resetFakeDevice } from './fakeDevice';
+import { fakeDevice, resetFakeDevice } from './fakeDevice';
 import { fileAccessModule } from './fileAccessModule';
 import { fileSystemModule, legacyFileSystemModule } from './fileSystemModules';
 import { asyncStorageModule, secureStoreModule } from './keyValueModules';
@@ -16,10 +17,11 @@ import { networkModule } from './networkModule';
 import { sqliteModule } from './sqliteModule';
 
 const EXPO_MODULES = {
-  ExpoApplication: { applicationId: APPLICATION_ID },
   ExpoAudio: audioModule,
   ExpoDocumentPicker: documentPickerModule,
   ExpoIntentLauncher: intentLauncherModule,
+  // Gradle embeds the app config as a JSON string.
+  ExponentConstants: { manifest: JSON.stringify(appJson.expo) },
   ExponentFileSystem: legacyFileSystemModule,
   ExpoNavigationBar: navigationBarModule,
   ExpoNetwork: networkModule,
