@@ -15,7 +15,7 @@ const getRetryTime = ({ headers }) =>
 
 /**
  * Returns `request(path, params, { key, signal })`, which resolves to the reply's body, or to null
- * for a 404, and rejects with a TmdbError. All of its calls share one rate limit.
+ * for TMDB's 404, and rejects with a TmdbError. All of its calls share one rate limit.
  */
 export const createTmdbTransport = (http, { requestsPerSecond = MAX_REQUESTS_PER_SECOND } = {}) => {
   // Without `strict`, two adjacent intervals allow twice the limit within one second.
@@ -45,12 +45,16 @@ export const createTmdbTransport = (http, { requestsPerSecond = MAX_REQUESTS_PER
     if (response.status === 401) {
       throw new TmdbError('rejected');
     }
-    // A captive portal or a proxy answers with a page, whatever the status.
+    // A captive portal or a proxy answers with a page or with its own JSON, whatever the status.
+    // Each of TMDB's error bodies has a `status_code`.
     const isJson = typeof response.data === 'object' && response.data !== null;
-    if (!isJson || ![200, 404].includes(response.status)) {
+    if (isJson && response.status === 404 && response.data.status_code) {
+      return null;
+    }
+    if (!isJson || response.status !== 200) {
       throw new TmdbError('unreachable');
     }
-    return response.status === 404 ? null : response.data;
+    return response.data;
   };
 
   return (path, params, options) =>

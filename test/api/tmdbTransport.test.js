@@ -2,6 +2,7 @@ import { inspect } from 'node:util';
 
 import { createTmdbTransport } from '../../api/tmdbTransport';
 import { TEST_TMDB_API_KEY } from '../../dev/tmdbKeys';
+import { ERRORS_BY_STATUS } from '../fakes/tmdbReplies';
 
 const OK_RESPONSE = { status: 200, data: {} };
 
@@ -49,6 +50,21 @@ test('sends nothing until Retry-After has passed', async () => {
 
 test.each([200, 404])('takes a web page with status %d for an outage', async (status) => {
   const { sendRequest } = setUpTransport(async () => ({ status, data: '<h1>Wi-Fi login</h1>' }));
+
+  expect(await sendRequest()).toMatchObject({ reason: 'unreachable' });
+});
+
+test("takes TMDB's own 404 for a missing resource", async () => {
+  const { sendRequest } = setUpTransport(async () => ({
+    status: 404,
+    data: ERRORS_BY_STATUS[404],
+  }));
+
+  expect(await sendRequest()).toBeNull();
+});
+
+test("takes a proxy's 404 in JSON for an outage", async () => {
+  const { sendRequest } = setUpTransport(async () => ({ status: 404, data: { error: 'Blocked' } }));
 
   expect(await sendRequest()).toMatchObject({ reason: 'unreachable' });
 });
