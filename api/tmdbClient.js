@@ -23,8 +23,20 @@ export const createTmdbClient = (request, { key, language, signal }) => {
     return body;
   };
 
+  const isEnglish = language.startsWith('en');
+
   // TMDB leaves untranslated text empty.
-  const lacksTranslation = (record) => !language.startsWith('en') && record.overview === '';
+  const lacksTranslation = (record) => !isEnglish && record.overview === '';
+
+  const fetchSearchResults = async (type, { title, year }, params) => {
+    const { resource, yearParameter } = ENDPOINTS[type];
+    const body = await getBody(`/search/${resource}`, 'results', {
+      query: title,
+      [yearParameter]: year ?? undefined,
+      ...params,
+    });
+    return listRows(body?.results).map((row) => toTitleRecord(type, row));
+  };
 
   const fetchTitle = async (type, id, params) => {
     const body = await getBody(`/${ENDPOINTS[type].resource}/${id}`, 'id', params);
@@ -37,17 +49,16 @@ export const createTmdbClient = (request, { key, language, signal }) => {
   };
 
   return {
+    isEnglish,
+
     /** Rejects unless TMDB accepts the key. */
     checkKey: () => getBody('/configuration', 'images'),
 
-    searchTitles: async (type, { title, year }) => {
-      const { resource, yearParameter } = ENDPOINTS[type];
-      const body = await getBody(`/search/${resource}`, 'results', {
-        query: title,
-        [yearParameter]: year ?? undefined,
-      });
-      return listRows(body?.results).map((row) => toTitleRecord(type, row));
-    },
+    /** `query` is `{ title, year }`, with an optional `year`. */
+    searchTitles: (type, query) => fetchSearchResults(type, query),
+
+    searchTitlesInEnglish: (type, query) =>
+      fetchSearchResults(type, query, { language: FALLBACK_LANGUAGE }),
 
     /** Returns TMDB's id for `imdbId`, or null. */
     findIdByImdbId: async (type, imdbId) => {

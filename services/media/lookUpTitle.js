@@ -12,10 +12,21 @@ const isPlausible = ({ type, year, country }, candidate) => {
   return type === 'show' || year !== null || candidate.voteCount >= MIN_VOTE_COUNT_WITHOUT_YEAR;
 };
 
-const searchForId = async (tmdb, title, searchYear) => {
-  const candidates = await tmdb.searchTitles(title.type, { title: title.title, year: searchYear });
+const selectId = (title, candidates) => {
   const plausibleCandidates = candidates.filter((candidate) => isPlausible(title, candidate));
   return selectBestMatch(title, plausibleCandidates)?.id;
+};
+
+const searchForId = async (tmdb, title, searchYear) => {
+  const query = { title: title.title, year: searchYear };
+  const candidates = await tmdb.searchTitles(title.type, query);
+  const id = selectId(title, candidates);
+  if (id || candidates.length === 0 || tmdb.isEnglish) {
+    return id;
+  }
+  // TMDB searches every translation, but a result has only its translated and its original title.
+  // Files often carry the English one.
+  return selectId(title, await tmdb.searchTitlesInEnglish(title.type, query));
 };
 
 const findId = async (tmdb, title) =>

@@ -231,6 +231,22 @@ describe('in another language', () => {
     expect(await app.getFirstTitle()).toMatchObject(translations.de);
   });
 
+  test('a file with the English title of a foreign film is matched', async () => {
+    const translations = { de: { title: 'Der Fluss', overview: 'Ein Fluss.' } };
+    const film = { id: 1, type: 'movie', date: '2001-01-01', translations };
+    app.fakes.tmdb.addTitles([{ ...film, title: 'The River', originalTitle: '川' }]);
+    await switchToGerman();
+
+    expect(await matchFiles(['The River (2001).mkv'])).toMatchObject(translations.de);
+  });
+
+  test('a search without results is not repeated in English', async () => {
+    await switchToGerman();
+    await matchFiles(['Unknown.mkv']);
+
+    expect(app.takeApiPaths()).toEqual(['/search/movie']);
+  });
+
   test('untranslated text falls back to English', async () => {
     await switchToGerman();
     const show = await matchFiles(EPISODES);
