@@ -1,3 +1,5 @@
+import { removeFileExtension } from '../../utils/filePaths';
+import { composeAccents } from '../../utils/titleKeys';
 import { findLanguage } from './languages';
 
 const SUBTITLE_DIRECTORY_PATTERN = /^(?:sub(?:title)?s?\/(?:([^/]+)\/)?)?$/i;
@@ -6,10 +8,16 @@ const FORCED_WORDS = ['forced', 'foreign'];
 const SDH_WORDS = ['sdh', 'cc'];
 const FLAG_WORDS = [...FORCED_WORDS, ...SDH_WORDS, 'default'];
 
-const getStem = (name) => name.slice(0, name.lastIndexOf('.')).toLowerCase();
+const getComparableName = (name) => composeAccents(name).toLowerCase();
 
-const startsWithStem = (name, stem) =>
-  name.toLowerCase().startsWith(stem) && SEPARATOR_PATTERN.test(name.charAt(stem.length));
+const getStem = (name) => getComparableName(removeFileExtension(name));
+
+const startsWithStem = (name, stem) => {
+  const comparableName = getComparableName(name);
+  return (
+    comparableName.startsWith(stem) && SEPARATOR_PATTERN.test(comparableName.charAt(stem.length))
+  );
+};
 
 /** Returns the stem of the video that `file` belongs to, or undefined. */
 const findOwnerStem = (file, videoStems) => {
@@ -17,7 +25,7 @@ const findOwnerStem = (file, videoStems) => {
   if (!match) {
     return undefined;
   }
-  const directoryName = match[1]?.toLowerCase();
+  const directoryName = match[1] && getComparableName(match[1]);
   return videoStems.length === 1
     ? videoStems[0]
     : videoStems.find((stem) => stem === directoryName || startsWithStem(file.name, stem));

@@ -20,6 +20,7 @@ test.each([
   ['It.2017.hi.srt', { language: 'hi', isSdh: false }],
   ['Subs/3_Russian.srt', { language: 'ru' }],
   ['Subtitles/Español.forced.srt', { language: 'es', isForced: true }],
+  ['It.2017.Franc\u0327ais.srt', { language: 'fr' }],
   ['It.1080p.WEB.srt', { language: null }],
 ])('%s is described as %j', (path, description) => {
   expect(findTracks('It.2017.mkv', [path])).toMatchObject([description]);
@@ -40,4 +41,10 @@ test('among several videos, a video gets only the subtitles that carry its name'
   const tracks = findTracks('Ep 1.mkv', [...ownPaths, ...otherPaths]);
 
   expect(tracks.map(({ location }) => location)).toEqual(ownPaths);
+});
+
+test('a subtitle name with decomposed accents belongs to the video with composed ones', () => {
+  const path = 'Ame\u0301lie.en.srt';
+
+  expect(findTracks('Am\u00e9lie.mkv', ['Other.mkv', path])).toMatchObject([{ location: path }]);
 });
