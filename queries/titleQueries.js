@@ -12,11 +12,12 @@ import { usePagedRow } from './usePagedRow';
 
 // `libraryQuery` is { category, sort, genre, isUnwatchedOnly }.
 
-export const useTitleCount = (libraryQuery) =>
+/** The key leaves out `sort`, so that another order neither counts again nor loses the count. */
+export const useTitleCount = ({ category, genre = null, isUnwatchedOnly = false }) =>
   useDatabaseQuery({
-    key: ['titleCount', libraryQuery],
+    key: ['titleCount', category, genre, isUnwatchedOnly],
     tables: MEDIA_TABLES,
-    load: (database) => countTitles(database, libraryQuery),
+    load: (database) => countTitles(database, { category, genre, isUnwatchedOnly }),
   });
 
 export const useTitleAtIndex = (libraryQuery, index) =>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpApp } from '../support/setUpApp';
 import {
@@ -13,6 +13,7 @@ import {
 
 const startApp = setUpApp();
 const FILMS = ['The Long Thaw (1996).mkv', 'A Map of Rain (2002).mkv', 'Copper Line (2004).mkv'];
+const FILMS_BY_YEAR = ['Copper Line · 2004', 'A Map of Rain · 2002', 'The Long Thaw · 1996'];
 const EPISODES = ['S01E01', 'S01E02', 'S02E01'].map(
   (code) => `Night Ferry/Night.Ferry.${code}.mkv`,
 );
@@ -52,11 +53,20 @@ test('sorting by year puts the newest first', async () => {
   await openLibrary(FILMS);
   await press('Title');
   await press('Year');
-  await expectLabels(YEAR_PATTERN, [
-    'Copper Line · 2004',
-    'A Map of Rain · 2002',
-    'The Long Thaw · 1996',
-  ]);
+  await expectLabels(YEAR_PATTERN, FILMS_BY_YEAR);
+});
+
+test('focus returns to the sort chip after the order changes', async () => {
+  const device = await openLibrary(FILMS);
+  await expectFocus(device, 'Copper Line · 2004');
+  const sortChip = await findControl('Title');
+  act(() => sortChip.props.onFocus({}));
+
+  await press('Title');
+  await press('Year');
+
+  await expectLabels(YEAR_PATTERN, FILMS_BY_YEAR);
+  await expectFocus(device, 'Year');
 });
 
 test('a library of only shows opens on Shows', async () => {

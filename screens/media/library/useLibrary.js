@@ -19,8 +19,8 @@ export const useLibrary = () => {
   const [sort, setSort] = useSetting('librarySort');
   const [choices, setChoices] = useState({ category: null, ...NO_FILTERS });
 
-  const filmCount = useTitleCount({ category: 'films', sort, ...NO_FILTERS }).data;
-  const showCount = useTitleCount({ category: 'shows', sort, ...NO_FILTERS }).data;
+  const filmCount = useTitleCount({ category: 'films' }).data;
+  const showCount = useTitleCount({ category: 'shows' }).data;
   const hasTitles = filmCount > 0 || showCount > 0;
   // A library of only shows opens on them.
   const category = choices.category ?? (filmCount === 0 && showCount > 0 ? 'shows' : 'films');
