@@ -1,25 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import QueryView from '../../../components/status/QueryView';
 import { useDriveMonitor } from '../../../hooks/useDriveMonitor';
 import { useTitleWithItems } from '../../../queries/titleQueries';
+import { useMissingTitleStatus } from '../useMissingTitleStatus';
 import TitleDetail from './TitleDetail';
 
-const TitleDetailScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+const TitleDetailScreen = ({ route }) => {
+  const missingStatus = useMissingTitleStatus();
   const titleQuery = useTitleWithItems(route.params.titleId);
   useDriveMonitor();
 
   return (
-    <QueryView
-      query={titleQuery}
-      emptyStatus={{
-        illustration: 'drive',
-        title: t('media.missingTitle'),
-        message: t('media.missingMessage'),
-        actions: [{ label: t('common.back'), onPress: () => navigation.goBack() }],
-      }}
-    >
+    <QueryView query={titleQuery} emptyStatus={missingStatus}>
       {({ title, items }) => <TitleDetail key={title.id} title={title} items={items} />}
     </QueryView>
   );

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import FullScreen from '../../../components/layout/FullScreen';
@@ -9,10 +8,11 @@ import { DarkThemeProvider, useTheme } from '../../../context/ThemeContext';
 import { usePlayable } from '../../../queries/playerQueries';
 import { BRAND_COLORS } from '../../../styles/colors';
 import { MINIMUM_TOUCH_SIZE } from '../../../styles/metrics';
+import { useMissingTitleStatus } from '../useMissingTitleStatus';
 import RetryablePlayback from './RetryablePlayback';
 
-const PlayerScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+const PlayerScreen = ({ route }) => {
+  const missingStatus = useMissingTitleStatus();
   const { isTv } = useTheme();
   const isScreenActive = useIsScreenActive();
   const { itemId, isStartingOver } = route.params;
@@ -22,15 +22,7 @@ const PlayerScreen = ({ navigation, route }) => {
     <DarkThemeProvider>
       <View style={styles.screen}>
         {isScreenActive && <FullScreen isLandscape={!isTv} />}
-        <QueryView
-          query={playableQuery}
-          emptyStatus={{
-            illustration: 'drive',
-            title: t('media.missingTitle'),
-            message: t('media.missingMessage'),
-            actions: [{ label: t('common.back'), onPress: () => navigation.goBack() }],
-          }}
-        >
+        <QueryView query={playableQuery} emptyStatus={missingStatus}>
           {(playable) => (
             <RetryablePlayback
               key={playable.item.id}
