@@ -1,6 +1,5 @@
 export { METADATA_TABLES } from './shownMetadata';
 
-// Episodes without a season are numbered from the show's start, which is TMDB's first season.
 const IS_UNFETCHED_EPISODE = `media_items.is_present AND episode IS NOT NULL
   AND media_items.metadata_fetched_at IS NULL`;
 
@@ -42,6 +41,7 @@ export const getMatchState = async (database, titleId) => {
   return row && { ...row, isManual: Boolean(row.isManual), needsLookup: Boolean(row.needsLookup) };
 };
 
+/** An episode without a season is numbered from the show's start, which is TMDB's first season. */
 export const listUnfetchedEpisodes = (database, titleId) =>
   database.getAll(
     `SELECT id AS itemId, coalesce(season, 1) AS season, episode FROM media_items
@@ -58,7 +58,7 @@ export const requeueUnmatchedTitles = (database, sourceId) =>
   database.writeStatement(
     [],
     `UPDATE titles SET needs_lookup = 1
-       WHERE is_present AND match_id IS NULL AND match_status = 'unmatched' AND NOT needs_lookup
+     WHERE is_present AND match_id IS NULL AND match_status = 'unmatched' AND NOT needs_lookup
        AND EXISTS (
          SELECT 1 FROM media_items CROSS JOIN media_files ON item_id = media_items.id
          CROSS JOIN source_files ON source_files.id = file_id

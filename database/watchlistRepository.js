@@ -15,18 +15,19 @@ export const listWatchlist = (database, { limit = NO_LIMIT } = {}) =>
 
 /** A new entry goes to the end. An existing entry keeps its index. */
 export const setInWatchlist = (database, titleId, isInWatchlist) =>
-  database.write(['watchlist_entries'], async (transaction) => {
-    if (isInWatchlist) {
-      await transaction.run(
+  isInWatchlist
+    ? database.writeStatement(
+        ['watchlist_entries'],
         `INSERT INTO watchlist_entries (title_id, sort_order, added_at)
          VALUES (?, coalesce((SELECT max(sort_order) FROM watchlist_entries) + 1, 0), ?)
          ON CONFLICT DO NOTHING`,
         [titleId, Date.now()],
+      )
+    : database.writeStatement(
+        ['watchlist_entries'],
+        'DELETE FROM watchlist_entries WHERE title_id = ?',
+        [titleId],
       );
-    } else {
-      await transaction.run('DELETE FROM watchlist_entries WHERE title_id = ?', [titleId]);
-    }
-  });
 
 /** `toIndex` counts the entries that `listWatchlist` returns, and is clamped to that list. */
 export const moveWatchlistEntry = (database, titleId, toIndex) =>

@@ -12,7 +12,7 @@ const loadPlayable = async (database, itemId) => {
   const directory = item.relativePath.slice(0, nameIndex);
   const name = item.relativePath.slice(nameIndex);
   const [nextEpisode, files] = await Promise.all([
-    getNextEpisode(database, itemId),
+    item.kind === 'episode' ? getNextEpisode(database, itemId) : null,
     listSubtitleCandidates(database, { sourceId: item.sourceId, directory, name }),
   ]);
   return {

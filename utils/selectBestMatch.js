@@ -1,4 +1,4 @@
-import { getComparableTitle } from './titleKeys';
+import { getComparableTitle, LEADING_ARTICLE_PATTERN } from './titleKeys';
 
 // A film's festival, home and foreign releases can fall in adjacent years.
 const MAX_YEAR_DIFFERENCE = 1;
@@ -15,7 +15,6 @@ const SYNONYMS = new Map([
   ['volume', 'vol'],
   ['versus', 'vs'],
 ]);
-const LEADING_ARTICLE_PATTERN = /^(the|an|a) /;
 const TRAILING_ARTICLE_PATTERN = /^(.+), (the|an|a)$/i;
 const NUMBERED_PART_PATTERN = / part (?=\d)/g;
 // Full-width and CJK punctuation, which getComparableTitle keeps.
