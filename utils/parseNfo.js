@@ -1,4 +1,3 @@
-import { Buffer } from 'buffer';
 import { decodeHTMLStrict } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
 
@@ -23,15 +22,6 @@ const parser = new XMLParser({
   // Otherwise the parser builds a path string for every element.
   jPath: false,
 });
-
-// Invalid UTF-8 decodes to U+FFFD, and UTF-16 to NULs.
-const NOT_UTF8_PATTERN = /[\ufffd\0]/;
-
-/** Detecting an encoding takes several times as long as parsing, and nearly every NFO is UTF-8. */
-const decodeNfo = (bytes) => {
-  const text = Buffer.from(bytes).toString('utf8');
-  return NOT_UTF8_PATTERN.test(text) ? decodeText(bytes) : text;
-};
 
 const toList = (nodes) => [nodes ?? []].flat();
 
@@ -74,7 +64,7 @@ const parseElement = (xml, rootName) => {
  * other text, such as a release group's notes, has no `type` and gives at most a link's id.
  */
 export const parseNfo = (bytes) => {
-  const text = decodeNfo(bytes);
+  const text = decodeText(bytes);
   const rootMatch = ROOT_PATTERN.exec(text);
   if (!rootMatch) {
     return omitEmptyValues(parseLinkIds(text));
