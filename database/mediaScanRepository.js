@@ -1,9 +1,8 @@
 import { clearProviderMetadata } from './providerMetadataRepository';
+import { serializeRows } from './serializeRows';
 
 /** The tables that a video scan writes, beside `source_files`. */
 export const MEDIA_SCAN_TABLES = ['titles', 'media_items', 'playback_states', 'watchlist_entries'];
-
-const serializeRows = (records, toRow) => JSON.stringify(records.map(toRow));
 
 /** Returns the present files of `itemIds` in one source. */
 export const listItemFiles = (database, sourceId, itemIds) =>
@@ -17,16 +16,21 @@ export const listItemFiles = (database, sourceId, itemIds) =>
 const rejectLinkedVideos = async (transaction, videos) => {
   const rows = await transaction.getAll(
     'SELECT file_id AS id FROM media_files WHERE file_id IN (SELECT value FROM json_each(?))',
-    [serializeRows(videos, (video) => video.id)],
+    [JSON.stringify(videos.map((video) => video.id))],
   );
   const linkedIds = new Set(rows.map((row) => row.id));
   return videos.filter((video) => !linkedIds.has(video.id));
 };
 
 /** The episodes of a show all describe the same title. */
-const listFirstVideoPerTitle = (videos) => {
-  const titleIds = new Set();
-  return videos.filter(({ media }) => !titleIds.has(media.titleId) && titleIds.add(media.titleId));
+const listFirstPerTitle = (items) => {
+  const itemsByTitleId = new Map();
+  for (const item of items) {
+    if (!itemsByTitleId.has(item.titleId)) {
+      itemsByTitleId.set(item.titleId, item);
+    }
+  }
+  return [...itemsByTitleId.values()];
 };
 
 /**
@@ -35,6 +39,7 @@ const listFirstVideoPerTitle = (videos) => {
  */
 export const saveVideos = async (transaction, videos) => {
   const newVideos = await rejectLinkedVideos(transaction, videos);
+  const items = newVideos.map((video) => video.media);
   const addedAt = Date.now();
   await transaction.run(
     `INSERT INTO titles
@@ -45,14 +50,14 @@ export const saveVideos = async (transaction, videos) => {
      FROM json_each(?) WHERE true ON CONFLICT DO NOTHING`,
     [
       addedAt,
-      serializeRows(listFirstVideoPerTitle(newVideos), ({ media }) => [
-        media.titleId,
-        media.type,
-        media.title,
-        media.sortTitle,
-        media.year,
-        media.part,
-        media.country,
+      serializeRows(listFirstPerTitle(items), [
+        'titleId',
+        'type',
+        'title',
+        'sortTitle',
+        'year',
+        'part',
+        'country',
       ]),
     ],
   );
@@ -64,14 +69,14 @@ export const saveVideos = async (transaction, videos) => {
      FROM json_each(?) WHERE true ON CONFLICT DO UPDATE SET is_present = 1`,
     [
       addedAt,
-      serializeRows(newVideos, ({ media }) => [
-        media.itemId,
-        media.titleId,
-        media.season,
-        media.episode,
-        media.lastEpisode,
-        media.part,
-        media.episodeTitle,
+      serializeRows(items, [
+        'itemId',
+        'titleId',
+        'season',
+        'episode',
+        'lastEpisode',
+        'part',
+        'episodeTitle',
       ]),
     ],
   );
@@ -79,7 +84,11 @@ export const saveVideos = async (transaction, videos) => {
     `INSERT INTO media_files (file_id, item_id, height_px, stem)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?) WHERE true
      ON CONFLICT DO NOTHING`,
-    [serializeRows(newVideos, ({ id, media }) => [id, media.itemId, media.heightPx, media.stem])],
+    [
+      JSON.stringify(
+        newVideos.map(({ id, media }) => [id, media.itemId, media.heightPx, media.stem]),
+      ),
+    ],
   );
 };
 

@@ -1,12 +1,10 @@
+import { serializeRows } from './serializeRows';
 import { TRACK_SOURCE_JOIN } from './trackRepository';
 
 export const MUSIC_SCAN_TABLES = ['tracks', 'albums'];
 
 const PENDING_TRACKS = `FROM tracks INDEXED BY tracks_with_pending_tags ${TRACK_SOURCE_JOIN}
   WHERE are_tags_pending AND file_id > ? AND tracks.is_present AND is_reachable`;
-
-const serializeRows = (rows, fields) =>
-  JSON.stringify(rows.map((row) => fields.map((field) => row[field])));
 
 /**
  * Lists `tracks` under the `albums` that their paths suggest, until their tags are read. A changed

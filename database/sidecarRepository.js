@@ -1,3 +1,4 @@
+import { serializeRows } from './serializeRows';
 import {
   LISTED_VALUES,
   METADATA_TABLES,
@@ -65,8 +66,7 @@ export const listVideoSidecars = async (database, titleIds) => {
   return rows.map(toSidecar);
 };
 
-const serializeDirectories = (directories) =>
-  JSON.stringify(directories.map(({ sourceId, directory }) => [sourceId, directory]));
+const serializeDirectories = (directories) => serializeRows(directories, ['sourceId', 'directory']);
 
 /**
  * Returns the sidecars that describe one of `directories`, with its `directoryIndex`. Within a

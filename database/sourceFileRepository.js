@@ -1,3 +1,5 @@
+import { serializeRows } from './serializeRows';
+
 /** The tables that reads of source files depend on. */
 export const SOURCE_FILE_TABLES = ['source_files'];
 
@@ -38,16 +40,7 @@ export const getFirstPresentFile = (database, sourceId) =>
   );
 
 const serializeFiles = (files) =>
-  JSON.stringify(
-    files.map((file) => [
-      file.directory,
-      file.name,
-      file.location,
-      file.role,
-      file.sizeBytes,
-      file.modifiedMs,
-    ]),
-  );
+  serializeRows(files, ['directory', 'name', 'location', 'role', 'sizeBytes', 'modifiedMs']);
 
 /** Returns a map from the index of each of `files` that is recorded exactly as it is, to its id. */
 export const findUnchangedFileIds = async (database, sourceId, files) => {
