@@ -43,13 +43,13 @@ const isDifferentVideo = (first, second) =>
   (first.sizeBytes === null || first.sizeBytes !== second.sizeBytes);
 
 /** Keeps "Holiday/clip 2019.mp4" apart from "Wedding/clip 2019.mp4", unless they are one size. */
-const separateSameNamedFilms = async (files, { database, source }) => {
-  const isFilm = (file) => file.media?.type === 'film';
+const separateSameNamedFilms = async (transaction, files, source) => {
+  const isFilm = (file) => file.media.type === 'film';
   const filmIds = files.filter(isFilm).map((file) => file.media.itemId);
   if (filmIds.length === 0) {
     return files;
   }
-  const knownFiles = await listItemFiles(database, source.id, filmIds);
+  const knownFiles = await listItemFiles(transaction, source.id, filmIds);
   const firstFiles = new Map(knownFiles.map((file) => [`${file.itemId}/${file.name}`, file]));
 
   return files.map((file) => {
@@ -72,12 +72,11 @@ const separateSameNamedFilms = async (files, { database, source }) => {
 export const createVideoScanHandler = ({ onScanCompleted } = {}) => ({
   tables: MEDIA_SCAN_TABLES,
   getFileRole,
-  prepareBatch: async (files, context) => {
-    const readableFiles = await readSidecars(files, context.storage);
-    return separateSameNamedFilms(identifyFiles(readableFiles, context.source), context);
-  },
+  prepareBatch: async (files, { storage, source }) =>
+    identifyFiles(await readSidecars(files, storage), source),
   writeBatch: async (transaction, files, { source }) => {
-    await saveVideos(transaction, files.filter(isVideo));
+    const videos = await separateSameNamedFilms(transaction, files.filter(isVideo), source);
+    await saveVideos(transaction, videos);
     await saveSidecars(
       transaction,
       source.id,

@@ -17,34 +17,43 @@ const getFileRole = ({ name }) => {
   return IMAGE_PATTERN.test(name) ? 'companion' : null;
 };
 
-const writeBatch = async (transaction, files, { source }) => {
-  const albumsByDirectory = new Map();
-  const getAlbum = ({ directory }) => {
-    if (!albumsByDirectory.has(directory)) {
-      albumsByDirectory.set(directory, describePathAlbum(source, directory));
-    }
-    return albumsByDirectory.get(directory);
-  };
+const describeListedTrack = (album, fileName) => ({
+  ...describePathTrack(album, fileName),
+  albumId: album.id,
+  listedArtist: album.artist,
+  listedArtistKey: album.artistKey,
+  sortName: getSortTitle(fileName),
+});
 
-  const trackFiles = files.filter((file) => file.role === 'primary');
-  const tracks = trackFiles.map((file) => {
-    const album = getAlbum(file);
+/** Gives each file the `album` of its directory, and each audio file its `track`. */
+const prepareBatch = async (files, { source }) => {
+  const directories = [...new Set(files.map((file) => file.directory))];
+  const albumsByDirectory = new Map(
+    directories.map((directory) => [directory, describePathAlbum(source, directory)]),
+  );
+  return files.map((file) => {
+    const album = albumsByDirectory.get(file.directory);
     return {
-      ...describePathTrack(album, file.name),
-      fileId: file.id,
-      albumId: album.id,
-      listedArtist: album.artist,
-      listedArtistKey: album.artistKey,
-      sortName: getSortTitle(file.name),
+      ...file,
+      album,
+      track: file.role === 'primary' && describeListedTrack(album, file.name),
     };
   });
-  await savePathTracks(transaction, [...new Set(trackFiles.map(getAlbum))], tracks);
+};
 
-  const imageFiles = files.filter((file) => file.role === 'companion');
+const writeBatch = async (transaction, files) => {
+  const trackFiles = files.filter((file) => file.track);
+  await savePathTracks(
+    transaction,
+    [...new Set(trackFiles.map((file) => file.album))],
+    trackFiles.map(({ id, track }) => ({ ...track, fileId: id })),
+  );
+
+  const imageFiles = files.filter((file) => !file.track);
   if (imageFiles.length > 0) {
     await markCoversPending(
       transaction,
-      imageFiles.map((file) => getAlbum(file).id),
+      imageFiles.map((file) => file.album.id),
     );
   }
 };
@@ -53,6 +62,7 @@ const writeBatch = async (transaction, files, { source }) => {
 export const createMusicScanHandler = ({ onScanCompleted } = {}) => ({
   tables: MUSIC_SCAN_TABLES,
   getFileRole,
+  prepareBatch,
   writeBatch,
   onScanCompleted,
 });

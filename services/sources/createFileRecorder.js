@@ -7,8 +7,10 @@ import { composeAccents } from '../../utils/titleKeys';
 
 // The JavaScript for one batch must fit in a frame. The thread is free during each native call.
 const BATCH_ENTRY_COUNT = 48;
-// On a slow drive a part-filled batch is written after this time, so that titles keep appearing.
-const MAX_BATCH_AGE_MS = 1000;
+// Each commit waits for the disk, so a transaction holds several batches.
+const TRANSACTION_FILE_COUNT = 192;
+// On a slow drive fewer files are written after this time, so that titles keep appearing.
+const MAXIMUM_WRITE_INTERVAL_MS = 1000;
 
 /**
  * Collects the listings of one scan, and writes their new and changed files in batches.
@@ -18,27 +20,40 @@ export const createFileRecorder = ({ handler, context, onProgress }) => {
   const { database, source, signal } = context;
   const seenFileIds = [];
   let primaryFileCount = 0;
-  let batch = { files: [], entryCount: 0, startedAt: Date.now() };
+  let batch = { files: [], entryCount: 0 };
+  let preparedFiles = [];
+  let lastWriteAt = Date.now();
 
-  const writeFiles = async (files) => {
-    const preparedFiles = handler.prepareBatch ? await handler.prepareBatch(files, context) : files;
-    await database.write([...SOURCE_FILE_TABLES, ...handler.tables], async (transaction) => {
-      const savedFiles = await saveFiles(transaction, source.id, preparedFiles);
-      await handler.writeBatch(transaction, savedFiles, context);
-      seenFileIds.push(...savedFiles.map((file) => file.id));
-    });
-  };
-
-  const flushBatch = async () => {
+  const prepareBatch = async () => {
     const { files } = batch;
+    batch = { files: [], entryCount: 0 };
     const unchangedIds = await findUnchangedFileIds(database, source.id, files);
     seenFileIds.push(...unchangedIds.values());
-    if (unchangedIds.size < files.length) {
-      await writeFiles(files.filter((_file, index) => !unchangedIds.has(index)));
+    const changedFiles = files.filter((_file, index) => !unchangedIds.has(index));
+    if (changedFiles.length > 0) {
+      preparedFiles.push(...(await handler.prepareBatch(changedFiles, context)));
     }
     primaryFileCount += files.filter((file) => file.role === 'primary').length;
+  };
+
+  const writePreparedFiles = async () => {
+    if (preparedFiles.length > 0) {
+      await database.write([...SOURCE_FILE_TABLES, ...handler.tables], async (transaction) => {
+        const savedFiles = await saveFiles(transaction, source.id, preparedFiles);
+        await handler.writeBatch(transaction, savedFiles, context);
+        seenFileIds.push(...savedFiles.map((file) => file.id));
+      });
+    }
+    preparedFiles = [];
+    lastWriteAt = Date.now();
     onProgress(primaryFileCount);
-    batch = { files: [], entryCount: 0, startedAt: Date.now() };
+  };
+
+  const isWriteOverdue = () => Date.now() - lastWriteAt >= MAXIMUM_WRITE_INTERVAL_MS;
+
+  const flushFiles = async () => {
+    await prepareBatch();
+    await writePreparedFiles();
   };
 
   const addEntry = (entry, { directory, entries }) => {
@@ -68,13 +83,17 @@ export const createFileRecorder = ({ handler, context, onProgress }) => {
         addEntry(entry, listing);
       }
       if (batch.entryCount >= BATCH_ENTRY_COUNT) {
-        await flushBatch();
+        await prepareBatch();
+        const isUnchanged = preparedFiles.length === 0;
+        if (isUnchanged || preparedFiles.length >= TRANSACTION_FILE_COUNT || isWriteOverdue()) {
+          await writePreparedFiles();
+        }
       }
     }
-    if (batch.files.length > 0 && Date.now() - batch.startedAt >= MAX_BATCH_AGE_MS) {
-      await flushBatch();
+    if (isWriteOverdue()) {
+      await flushFiles();
     }
   };
 
-  return { seenFileIds, recordListing, flushBatch };
+  return { seenFileIds, recordListing, flushFiles };
 };

@@ -79,7 +79,7 @@ const scanFiles = async ({ handler, context, rootEntries, onProgress }) => {
   if (signal.aborted) {
     return 'cancelled';
   }
-  await recorder.flushBatch();
+  await recorder.flushFiles();
 
   // A drive that was pulled during the scan must not look like one whose files were deleted.
   const { failure } = await listSourceRoot(context, source);
