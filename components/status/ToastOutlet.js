@@ -44,7 +44,7 @@ const ToastOutlet = () => {
   const position = isTv ? { bottom: padding.bottom } : { top: padding.top };
   return (
     <View style={[styles.container, padding.horizontal, position]}>
-      <View style={styles.toast}>
+      <View testID="toast" style={styles.toast}>
         {toast.isError && <Icon name="alert-circle" size={20} color={BRAND_COLORS.amber} />}
         <ThemedText variant="cardTitle" color={BRAND_COLORS.cream} style={styles.text}>
           {toast.text}

@@ -24,21 +24,31 @@ const createTextScaleCss = (page, textScale) =>
       .join('\n');
   }, textScale);
 
-const applyVariant = async (page, { viewport, colorScheme = 'light', language = 'en' }) => {
+/** Tints the areas of the system bars, so that content under them stands out. */
+const INSET_CSS = `html::after { content: ''; position: fixed; inset: 0; z-index: 99999;
+  border: solid rgba(255, 0, 255, 0.25); border-width: env(safe-area-inset-top)
+  env(safe-area-inset-right) env(safe-area-inset-bottom) env(safe-area-inset-left) }`;
+
+const applyVariant = async (
+  { page, cdpSession },
+  { viewport, insets = {}, colorScheme = 'light', language = 'en' },
+) => {
   await page.setViewportSize(viewport);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.emulateMedia({ colorScheme });
   await page.evaluate((code) => window.snug.showLanguage(code), language);
 };
 
-const captureVariant = async (page, variant, filePath) => {
-  await applyVariant(page, variant);
+const captureVariant = async (page, { textScale }, filePath) => {
   await page.waitForTimeout(ANIMATION_TIME_MS);
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
-  const style = variant.textScale && (await createTextScaleCss(page, variant.textScale));
-  await page.screenshot({ path: filePath, style });
+  const textScaleCss = textScale ? await createTextScaleCss(page, textScale) : '';
+  await page.screenshot({ path: filePath, style: INSET_CSS + textScaleCss });
 };
+
+const waitForEarlierToast = (page) => page.getByTestId('toast').waitFor({ state: 'detached' });
 
 for (const [layoutName, { viewport, variants }] of Object.entries(LAYOUTS)) {
   for (const scene of SCENES) {
@@ -47,12 +57,18 @@ for (const [layoutName, { viewport, variants }] of Object.entries(LAYOUTS)) {
     );
     if (sceneVariants.length > 0) {
       test(`${layoutName} ${scene.name}`, async ({ openScene }) => {
-        const page = await openScene(scene, viewport);
+        const page = await openScene(
+          { ...scene, steps: [waitForEarlierToast, scene.steps] },
+          viewport,
+        );
+        const cdpSession = await page.context().newCDPSession(page);
         for (const [variantName, variant] of sceneVariants) {
           const filePath = path.join(OUTPUT_DIRECTORY, variantName, `${scene.name}.png`);
-          await captureVariant(page, { viewport, ...variant }, filePath);
+          await applyVariant({ page, cdpSession }, { viewport, ...variant });
+          await captureVariant(page, variant, filePath);
         }
-        await applyVariant(page, { viewport });
+        await applyVariant({ page, cdpSession }, { viewport });
+        await cdpSession.detach();
       });
     }
   }

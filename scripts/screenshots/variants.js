@@ -2,6 +2,9 @@ import { PHONE_OPTIONS, TV_OPTIONS } from '../../test/e2e/support/previewTest';
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
+// A status bar, a three-button navigation bar and, in landscape, a camera cutout.
+const PORTRAIT_INSETS = { top: 32, bottom: 48 };
+const LANDSCAPE_INSETS = { top: 24, left: 32, right: 48 };
 
 /** The screens with the least room to spare, which the `isTightOnly` variants capture. */
 export const TIGHT_SCENE_NAMES = [
@@ -42,6 +45,8 @@ export const LAYOUTS = {
     variants: {
       'phone-light': {},
       'phone-dark': { colorScheme: 'dark' },
+      'phone-insets': { insets: PORTRAIT_INSETS },
+      'phone-landscape-insets': { viewport: LANDSCAPE_VIEWPORT, insets: LANDSCAPE_INSETS },
       'phone-small': { viewport: SMALL_VIEWPORT, isTightOnly: true },
       'phone-large-text': { viewport: SMALL_VIEWPORT, textScale: 1.3, isTightOnly: true },
       'phone-landscape': { viewport: LANDSCAPE_VIEWPORT, isTightOnly: true },

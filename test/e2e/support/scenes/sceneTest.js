@@ -57,15 +57,14 @@ export const test = baseTest.extend({
     const recordException = (error) => exceptions.push(error.message);
     let closeScene;
 
-    await provide(async ({ installation, toggleKey, steps }, viewport) => {
+    await provide(async ({ installation, toggleStep, steps }, viewport) => {
       const page = await getInstallation(installation);
-      const toggleCondition = () => toggleKey && page.keyboard.press(toggleKey);
       closeScene = async () => {
         page.off('pageerror', recordException);
-        await (installation === 'isolated' ? page.close() : toggleCondition());
+        await (installation === 'isolated' ? page.close() : toggleStep?.(page));
       };
       page.on('pageerror', recordException);
-      await toggleCondition();
+      await toggleStep?.(page);
       await page.setViewportSize(viewport);
       await runSteps(page, [resetToHome(), ...steps]);
       return page;

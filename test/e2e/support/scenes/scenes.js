@@ -4,6 +4,7 @@ import { MEDIA_SCENES } from './mediaScenes';
 import { MUSIC_SCENES } from './musicScenes';
 import { RECIPE_SCENES } from './recipeScenes';
 import { SETTINGS_SCENES } from './settingsScenes';
+import { SHELL_SCENES } from './shellScenes';
 
 /** Every screen in each of its states, for the screenshots and the crawl. */
 export const SCENES = [
@@ -13,4 +14,5 @@ export const SCENES = [
   ...RECIPE_SCENES,
   ...MUSIC_SCENES,
   ...SETTINGS_SCENES,
+  ...SHELL_SCENES,
 ];

@@ -37,11 +37,11 @@ export const press = (...names) =>
     return isTv(page) ? control.click() : control.tap();
   });
 
-/** Presses a detail screen's Play, which on a phone follows the mini player's. */
+/** Presses a detail screen's Play, and never the mini player's, which can render before it. */
 export const pressPlay = () => (page) =>
   page
     .getByRole('button', { name: /^Play( S1 E1)?$/ })
-    .last()
+    .and(page.locator(':not([aria-label^="Now Playing"] ~ *)'))
     .click();
 
 /** Pauses without the Pause button, which can hide before a busy machine has pressed it. */
@@ -55,6 +55,10 @@ export const fillField = (label, text) => (page) =>
   page.getByRole('textbox', { name: label }).fill(text);
 
 export const pressKey = (key) => (page) => page.keyboard.press(key);
+
+/** Waits for the stand-in server, where two overlapping toggles would count as one. */
+export const toggleDrive = () => (page) =>
+  Promise.all([page.waitForResponse('**/calls/drive/toggle'), page.keyboard.press('Alt+KeyU')]);
 
 export const waitForControl = (name) => (page) => getControl(page, name).waitFor();
 
