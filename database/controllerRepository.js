@@ -1,5 +1,4 @@
-export const CONTROLLER_BINDINGS_TABLE = 'controller_bindings';
-export const BUTTON_MAPPINGS_TABLE = 'button_mappings';
+export const CONTROLLER_TABLES = ['controller_bindings', 'button_mappings'];
 
 /** Returns `{ port, deviceId, deviceName }` for each port that the user has assigned. */
 export const listControllerBindings = (database) =>
@@ -10,7 +9,7 @@ export const listControllerBindings = (database) =>
 
 /** Stores the game page's `ports`. A gamepad that is absent keeps its port while that is free. */
 export const saveControllerBindings = (database, ports) =>
-  database.write([CONTROLLER_BINDINGS_TABLE], async (transaction) => {
+  database.write(CONTROLLER_TABLES, async (transaction) => {
     const bindings = ports.filter(({ deviceId }) => deviceId !== null);
     // Identical gamepads share an id, so every deletion precedes the insertions.
     for (const { port, deviceId } of bindings) {
@@ -33,10 +32,15 @@ export const getButtonMappings = async (database) => {
   return Object.fromEntries(rows.map((row) => [row.device_id, JSON.parse(row.mapping)]));
 };
 
+export const getControllerSettings = async (database) => ({
+  bindings: await listControllerBindings(database),
+  mappings: await getButtonMappings(database),
+});
+
 /** An empty `mapping` restores the standard layout. */
 export const saveButtonMapping = (database, deviceId, mapping) =>
   database.writeStatement(
-    [BUTTON_MAPPINGS_TABLE],
+    CONTROLLER_TABLES,
     'INSERT OR REPLACE INTO button_mappings (device_id, mapping) VALUES (?, ?)',
     [deviceId, JSON.stringify(mapping)],
   );

@@ -10,7 +10,7 @@ const PRESENT_COPIES = `
 const HAS_COPY = `EXISTS (SELECT 1 FROM ${PRESENT_COPIES} WHERE copy.game_id = games.id)`;
 export const IS_GAME_PRESENT = `(games.original_game_id IS NOT NULL OR ${HAS_COPY})`;
 
-const BEST_COPY_ID = `(
+export const BEST_COPY_ID = `(
   SELECT copy.file_id FROM ${PRESENT_COPIES}
   CROSS JOIN sources AS source ON source.id = file.source_id
   WHERE copy.game_id = games.id

@@ -1,27 +1,18 @@
 import {
-  BUTTON_MAPPINGS_TABLE,
-  CONTROLLER_BINDINGS_TABLE,
-  getButtonMappings,
-  listControllerBindings,
+  CONTROLLER_TABLES,
+  getControllerSettings,
   saveButtonMapping,
   saveControllerBindings,
 } from '../database/controllerRepository';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export const useControllerBindings = () =>
+/** The data is `{ bindings, mappings }`. */
+export const useControllerSettings = () =>
   useDatabaseQuery({
-    key: ['controllerBindings'],
-    tables: [CONTROLLER_BINDINGS_TABLE],
-    load: listControllerBindings,
-    gcTime: 0,
-  });
-
-export const useButtonMappings = () =>
-  useDatabaseQuery({
-    key: ['buttonMappings'],
-    tables: [BUTTON_MAPPINGS_TABLE],
-    load: getButtonMappings,
+    key: ['controllerSettings'],
+    tables: CONTROLLER_TABLES,
+    load: getControllerSettings,
     gcTime: 0,
   });
 

@@ -1,4 +1,5 @@
-import { listGameFiles, listGames } from '../../database/gameRepository';
+import { getGameLaunch } from '../../database/gameLaunchRepository';
+import { listGames } from '../../database/gameRepository';
 import { createGameScanHandler } from '../../services/games/library/createGameScanHandler';
 import { setUpLibrary } from './setUpLibrary';
 
@@ -12,8 +13,8 @@ export const setUpGameLibrary = () => {
     await library.scanFiles(files, 'games');
     return library.listGames();
   };
-  library.listFileNames = async (game) =>
-    (await listGameFiles(library.database, game.id)).map(({ name }) => name);
+  library.listFiles = async (game) => (await getGameLaunch(library.database, game.id)).files;
+  library.listFileNames = async (game) => (await library.listFiles(game)).map(({ name }) => name);
 
   return library;
 };

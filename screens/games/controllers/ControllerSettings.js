@@ -22,16 +22,16 @@ import { useControllers } from './useControllers';
 const ALL_DIRECTIONS = ['up', 'down', 'left', 'right'];
 
 /** Only a WebView can tell gamepads apart, so this holds a game page with no game. */
-const ControllerSettings = ({ portHints, onRetry }) => {
+const ControllerSettings = ({ settings, onRetry }) => {
   const { t } = useTranslation();
   const { isTv, toDp } = useTheme();
   const { showToast, showError } = useToast();
   const styles = useStyles();
   const page = useGamePage();
-  const controllers = useControllers(page);
+  const controllers = useControllers(page, settings);
 
   const watchGamepads = useEffectEvent(() => {
-    page.client.watchGamepads({ portHints }).then(
+    page.client.watchGamepads({ portHints: settings.bindings }).then(
       // Touch needs no focus, so on a phone the page can have it and notice gamepads at once.
       () => !isTv && page.requestFocus(),
       (error) => error.code !== 'pageClosed' && showError(error),
@@ -59,7 +59,6 @@ const ControllerSettings = ({ portHints, onRetry }) => {
     <>
       <HiddenGamePage page={page} />
       <FocusGroup trappedDirections={ALL_DIRECTIONS} style={styles.screen}>
-        {' '}
         <Screen title={t('controllers.title')}>
           <PageScrollView contentStyle={styles.content}>
             <FocusGroup style={styles.rows}>

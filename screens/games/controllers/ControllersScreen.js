@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
 import QueryView from '../../../components/status/QueryView';
-import { useControllerBindings } from '../../../queries/controllerQueries';
+import { useControllerSettings } from '../../../queries/controllerQueries';
 import ControllerSettings from './ControllerSettings';
 
 const ControllersScreen = () => {
   const [attemptCount, setAttemptCount] = useState(0);
 
   return (
-    <QueryView query={useControllerBindings()}>
-      {(bindings) => (
+    <QueryView query={useControllerSettings()}>
+      {(settings) => (
         <ControllerSettings
           key={attemptCount}
-          portHints={bindings}
+          settings={settings}
           onRetry={() => setAttemptCount(attemptCount + 1)}
         />
       )}

@@ -2,8 +2,6 @@ import { useEffect, useState } from 'react';
 
 import { useToast } from '../../../hooks/useToast';
 import {
-  useButtonMappings,
-  useControllerBindings,
   useSaveButtonMapping,
   useSaveControllerBindings,
 } from '../../../queries/controllerQueries';
@@ -22,13 +20,12 @@ const describePort = (port, pagePorts, bindings) => {
 };
 
 /**
- * The ports and button mappings of `page` (see useGamePage), and the actions on them. `capture` is
- * the latest `{ port, control }` that waited for a press, with no `control` for a reassignment.
+ * Takes a page (see useGamePage) and the stored controller settings, and returns the ports, the
+ * button mappings and the actions on them. `capture` is the latest `{ port, control }` that waited
+ * for a press, with no `control` for a reassignment.
  */
-export const useControllers = ({ client, requestFocus }) => {
+export const useControllers = ({ client, requestFocus }, { bindings, mappings }) => {
   const { showError } = useToast();
-  const { data: bindings = [] } = useControllerBindings();
-  const { data: mappings = {} } = useButtonMappings();
   const saveBindings = useSaveControllerBindings();
   const saveMapping = useSaveButtonMapping();
   const [pagePorts, setPagePorts] = useState([]);

@@ -24,15 +24,15 @@ const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
   const { GameView } = useAdapters();
   const { isTv, isLandscape } = useTheme();
   const page = useGamePage();
-  const controllers = useControllers(page);
   const session = useGameSession({ page, gameId, slot });
-  const { status, error, isPaused, game } = useStore(session.store);
+  const { status, error, isPaused, game, controllerSettings } = useStore(session.store);
+  const controllers = useControllers(page, controllerSettings);
   const hasFinishedTimer = useHasFinishedTimer();
   const { requestFocus } = page;
   const isRunning = status === 'running';
   const isPlaying = isRunning && !isPaused;
 
-  useBackKey(session.pause, isPlaying);
+  useBackKey(session.pauseByBackKey, isPlaying);
 
   useEffect(() => {
     if (isPlaying && hasFinishedTimer) session.pause();

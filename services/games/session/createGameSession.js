@@ -2,14 +2,14 @@ import i18next from 'i18next';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
-import { BUTTON_MAPPINGS_TABLE } from '../../../database/controllerRepository';
+import { CONTROLLER_TABLES, getControllerSettings } from '../../../database/controllerRepository';
 import { recordGamePlayed } from '../../../database/gameRepository';
-import { GAME_SETTINGS_TABLE } from '../../../database/gameSettingsRepository';
+import { GAME_SETTINGS_TABLE, getGameSettings } from '../../../database/gameSettingsRepository';
 import { getErrorText } from '../../../utils/getErrorText';
 import { createGamePageError } from '../page/pageErrors';
 import { AUTOMATIC_SLOT } from '../saves/saveRules';
 import { createSessionSaves } from './createSessionSaves';
-import { getStoredOptions, prepareLaunch } from './prepareLaunch';
+import { prepareLaunch } from './prepareLaunch';
 
 // Long enough for a game that reads its pad only every few frames.
 const BUTTON_PRESS_MS = 150;
@@ -17,16 +17,18 @@ const REWIND_MS = 1500;
 // A hung page must not trap the user. The largest state takes a few seconds on a slow box.
 export const QUIT_TIMEOUT_MS = 30_000;
 
-const OPTION_TABLES = [GAME_SETTINGS_TABLE, BUTTON_MAPPINGS_TABLE];
+const SETTINGS_TABLES = [GAME_SETTINGS_TABLE, ...CONTROLLER_TABLES];
 
 const INITIAL_STATE = {
   // 'starting', 'copying', 'running' or 'failed'.
   status: 'starting',
   error: null,
   isPaused: false,
+  isPausedByBackKey: false,
   // `{ text, isWarning }`. It shows in the pause menu, whose window covers a toast.
   notice: null,
   isFastForwarding: false,
+  controllerSettings: { bindings: [], mappings: {} },
 };
 
 /**
@@ -73,7 +75,7 @@ export const createGameSession = ({ client, adapters, database, toastStore, game
   };
 
   const resume = () => {
-    store.setState({ isPaused: false, notice: null });
+    store.setState({ isPaused: false, isPausedByBackKey: false, notice: null });
     return enqueue(client.resume);
   };
 
@@ -100,30 +102,36 @@ export const createGameSession = ({ client, adapters, database, toastStore, game
     error: ({ error }) => enqueue(saves.flushBatterySave).then(() => fail(error)),
   };
 
+  const reloadSettings = async () => {
+    const { scaling } = await getGameSettings(database, gameId);
+    const controllerSettings = await getControllerSettings(database);
+    store.setState({ controllerSettings });
+    await client.setOptions({ scaling, buttonMappings: controllerSettings.mappings });
+  };
+
   const handleDatabaseChange = (tables) => {
-    if (tables.some((table) => OPTION_TABLES.includes(table))) {
-      enqueue(async () => client.setOptions(await getStoredOptions(database, gameId)));
-    }
+    if (tables.some((table) => SETTINGS_TABLES.includes(table))) enqueue(reloadSettings);
   };
 
   const launch = async (slot, displayOptions) => {
     const onCopy = () => store.setState({ status: 'copying' });
-    const { game, stateCore, parameters } = await prepareLaunch({
+    const { game, stateCore, controllerSettings, state, parameters } = await prepareLaunch({
       database,
       adapters,
       gameId,
+      slot,
       onCopy,
     });
     const { isStateRejected, ...traits } = await client.start({
       ...parameters,
-      stateUri: slot === null ? null : await saves.prepareToLoadState(slot),
+      stateUri: slot === null ? null : await saves.prepareToLoadState(slot, state),
       options: { ...parameters.options, ...displayOptions },
     });
     // Playing on would replace the automatic state, which another core may still load.
     if (isStateRejected) {
       throw createGamePageError({ code: 'stateRejected', message: `Slot ${slot} was rejected` });
     }
-    store.setState({ status: 'running', game, stateCore, ...traits });
+    store.setState({ status: 'running', game, stateCore, controllerSettings, ...traits });
     enqueue(() => recordGamePlayed(database, gameId));
   };
 
@@ -131,6 +139,11 @@ export const createGameSession = ({ client, adapters, database, toastStore, game
     store,
     pause,
     resume,
+
+    pauseByBackKey: () => {
+      store.setState({ isPausedByBackKey: true });
+      return pause();
+    },
 
     /** `slot` is the state to load, or null. */
     start: (slot, displayOptions) => {

@@ -38,9 +38,8 @@ export const createSessionSaves = ({ client, database, appFiles, gameId }) => {
     await writeSaveState(saveStorage, { gameId, slot, core, bytes, thumbnail });
   };
 
-  /** Returns the URI of a slot's state, after copying the in-game save that it would roll back. */
-  const prepareToLoadState = async (slot) => {
-    const state = await getSaveState(database, gameId, slot);
+  /** Returns the URI of `slot`'s `state`, after copying the in-game save that it would roll back. */
+  const prepareToLoadState = async (slot, state) => {
     if (!state) throw createGamePageError({ code: 'stateRejected', message: `Empty slot ${slot}` });
     if (state.isOlderThanBatterySave) await copyBatterySave(saveStorage, gameId);
     return appFiles.getUri(state.filePath);
@@ -57,7 +56,8 @@ export const createSessionSaves = ({ client, database, appFiles, gameId }) => {
     },
     loadState: async (slot) => {
       await flushBatterySave();
-      return client.loadState({ uri: await prepareToLoadState(slot) });
+      const state = await getSaveState(database, gameId, slot);
+      return client.loadState({ uri: await prepareToLoadState(slot, state) });
     },
   };
 };

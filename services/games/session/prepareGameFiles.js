@@ -60,7 +60,7 @@ const writePlaylist = async (appFiles, discs) => {
 };
 
 /**
- * Returns the page's `files` for the result of `listGameFiles`. The WebView cannot read a
+ * Returns the page's `files` for those of `getGameLaunch`. The WebView cannot read a
  * content:// URI, so such a game is copied, and `onCopy` is called first.
  */
 export const prepareGameFiles = async ({ storage, appFiles }, gameFiles, onCopy) => {

@@ -1,21 +1,12 @@
 import i18next from 'i18next';
 
-import { getButtonMappings, listControllerBindings } from '../../../database/controllerRepository';
-import { getBios, getCore } from '../../../database/coreRepository';
-import { getGame, listGameFiles } from '../../../database/gameRepository';
-import { getGameSettings } from '../../../database/gameSettingsRepository';
+import { getControllerSettings } from '../../../database/controllerRepository';
+import { getGameLaunch } from '../../../database/gameLaunchRepository';
 import { UserFacingError } from '../../../utils/UserFacingError';
 import { getControlLabels } from '../page/controls';
 import { createGamePageError } from '../page/pageErrors';
-import { findBatterySave } from '../saves/batterySaves';
 import { getOriginalGame, getStateCore } from '../saves/saveRules';
 import { prepareGameFiles } from './prepareGameFiles';
-
-/** Returns the page options that the database holds. */
-export const getStoredOptions = async (database, gameId) => ({
-  scaling: (await getGameSettings(database, gameId)).scaling,
-  buttonMappings: await getButtonMappings(database),
-});
 
 const describeOriginalGame = (game) => ({
   kind: 'original',
@@ -23,13 +14,11 @@ const describeOriginalGame = (game) => ({
   strings: i18next.t(getOriginalGame(game).stringsKey, { returnObjects: true }),
 });
 
-const describeCoreGame = async ({ database, adapters, game, core, onCopy }) => {
+const describeCoreGame = async (adapters, { game, core, files, bios, settings }, onCopy) => {
   if (!core) {
     throw createGamePageError({ code: 'coreUnreadable', message: `${game.system} has no core` });
   }
   const { appFiles } = adapters;
-  const bios = game.system === 'ps1' ? await getBios(database) : null;
-  const { hasFourPlayerAdapter, hasAnalogController } = await getGameSettings(database, game.id);
   return {
     kind: 'core',
     core: {
@@ -37,37 +26,43 @@ const describeCoreGame = async ({ database, adapters, game, core, onCopy }) => {
       scriptUri: appFiles.getUri(core.scriptPath),
       wasmUri: appFiles.getUri(core.wasmPath),
     },
-    files: await prepareGameFiles(adapters, await listGameFiles(database, game.id), onCopy),
+    files: await prepareGameFiles(adapters, files, onCopy),
     bios: bios && { name: bios.name, uri: appFiles.getUri(bios.path) },
-    hasFourPlayerAdapter,
-    hasAnalogController,
+    hasFourPlayerAdapter: settings.hasFourPlayerAdapter,
+    hasAnalogController: settings.hasAnalogController,
   };
 };
 
-/** Returns `{ game, stateCore, parameters }`, the last being for the page's `start` command. */
-export const prepareLaunch = async ({ database, adapters, gameId, onCopy }) => {
-  const { appFiles } = adapters;
-  const game = await getGame(database, gameId);
-  if (!game) {
+const findFileUri = async (appFiles, path) =>
+  path && (await appFiles.exists(path)) ? appFiles.getUri(path) : null;
+
+/**
+ * Returns `{ game, stateCore, controllerSettings, state, parameters }`. `state` is the one in
+ * `slot`, or null, and `parameters` are for the page's `start` command.
+ */
+export const prepareLaunch = async ({ database, adapters, gameId, slot, onCopy }) => {
+  const launch = await getGameLaunch(database, gameId, slot);
+  if (!launch) {
     throw new UserFacingError(`Game ${gameId} has no file`, {
       messageKey: 'gameDetail.missingMessage',
     });
   }
-  const core = game.isOriginal ? null : await getCore(database, game.system);
-  const pageGame = game.isOriginal
-    ? describeOriginalGame(game)
-    : await describeCoreGame({ database, adapters, game, core, onCopy });
-  const batterySave = await findBatterySave({ database, appFiles }, gameId);
+  const { game, core, settings, batterySavePath, state } = launch;
+  const controllerSettings = await getControllerSettings(database);
 
   return {
     game: game.isOriginal ? { ...game, title: i18next.t(getOriginalGame(game).titleKey) } : game,
     stateCore: getStateCore(game, core),
+    controllerSettings,
+    state,
     parameters: {
-      game: pageGame,
+      game: game.isOriginal
+        ? describeOriginalGame(game)
+        : await describeCoreGame(adapters, launch, onCopy),
       labels: getControlLabels(i18next.t),
-      batterySaveUri: batterySave && appFiles.getUri(batterySave.filePath),
-      portHints: await listControllerBindings(database),
-      options: await getStoredOptions(database, gameId),
+      batterySaveUri: await findFileUri(adapters.appFiles, batterySavePath),
+      portHints: controllerSettings.bindings,
+      options: { scaling: settings.scaling, buttonMappings: controllerSettings.mappings },
     },
   };
 };
