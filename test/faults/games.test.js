@@ -75,9 +75,9 @@ test('Back while a game starts returns to its page, and the game can start again
   expect(await play(device)).toMatchObject({ isPaused: false });
 });
 
-test('Back while a slot is written resumes the game, and the save completes', async () => {
+test('Back while a slot is written leaves the game once the save is complete', async () => {
   const device = await openGame();
-  const game = await play(device);
+  await play(device);
   await pressBack();
   await press('Save to slot');
   const release = holdCalls(device.adapters.appFiles, 'writeBytes');
@@ -86,6 +86,6 @@ test('Back while a slot is written resumes the game, and the save completes', as
   await pressBack();
   await release();
 
-  await screen.findByText('Saved to slot 1');
-  await waitFor(() => expect(game.isPaused).toBe(false));
+  await findControl('Continue');
+  expect(await findControl(/^Slot 1 · (?!Empty)/)).toBeOnTheScreen();
 });

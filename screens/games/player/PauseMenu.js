@@ -14,7 +14,7 @@ import SlotSheet from './SlotSheet';
 
 const PauseMenu = ({ session, controllers, onExit }) => {
   const { t } = useTranslation();
-  const { game, stateCore } = useStore(session.store);
+  const { game, stateCore, isPausedByBackKey } = useStore(session.store);
   const [openSheet, setOpenSheet] = useState(null);
   const [isQuitting, setIsQuitting] = useState(false);
   const [quitError, setQuitError] = useState(null);
@@ -26,12 +26,22 @@ const PauseMenu = ({ session, controllers, onExit }) => {
     setIsQuitting(false);
   };
 
+  const resume = () => !isQuitting && session.resume();
+
+  // Back quits, so that repeating it leads to Home. But Android also reports a gamepad's cancel
+  // button as Back, so with a gamepad it resumes, unless Back itself opened the menu.
+  const handleBack = () => {
+    const hasGamepad = controllers.ports.some(({ status }) => status === 'connected');
+    if (hasGamepad && !isPausedByBackKey) resume();
+    else if (!isQuitting) quit();
+  };
+
   // A sheet is a window of its own, which would take the press that the page is waiting for.
   if (controllers.isCapturing) return null;
 
   return (
     <>
-      <Sheet title={game.title} onClose={() => !isQuitting && session.resume()}>
+      <Sheet title={game.title} onClose={resume} onBack={handleBack}>
         {openSheet !== 'controllers' && <SessionNotice session={session} />}
         <PauseMenuRows
           session={session}

@@ -47,6 +47,26 @@ test('Select+Start opens the menu', async () => {
   expect(await findControl('Resume')).toBeOnTheScreen();
 });
 
+test('the cancel button closes a menu that a gamepad opened', async () => {
+  const { game, gamepads } = await playWithGamepads('Red');
+  await gamepads[0].pressButtons(BUTTONS.select, BUTTONS.start);
+  await findControl('Resume');
+
+  // Android reports the cancel button as Back.
+  await pressBack();
+
+  await waitFor(() => expect(game.isPaused).toBe(false));
+});
+
+test('Back leaves from a menu that Back opened, though a gamepad is connected', async () => {
+  await playWithGamepads('Red');
+  await pressBack();
+
+  await pressBack();
+
+  expect(await findControl('Continue')).toBeOnTheScreen();
+});
+
 test('a disconnection pauses the game and names the gamepad', async () => {
   const { game, gamepads } = await playWithGamepads('Red', 'Green');
 

@@ -51,6 +51,16 @@ test('Continue returns to the moment of quitting', async () => {
   expect(await play(device, 'Continue')).toMatchObject({ counter: 42, batterySave: 'castle' });
 });
 
+test('Back in the menu leaves the game and saves it as Quit does', async () => {
+  const device = await openGame();
+  Object.assign(await play(device), { counter: 42, batterySave: 'castle' });
+  await pressBack();
+
+  await pressBack();
+
+  expect(await play(device, 'Continue')).toMatchObject({ counter: 42, batterySave: 'castle' });
+});
+
 test('Play starts from the beginning with the in-game save that was written on quit', async () => {
   const device = await openGame();
   Object.assign(await play(device), { counter: 42, batterySave: 'castle' });
