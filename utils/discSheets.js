@@ -3,9 +3,15 @@
 const CUE_FILE_PATTERN = /^FILE\s+(?:"([^"]*)"|(\S+))/i;
 // A PS1 disc starts with a mode 2 track. Music CDs and other consoles' discs have none.
 const MODE_2_TRACK_PATTERN = /^TRACK\s+\d+\s+MODE2/i;
+// Text that was copied from a terminal has colour codes, and from a web page non-breaking spaces.
+const COLOR_CODE_PATTERN = /\x1b\[[\d;]*m/g;
+
+/** Sheets are read with plain spaces, so the file names that they are compared with need them too. */
+export const replaceNonBreakingSpaces = (text) => text.replace(/\u00a0/g, ' ');
 
 const splitLines = (text) =>
-  text
+  replaceNonBreakingSpaces(text)
+    .replace(COLOR_CODE_PATTERN, '')
     .split(/[\r\n]+/)
     .map((line) => line.trim())
     .filter(Boolean);

@@ -1,7 +1,8 @@
+import { replaceNonBreakingSpaces } from '../../../utils/discSheets';
 import { getFileName, resolvePath } from '../../../utils/filePaths';
 import { composeAccents } from '../../../utils/titleKeys';
 
-const getPathKey = (path) => composeAccents(path).toLowerCase();
+const getPathKey = (path) => replaceNonBreakingSpaces(composeAccents(path)).toLowerCase();
 
 // A sheet in a legacy code page can be too short for its encoding to be detected.
 const getAsciiKey = (pathKey) => pathKey.replace(/[^ -~]/g, '');
@@ -25,11 +26,14 @@ export const createPathIndex = () => {
     /** Ignores letter case and slash direction, and a directory that belongs to another computer. */
     findFile: (directory, reference) => {
       const path = resolvePath(directory, reference);
-      const keys = [path, directory + getFileName(path)].map(getPathKey);
-      return [
-        ...keys.map((key) => filesByKey.get(key)),
-        ...keys.map((key) => filesByAsciiKey.get(getAsciiKey(key))),
-      ].find(Boolean);
+      const key = getPathKey(path);
+      const siblingKey = getPathKey(directory + getFileName(path));
+      return (
+        filesByKey.get(key) ??
+        filesByKey.get(siblingKey) ??
+        filesByAsciiKey.get(getAsciiKey(key)) ??
+        filesByAsciiKey.get(getAsciiKey(siblingKey))
+      );
     },
   };
 };

@@ -6,15 +6,15 @@ import { getFileExtension } from '../../../utils/filePaths';
 import { OTHER_SYSTEM } from '../../../utils/gameSystems';
 import { hashText } from '../../../utils/hashText';
 import { CARTRIDGE_EXTENSIONS, CARTRIDGE_SYSTEMS, DISC_EXTENSIONS } from './gameFileTypes';
-import { parseGameList } from './parseGameList';
+import { readGameList } from './parseGameList';
 import { listZipEntries, readZipEntryStart } from './readZip';
 
 // Holds each header that is checked, and enough code to tell same-named cartridges apart.
 const SAMPLE_BYTES = 4096;
 // A cue sheet with 99 tracks is a few kilobytes.
 const MAX_SHEET_BYTES = 64 * 1024;
-// About 8,000 games with descriptions. The file is parsed in one piece.
-const MAX_GAME_LIST_BYTES = 8 * 1024 * 1024;
+// About 16,000 games with descriptions.
+const MAX_GAME_LIST_BYTES = 16 * 1024 * 1024;
 // The largest Genesis cartridges hold 10 MB.
 const MAX_GENESIS_BYTES = 16 * 1024 * 1024;
 // A PS2 DVD has the same system identifier as a PS1 CD.
@@ -115,11 +115,11 @@ const inspectZip = async (file) => {
   );
 };
 
-const readText = async ({ read, sizeBytes }, limitBytes) =>
-  sizeBytes > limitBytes ? '' : decodeText(await read(0, sizeBytes));
+const readSheet = async ({ read, sizeBytes }) =>
+  sizeBytes > MAX_SHEET_BYTES ? '' : decodeText(await read(0, sizeBytes));
 
 const inspectCueSheet = async (file) => {
-  const { references, hasMode2Track } = parseCueSheet(await readText(file, MAX_SHEET_BYTES));
+  const { references, hasMode2Track } = parseCueSheet(await readSheet(file));
   const isPs1 =
     file.directorySystem === 'ps1' || (hasMode2Track && file.directorySystem !== OTHER_SYSTEM);
   return isPs1 && references.length > 0 ? { type: 'cue', details: { references } } : null;
@@ -133,13 +133,13 @@ const INSPECTORS = {
   iso: inspectDiscImage,
   m3u: async (file) => ({
     type: 'playlist',
-    details: { references: parsePlaylist(await readText(file, MAX_SHEET_BYTES)) },
+    details: { references: parsePlaylist(await readSheet(file)) },
   }),
   pbp: inspectPbp,
   sbi: () => null,
-  xml: async (file) => ({
+  xml: async ({ read, sizeBytes }) => ({
     type: 'gameList',
-    details: { games: parseGameList(await readText(file, MAX_GAME_LIST_BYTES)) },
+    details: { games: sizeBytes > MAX_GAME_LIST_BYTES ? [] : await readGameList(read, sizeBytes) },
   }),
   zip: inspectZip,
 };

@@ -15,10 +15,11 @@ import { listDirectoryNames } from './identifyGame';
 
 // The JavaScript thread is free during the database call between two batches.
 const BATCH_FILE_COUNT = 40;
+const BATCH_LIST_ENTRY_COUNT = 250;
 
-const splitIntoBatches = (elements) =>
-  Array.from({ length: Math.ceil(elements.length / BATCH_FILE_COUNT) }, (_, index) =>
-    elements.slice(index * BATCH_FILE_COUNT, (index + 1) * BATCH_FILE_COUNT),
+const splitIntoBatches = (elements, size) =>
+  Array.from({ length: Math.ceil(elements.length / size) }, (_, index) =>
+    elements.slice(index * size, (index + 1) * size),
   );
 
 /** Calls `visitFiles(files)` with each batch of a source's present files, until a cancel. */
@@ -57,7 +58,7 @@ const saveDiscGames = async (context, { source, pathIndex }) => {
     return;
   }
   const launchFileIds = [];
-  for (const sets of splitIntoBatches(grouper.listSets())) {
+  for (const sets of splitIntoBatches(grouper.listSets(), BATCH_FILE_COUNT)) {
     const copies = sets.map(createDiscCopy);
     launchFileIds.push(...copies.map((copy) => copy.fileId));
     await context.database.write(['games'], (transaction) => saveGameCopies(transaction, copies));
@@ -66,18 +67,23 @@ const saveDiscGames = async (context, { source, pathIndex }) => {
 };
 
 /** Returns a map from a ROM's file id to that of the image that a gamelist.xml gives it. */
-const findListedImageIds = ({ pathIndex, gameLists }) =>
-  new Map(
-    gameLists.flatMap(({ directory, details }) =>
-      details.games.map((paths) => {
+const findListedImageIds = async ({ pathIndex, gameLists }) => {
+  const imageIdsByRomId = new Map();
+  for (const { directory, details } of gameLists) {
+    for (const entries of splitIntoBatches(details.games, BATCH_LIST_ENTRY_COUNT)) {
+      for (const paths of entries) {
         const [rom, ...images] = paths.map((path) => pathIndex.findFile(directory, path));
-        return [rom?.id, images.find(Boolean)?.id];
-      }),
-    ),
-  );
+        imageIdsByRomId.set(rom?.id, images.find(Boolean)?.id);
+      }
+      // These batches make no database call.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  }
+  return imageIdsByRomId;
+};
 
-const matchBoxArt = (context, sourceIndex, boxArtIndex) => {
-  const listedImageIds = findListedImageIds(sourceIndex);
+const matchBoxArt = async (context, sourceIndex, boxArtIndex) => {
+  const listedImageIds = await findListedImageIds(sourceIndex);
   return visitSourceFiles(context, sourceIndex.source, async (files) => {
     const changes = files
       .filter((file) => file.system !== null)

@@ -58,6 +58,13 @@ test.each(['utf-8', 'utf-16', 'windows-1252'])(
   },
 );
 
+test('the last game of a long gamelist.xml gets its image', async () => {
+  const otherGames = '<game><path>./Other.sfc</path><image>./c.png</image></game>'.repeat(600);
+  const text = buildGameList('<image>./b.png</image>').replace('<game>', `${otherGames}<game>`);
+
+  expect(await findBoxArt(['snes/b.png'], { 'snes/gamelist.xml': text })).toBe('snes/b.png');
+});
+
 test('a damaged gamelist.xml leaves the other layouts working', async () => {
   const images = ['snes/Cat & Dog (USA).png'];
   expect(await findBoxArt(images, { 'snes/gamelist.xml': '<gameList><game><pa' })).toBe(images[0]);
