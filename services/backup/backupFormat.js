@@ -25,7 +25,6 @@ const integer = z.int();
 const flag = z.boolean();
 const sha256 = z.string().check(z.regex(/^[0-9a-f]{64}$/));
 const titleType = z.enum(['film', 'show']);
-const createList = (shape) => z.array(z.object(shape));
 
 // A backup must not make Snug contact another host or open a local file.
 const streamUrl = z.string().check(z.refine(isWebUrl));
@@ -35,9 +34,11 @@ const SAVE_SHAPE = { gameId: text, savedAt: integer, sha256 };
 
 export const HEADER_SCHEMA = z.object({ version: integer, recordsSha256: z.optional(z.unknown()) });
 
-export const RECORDS_SCHEMA = z.object({
-  createdAt: integer.check(z.gte(0), z.lte(Date.UTC(9999, 0))),
-  titles: createList({
+export const CREATED_AT_SCHEMA = integer.check(z.gte(0), z.lte(Date.UTC(9999, 0)));
+
+/** The records entry holds `createdAt`, and an array of each of these kinds of record. */
+export const RECORD_SCHEMAS = {
+  titles: z.object({
     id: text,
     type: titleType,
     title: text,
@@ -47,7 +48,7 @@ export const RECORDS_SCHEMA = z.object({
     part: z.nullable(integer),
     addedAt: integer,
   }),
-  positions: createList({
+  positions: z.object({
     itemId: text,
     titleId: text,
     season: z.nullable(integer),
@@ -63,14 +64,14 @@ export const RECORDS_SCHEMA = z.object({
     isDismissed: flag,
     updatedAt: z.nullable(integer),
   }),
-  watchlist: createList({ titleId: text, addedAt: integer }),
-  matches: createList({
+  watchlist: z.object({ titleId: text, addedAt: integer }),
+  matches: z.object({
     titleId: text,
     matchId: z.nullable(z.string().check(z.regex(/^\d+$/))),
     matchType: z.nullable(titleType),
     status: z.enum(['matched', 'manual']),
   }),
-  groceries: createList({
+  groceries: z.object({
     id: text,
     name: text,
     quantityText: text,
@@ -79,8 +80,8 @@ export const RECORDS_SCHEMA = z.object({
     isChecked: flag,
     createdAt: integer,
   }),
-  fridge: z.array(text),
-  recipes: createList({
+  fridge: text,
+  recipes: z.object({
     mealId: text,
     name: text,
     category: text,
@@ -88,10 +89,10 @@ export const RECORDS_SCHEMA = z.object({
     thumbUrl: z.nullable(recipeImageUrl),
     baseServings: integer.check(z.positive()),
     servings: z.nullable(integer.check(z.positive())),
-    ingredients: createList({ name: text, measure: text }),
+    ingredients: z.array(z.object({ name: text, measure: text })),
     instructions: text,
   }),
-  stations: createList({
+  stations: z.object({
     uuid: text,
     name: text,
     streamUrl,
@@ -101,15 +102,15 @@ export const RECORDS_SCHEMA = z.object({
     bitrate: z.nullable(z.number()),
     country: z.nullable(text),
   }),
-  gameSettings: createList({
+  gameSettings: z.object({
     gameId: text,
     scaling: z.enum(['sharp', 'smooth']),
     hasFourPlayerAdapter: flag,
     hasAnalogController: flag,
   }),
-  batterySaves: createList(SAVE_SHAPE),
-  earlierSaves: createList(SAVE_SHAPE),
-  states: createList({
+  batterySaves: z.object(SAVE_SHAPE),
+  earlierSaves: z.object(SAVE_SHAPE),
+  states: z.object({
     ...SAVE_SHAPE,
     slot: integer.check(z.gte(0), z.lte(8)),
     thumbSha256: z.nullable(sha256),
@@ -117,4 +118,4 @@ export const RECORDS_SCHEMA = z.object({
     coreVersion: text,
     isOlderThanBatterySave: flag,
   }),
-});
+};

@@ -7,7 +7,7 @@ import { readBackup } from './readBackup';
 
 /** Says what `restoreBackup` would do now, and changes nothing. */
 export const previewRestore = async (context, location, { signal } = {}) => {
-  const { records } = await readBackup(context, location);
+  const { records } = await readBackup(context, location, signal);
   const changes = await planRestore(context, records);
   throwIfCancelled(signal);
   return {
@@ -63,7 +63,7 @@ const removeEarlierSaves = async (appFiles, earlierSaves) => {
  */
 export const restoreBackup = async (context, location, { signal, onProgress } = {}) => {
   const { appFiles, database } = context;
-  const { records, readFile } = await readBackup(context, location);
+  const { records, readFile } = await readBackup(context, location, signal);
   const changes = await planRestore(context, records);
 
   const extractFile = async (sha256, path) => {

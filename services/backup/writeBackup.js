@@ -10,10 +10,10 @@ import {
   HEADER_NAME,
   LIMITS,
   RECORDS_NAME,
-  RECORDS_SCHEMA,
 } from './backupFormat';
 import { addChecksums, computeBytesSha256 } from './checksums';
 import { listTitleIds } from './mergeMedia';
+import { validateRecords } from './validateRecords';
 
 // Each chunk's CRC and base64 hold the JavaScript thread.
 const CHUNK_BYTES = 128 * 1024;
@@ -59,9 +59,9 @@ const listFileEntries = async (appFiles, { batterySaves, earlierSaves, states })
   return entries;
 };
 
-const listEntries = async (appFiles, records) => {
-  // Parsing drops the device's paths, and proves that this release can read what it writes.
-  const recordsEntry = createJsonEntry(RECORDS_NAME, RECORDS_SCHEMA.parse(records));
+const listEntries = async (appFiles, records, signal) => {
+  // Validation drops the device's paths, and proves that this release can read what it writes.
+  const recordsEntry = createJsonEntry(RECORDS_NAME, await validateRecords(records, signal));
   const recordsSha256 = await computeBytesSha256(appFiles, recordsEntry.read());
   return [
     createJsonEntry(HEADER_NAME, { version: FORMAT_VERSION, recordsSha256 }),
@@ -124,7 +124,7 @@ const chooseFileName = async (storage, directoryLocation, createdAt) => {
 export const writeBackup = async (context, directoryLocation, { signal, onProgress } = {}) => {
   const { appFiles, storage } = context;
   const records = await collectRecords(context);
-  const entries = await listEntries(appFiles, records);
+  const entries = await listEntries(appFiles, records, signal);
   const expectedBytes = measureArchive(entries);
   let sizeBytes = 0;
 

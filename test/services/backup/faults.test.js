@@ -57,6 +57,7 @@ test.each([
   ['a changed record', 'damaged', () => replaceText('Butter', 'Batter')],
   ['a changed thumbnail', 'damaged', () => replaceText('picture of', 'pictures f')],
   ['a missing title', 'damaged', () => changeRecords((records) => records.titles.pop())],
+  ['a missing list', 'damaged', () => changeRecords((records) => delete records.fridge)],
   ['a newer format', 'tooNew', () => zipSync({ 'snug-backup.json': encodeJson({ version: 2 }) })],
   ['a file over 2 GB', 'tooLarge', () => 2_000_000_001],
   ['an entry over 64 MB', 'tooLarge', overstateEntrySize],
@@ -78,6 +79,22 @@ test.each([
     messageKey: `backup.errors.${reason}`,
   });
   expect([await snug.readUserData(), listAppFiles(snug)]).toEqual(before);
+});
+
+test('thousands of records with multi-byte characters read back unchanged', async () => {
+  const snug = await install();
+  const fridge = Array.from({ length: 2500 }, (_, index) => `${'🧀'.repeat(100)} ${index}`);
+  const bytes = changeRecords((records) => Object.assign(records, { fridge }));
+  const { records } = await readBackup(snug, await snug.receiveFile(bytes));
+  expect(records.fridge).toEqual(fridge);
+});
+
+test('reading a backup stops when it is cancelled', async () => {
+  const snug = await install();
+  const controller = new AbortController();
+  const reading = readBackup(snug, await snug.receiveFile(BACKUP), controller.signal);
+  controller.abort();
+  await expect(reading).rejects.toThrow('aborted');
 });
 
 test('a backup on a drive that was unplugged is refused as unreadable', async () => {
