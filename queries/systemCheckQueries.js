@@ -35,6 +35,7 @@ export const useAccessCheck = (kind) => {
   useAppStateChange((isForeground) => isForeground && query.refetch());
 
   return {
+    kind,
     query,
     requestAccess: () => mutate(storage.requestAccess),
     openSettings: () => mutate(storage.openAccessSettings),

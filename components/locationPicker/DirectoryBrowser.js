@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenAccessSettings, useStorageAccess } from '../../queries/storageQueries';
 import QueryView from '../status/QueryView';
 import DirectoryListing from './DirectoryListing';
+import { getAccessHelpKey } from './getAccessHelpKey';
 import VolumeList from './VolumeList';
 
 /** Snug's own browser: the permission request, then the volumes, then one directory at a time. */
@@ -33,7 +34,7 @@ const DirectoryBrowser = ({
   const accessStatus = {
     illustration: 'access',
     title: t('picker.accessNeeded'),
-    message: accessKind === 'games' ? t('picker.allFilesAccessHelp') : t('picker.mediaAccessHelp'),
+    message: t(getAccessHelpKey(accessKind)),
     actions: [
       { label: t('common.retry'), icon: 'refresh', onPress: () => accessQuery.refetch() },
       { label: t('picker.openSettings'), icon: 'settings-outline', onPress: openAccessSettings },

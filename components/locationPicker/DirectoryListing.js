@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDirectoryEntries } from '../../queries/storageQueries';
+import { formatSize } from '../../utils/formatSize';
 import VirtualGrid from '../lists/VirtualGrid';
 import QueryView from '../status/QueryView';
 import StatusView from '../status/StatusView';
@@ -35,13 +36,20 @@ const DirectoryListing = ({
     const entry = entries[index];
     return (
       <LocationRow
+        label={entry.name}
         title={entry.name}
+        detail={entry.isDirectory ? undefined : formatSize(entry.sizeBytes)}
         icon={entry.isDirectory ? 'folder' : 'document'}
         isDirectory={entry.isDirectory}
         onPress={() => (entry.isDirectory ? onOpen(entry) : onPick(entry))}
       />
     );
   };
+
+  const backAction = { label: t('common.back'), icon: 'arrow-back', onPress: onBack };
+  const emptyTexts = isFileAccepted
+    ? { title: t('picker.noAcceptedFiles'), message: t('picker.noAcceptedFilesMessage') }
+    : { title: t('picker.noDirectories'), message: t('picker.noDirectoriesMessage') };
 
   return (
     <QueryView query={entriesQuery}>
@@ -59,8 +67,8 @@ const DirectoryListing = ({
           ) : (
             <StatusView
               illustration="directory"
-              title={isFileAccepted ? t('picker.noAcceptedFiles') : t('picker.noDirectories')}
-              actions={isDirectoryAccepted ? [] : [{ label: t('common.back'), onPress: onBack }]}
+              {...emptyTexts}
+              actions={isDirectoryAccepted ? [] : [backAction]}
             />
           )}
         </>

@@ -14,6 +14,14 @@ import Banner from '../status/Banner';
 import StatusView from '../status/StatusView';
 import DirectoryBrowser from './DirectoryBrowser';
 
+const BREADCRUMB_NAME_COUNT = 2;
+
+/** The header cuts off the end of a long line, so the start of a deep path is left out. */
+const formatBreadcrumb = (ancestors) => {
+  const names = ancestors.slice(-BREADCRUMB_NAME_COUNT).map(({ name }) => name);
+  return (ancestors.length > names.length ? ['…', ...names] : names).join(' › ');
+};
+
 /**
  * Lets the user choose a directory or, with `isFileAccepted(name)`, a file; with both that and
  * `isDirectoryAccepted`, either. It calls `onClose` and then `onPick({ location, name, isDirectory })`.
@@ -54,13 +62,9 @@ const LocationPicker = ({
   return (
     <Overlay onClose={goBack}>
       <View role="dialog" aria-label={title} style={styles.page}>
-        <ScreenHeader
-          title={title}
-          subtitle={ancestors.map(({ name }) => name).join(' › ')}
-          onBack={goBack}
-        />
-        {systemPicker.error && (
-          <View style={padding.horizontal}>
+        <ScreenHeader title={title} subtitle={formatBreadcrumb(ancestors)} onBack={goBack} />
+        {systemPicker.error && ancestors.length === 0 && (
+          <View style={[padding.horizontal, styles.banner]}>
             <Banner icon="alert-circle" text={getErrorText(systemPicker.error)} />
           </View>
         )}
@@ -97,6 +101,7 @@ const LocationPicker = ({
 
 const useStyles = createStylesHook(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
+  banner: { paddingBottom: 12 },
 }));
 
 export default LocationPicker;

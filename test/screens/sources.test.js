@@ -34,7 +34,7 @@ const replaceStorage =
     Object.assign(device.adapters.storage, functions(device));
 
 /** Makes the listing of Films wait for the returned function. */
-const holdListing = ({ adapters: { storage } }) => {
+const blockListing = ({ adapters: { storage } }) => {
   const { listDirectory } = storage;
   let release;
   const released = new Promise((resolve) => {
@@ -78,6 +78,20 @@ test('a device without a system picker says so', async () => {
   expect(await screen.findByText(/file picker didn.t open/)).toBeOnTheScreen();
 });
 
+test('the message about the system picker leaves once a drive is open', async () => {
+  await startApp({
+    prepare: replaceStorage(() => ({ pickDirectory: () => Promise.reject(new Error('Failed')) })),
+  });
+  await press('Add a media folder');
+  await press('Use Android’s picker');
+  await screen.findByText(/^Something went wrong/);
+
+  await press(DRIVE);
+
+  await findControl('Use this folder');
+  expect(screen.queryByText(/^Something went wrong/)).toBeNull();
+});
+
 test('refused access shows "Access needed", and Retry asks again', async () => {
   const requestAccess = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
   await startApp({
@@ -104,6 +118,23 @@ test("access granted in Android's settings is noticed on return", async () => {
   expect(await findControl(DRIVE)).toBeOnTheScreen();
 });
 
+test("Retry on a source leads to Android's settings when access is still refused", async () => {
+  const hasAccess = jest.fn().mockResolvedValue(false);
+  const openAccessSettings = async () => hasAccess.mockResolvedValue(true);
+  await startApp({
+    files: [FILM],
+    sourceKind: 'video',
+    prepare: replaceStorage(() => ({ hasAccess, requestAccess: hasAccess, openAccessSettings })),
+  });
+  await openSources();
+
+  await press('Retry');
+  await press('Open settings');
+  await setAppState('active');
+
+  expect(await findControl('Rescan')).toBeOnTheScreen();
+});
+
 test('Back in the browser goes up one directory, to the entry that was opened', async () => {
   const device = await startApp({ files: ['Anime/a.mkv', FILM] });
   await press('Add a media folder');
@@ -118,7 +149,7 @@ test('Back in the browser goes up one directory, to the entry that was opened', 
 
 test('a running scan shows its count', async () => {
   const device = await startApp({ files: [FILM] });
-  const releaseListing = holdListing(device);
+  const releaseListing = blockListing(device);
 
   await addDrive();
 
@@ -128,7 +159,7 @@ test('a running scan shows its count', async () => {
 
 test('a cancelled scan stays on Sources', async () => {
   const device = await startApp({ files: [FILM] });
-  const releaseListing = holdListing(device);
+  const releaseListing = blockListing(device);
   await addDrive();
 
   await press('Cancel scan');

@@ -112,8 +112,8 @@ const useStyles = createStylesHook(({ colors, isLandscape }) => ({
     backgroundColor: colors.control,
   },
   texts: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', gap: 10 },
-  action: { flex: isLandscape ? undefined : 1 },
+  actions: { flexDirection: 'row', flexWrap: isLandscape ? 'nowrap' : 'wrap', gap: 10 },
+  action: { flexGrow: 1 },
 }));
 
 export default SourceCard;

@@ -14,6 +14,7 @@ import { useDriveMonitor } from '../../../hooks/useDriveMonitor';
 import { AREAS } from '../../../navigation/areas';
 import { useSourceActions, useSources } from '../../../queries/sourceQueries';
 import { createStylesHook } from '../../../styles/createStylesHook';
+import AccessDialog from './AccessDialog';
 import SourceCard from './SourceCard';
 import { useScanEndHandler } from './useScanEndHandler';
 
@@ -26,9 +27,11 @@ const SourcesScreen = ({ route }) => {
   const [kind, setKind] = useState(route.params?.kind ?? 'video');
   const [isAdding, setIsAdding] = useState(route.params?.isAdding ?? false);
   const [sourceToRemove, setSourceToRemove] = useState(null);
+  const [refusedKind, setRefusedKind] = useState(null);
   const sourcesQuery = useSources(kind);
-  const { addSource, rescanSource, removeSource, cancelScan } =
-    useSourceActions(useScanEndHandler());
+  const { addSource, rescanSource, removeSource, cancelScan } = useSourceActions(
+    useScanEndHandler(setRefusedKind),
+  );
   useDriveMonitor();
 
   const addAction = {
@@ -92,6 +95,7 @@ const SourcesScreen = ({ route }) => {
           onClose={() => setSourceToRemove(null)}
         />
       )}
+      {refusedKind && <AccessDialog kind={refusedKind} onClose={() => setRefusedKind(null)} />}
     </Screen>
   );
 };

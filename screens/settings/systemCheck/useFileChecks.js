@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getAccessHelpKey } from '../../../components/locationPicker/getAccessHelpKey';
 import { useVolumes } from '../../../queries/storageQueries';
 import { useAccessCheck } from '../../../queries/systemCheckQueries';
 import { describeQuery, getStatus } from './checkStatus';
@@ -12,7 +13,8 @@ export const useFileChecks = (showDialog) => {
   const musicAccess = useAccessCheck('music');
   const volumesQuery = useVolumes();
 
-  const describeAccess = ({ query, requestAccess, openSettings }, title, message) => {
+  const describeAccess = ({ kind, query, requestAccess, openSettings }, title) => {
+    const message = t(getAccessHelpKey(kind));
     const actions = [
       { label: t('systemCheck.allow'), variant: 'primary', onPress: requestAccess },
       { label: t('picker.openSettings'), onPress: openSettings },
@@ -37,9 +39,9 @@ export const useFileChecks = (showDialog) => {
   };
 
   return [
-    describeAccess(videoAccess, t('systemCheck.videoAccess'), t('picker.mediaAccessHelp')),
-    describeAccess(musicAccess, t('systemCheck.musicAccess'), t('picker.mediaAccessHelp')),
-    describeAccess(gamesAccess, t('systemCheck.gamesAccess'), t('picker.allFilesAccessHelp')),
+    describeAccess(videoAccess, t('systemCheck.videoAccess')),
+    describeAccess(musicAccess, t('systemCheck.musicAccess')),
+    describeAccess(gamesAccess, t('systemCheck.gamesAccess')),
     {
       title: t('systemCheck.drives'),
       advice: t('systemCheck.drivesAdvice'),
