@@ -6,6 +6,7 @@ const DIRECTORIES = {
   recipePictures: ['cache/recipes'],
   albumCovers: ['cache/covers'],
   temporaryCopies: [
+    'cache/backup',
     'cache/core-imports',
     'cache/game-files',
     'cache/game-playlist',

@@ -86,7 +86,7 @@ describe('Storage', () => {
     expect(await adapters.appFiles.exists(path)).toBe(true);
   });
 
-  test('a failure to clear says why, and does not claim success', async () => {
+  test('a failure to clear is reported in place of success', async () => {
     const { adapters } = await startApp();
     await openStorage();
     adapters.appFiles.remove = () => Promise.reject(new Error('EIO'));
@@ -108,6 +108,15 @@ describe('Clear caches', () => {
 
     expect(await screen.findByLabelText('Temporary copies · 0 kB')).toBeOnTheScreen();
     expect(screen.getByLabelText('Cores and BIOS · 7 kB')).toBeOnTheScreen();
+  });
+
+  test('removes what a killed backup left behind', async () => {
+    const path = 'cache/backup/records';
+    const { adapters } = await startApp({ prepare: writeAppFiles({ [path]: 10 }) });
+
+    await clearCaches();
+
+    expect(await adapters.appFiles.exists(path)).toBe(false);
   });
 
   test('empties the image library’s cache', async () => {
