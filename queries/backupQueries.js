@@ -7,17 +7,19 @@ import { previewRestore, restoreBackup } from '../services/backup/restoreBackup'
 import { writeBackup } from '../services/backup/writeBackup';
 
 /**
- * A mutation whose variable is a location, with its `progress` from 0 to 1 and `cancel`. A task that
- * is cancelled ends with neither data nor an error.
+ * A mutation whose variable is a location, with its `progress` from 0 to 1 and `cancel`. A cancelled
+ * task `isCancelling` until it has cleaned up, and then ends with neither data nor an error.
  */
 const useBackupTask = (runTask) => {
   const { appFiles, storage } = useAdapters();
   const { database } = useServices();
   const controllerRef = useRef(null);
   const [percent, setPercent] = useState(0);
+  const [isCancelling, setIsCancelling] = useState(false);
 
   const mutation = useMutation({
     meta: { isErrorHandled: true },
+    onMutate: () => setIsCancelling(false),
     mutationFn: async (location) => {
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;
@@ -33,7 +35,12 @@ const useBackupTask = (runTask) => {
       }
     },
   });
-  return { ...mutation, progress: percent / 100, cancel: () => controllerRef.current?.abort() };
+
+  const cancel = () => {
+    controllerRef.current?.abort();
+    setIsCancelling(true);
+  };
+  return { ...mutation, progress: percent / 100, isCancelling, cancel };
 };
 
 export const useWriteBackup = () => useBackupTask(writeBackup);

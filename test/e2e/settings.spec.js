@@ -20,9 +20,9 @@ test.describe('on a TV', () => {
     await expect(page.getByLabel('WebAssembly · Passed · Available')).toBeAttached();
     await pressKeys(page, 'ArrowLeft', 'ArrowRight');
     await expect(page.getByLabel('Right: seen')).toBeVisible();
-    await activate(page, /^Gamepads/);
+    await activate(page, /^Controllers/);
     await expect(page.locator('iframe')).toBeFocused();
-    await goBack(page, /^Gamepads · Needs attention/);
+    await goBack(page, /^Controllers · Needs attention/);
     await goBack(page, /^System check/);
 
     await activate(page, /^About/);

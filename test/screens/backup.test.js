@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FIXTURE_PATH, storeUserData, VIDEO_FILES } from '../support/setUpBackup';
 import { setUpApp } from '../support/setUpApp';
@@ -64,11 +64,44 @@ describe('backing up', () => {
   });
 });
 
+describe('cancelling a backup', () => {
+  /** Resolves to the function that lets the drive answer. */
+  const cancelBlockedBackup = async () => {
+    const device = await startApp();
+    const { storage } = device.adapters;
+    const { writeNewFile } = storage;
+    let releaseDrive;
+    const released = new Promise((resolve) => {
+      releaseDrive = resolve;
+    });
+    storage.writeNewFile = jest.fn((...parameters) =>
+      released.then(() => writeNewFile(...parameters)),
+    );
+    await backUpToDrive();
+    await waitFor(() => expect(storage.writeNewFile).toHaveBeenCalled());
+    await press('Cancel');
+    return releaseDrive;
+  };
+
+  test('Cancel is busy while the drive has not answered', async () => {
+    const releaseDrive = await cancelBlockedBackup();
+    expect(await findControl('Cancel')).toBeBusy();
+    releaseDrive();
+  });
+
+  test('the dialog then closes without a message', async () => {
+    const releaseDrive = await cancelBlockedBackup();
+    releaseDrive();
+    await waitFor(() => expect(screen.queryByText('Saving your backup')).toBeNull());
+    expect(queryControl('Close')).toBeNull();
+  });
+});
+
 describe('restoring', () => {
   test('the preview shows the date and the counts', async () => {
     await startWithBackup();
     expect(await screen.findByText(/^Backup from \d+ Jan 2027/)).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Positions and watched marks.*3$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Watch progress.*3$/)).toBeOnTheScreen();
   });
 
   test('Back in the preview restores nothing', async () => {

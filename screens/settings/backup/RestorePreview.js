@@ -18,7 +18,7 @@ import { RECORD_KINDS } from './recordKinds';
 
 /** `preview` comes from usePreviewRestore. Restore calls `onClose` and then `onConfirm`, once. */
 const RestorePreview = ({ preview, onConfirm, onClose }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const closeWith = useCloseOnce(onClose);
   const close = () => closeWith();
@@ -34,7 +34,12 @@ const RestorePreview = ({ preview, onConfirm, onClose }) => {
     kinds.length > 0 && (
       <SettingsSection isStacked title={title}>
         {kinds.map(({ kind, titleKey, icon }) => (
-          <InformationRow key={kind} title={t(titleKey)} icon={icon} value={String(counts[kind])} />
+          <InformationRow
+            key={kind}
+            title={t(titleKey)}
+            icon={icon}
+            value={counts[kind].toLocaleString(i18n.language)}
+          />
         ))}
       </SettingsSection>
     );
@@ -71,7 +76,7 @@ const RestorePreview = ({ preview, onConfirm, onClose }) => {
               />
             )}
             <PillButton
-              label={hasChanges ? t('common.cancel') : t('backup.close')}
+              label={hasChanges ? t('common.cancel') : t('common.close')}
               isPreferred={replacedStateCount > 0}
               style={styles.action}
               onPress={close}

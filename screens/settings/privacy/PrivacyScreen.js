@@ -18,6 +18,7 @@ const LOCAL_DATA_ROWS = [
   { icon: 'folder-outline', titleKey: 'privacy.library', detailKey: 'privacy.libraryDetail' },
   { icon: 'key-outline', titleKey: 'privacy.key', detailKey: 'privacy.keyDetail' },
   { icon: 'game-controller-outline', titleKey: 'privacy.games', detailKey: 'privacy.gamesDetail' },
+  { icon: 'timer-outline', titleKey: 'privacy.timers', detailKey: 'privacy.timersDetail' },
   { icon: 'archive-outline', titleKey: 'privacy.exports', detailKey: 'privacy.exportsDetail' },
 ];
 

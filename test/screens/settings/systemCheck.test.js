@@ -42,7 +42,7 @@ test.each([
   [{ hasSimd: false }, /^WebAssembly SIMD · Needs attention · Missing · N64 and PS1/],
   [{ hasWebGl: false }, /^WebGL · Needs attention · Missing · Emulated games/],
   [{ hasRangeReads: false }, /^Reading discs in parts · Needs attention · Missing · PS1/],
-  [{ hasGamepadApi: false }, /^Gamepads · Needs attention · Games cannot see/],
+  [{ hasGamepadApi: false }, /^Controllers · Needs attention · Games cannot see/],
 ])('a WebView with %j is the one problem, with advice', async (capabilities, label) => {
   await openSystemCheck(({ gamePage }) => Object.assign(gamePage.capabilities, capabilities));
 
@@ -60,8 +60,12 @@ test.each([
   ['Android', 'systemInfo', { apiLevel: 24 }],
   ['Memory', 'display', { isLowMemory: true }],
   ['Free space', 'appFiles', { getFreeBytes: async () => 90_000_000 }],
-  ['Secure store', 'secureStore', { setItem: () => Promise.reject(new Error('Keystore failed')) }],
-  ['Secure store', 'secureStore', { getItem: async () => null }],
+  [
+    'Secure storage',
+    'secureStore',
+    { setItem: () => Promise.reject(new Error('Keystore failed')) },
+  ],
+  ['Secure storage', 'secureStore', { getItem: async () => null }],
   ['Network', 'network', { isConnected: async () => false }],
   ['USB drives and SD cards', 'storage', { listVolumes: () => Promise.reject(new Error('EIO')) }],
 ])('%s needs attention when %s has %p', async (title, adapterName, overrides) => {
@@ -133,7 +137,7 @@ describe('the gamepad test', () => {
     await screen.findByText('No problems found');
     // Otherwise the countdown could end the test on a busy machine.
     freezeTimers();
-    await press(/^Gamepads/);
+    await press(/^Controllers/);
     await waitFor(() => expect(device.gamePage.requestFocus).toHaveBeenCalled());
     return device;
   };
@@ -167,7 +171,7 @@ describe('the gamepad test', () => {
 
     await pressBack();
 
-    await expectFocus(device, 'Gamepads · Passed · Red Pad, Blue Pad');
+    await expectFocus(device, 'Controllers · Passed · Red Pad, Blue Pad');
   });
 
   test('with no gamepad, gives advice', async () => {
@@ -175,7 +179,7 @@ describe('the gamepad test', () => {
 
     await pressBack();
 
-    expect(await findRow(/^Gamepads · Needs attention · None seen · Pair it/)).toBeOnTheScreen();
+    expect(await findRow(/^Controllers · Needs attention · None seen · Pair it/)).toBeOnTheScreen();
   });
 
   test('ends when the page crashes', async () => {
