@@ -12,12 +12,16 @@ const FIT_CLAUSES = `sources.is_reachable AND ${REMAINING_SEC} BETWEEN 1 AND ?
 const buildUnwatchedCondition = (alias) =>
   `NOT EXISTS (SELECT 1 FROM playback_states WHERE item_id = ${alias}.id AND is_finished)`;
 
-const AFTER_LAST_PLAYED_EPISODE = `
-  SELECT iif(state.is_finished, (${buildNextEpisodeQuery(buildUnwatchedCondition('later'))}), previous.id)
-  FROM media_items AS previous CROSS JOIN playback_states AS state ON state.item_id = previous.id
-  WHERE previous.title_id = show.id AND previous.is_present
-    AND (state.is_finished OR state.is_resumable)
-  ORDER BY state.updated_at DESC, previous.season_order DESC, previous.episode DESC LIMIT 1
+// SQLite takes item_id from the row that has the maximum.
+const LAST_UNFINISHED_ITEMS = `
+  SELECT title_id, item_id, max(updated_at) AS played_at
+  FROM playback_states CROSS JOIN media_items ON media_items.id = item_id
+  WHERE is_resumable = 1 AND is_finished = 0 AND is_present GROUP BY title_id
+`;
+
+const EPISODE_AFTER_LAST_FINISHED = `
+  SELECT (${buildNextEpisodeQuery(buildUnwatchedCondition('later'))})
+  FROM media_items AS previous WHERE previous.id = finished.item_id
 `;
 
 const FIRST_UNWATCHED_EPISODE = `
@@ -29,8 +33,13 @@ const FIRST_UNWATCHED_EPISODE = `
 /** Each show offers only the episode that comes next for the viewer. */
 export const listFittingEpisodes = (database, availableSec) =>
   selectItems(database, {
-    from: `titles AS show CROSS JOIN media_items
-      ON media_items.id = coalesce((${AFTER_LAST_PLAYED_EPISODE}), (${FIRST_UNWATCHED_EPISODE}))`,
+    from: `titles AS show
+      LEFT JOIN last_finished_episodes AS finished ON finished.title_id = show.id
+      LEFT JOIN (${LAST_UNFINISHED_ITEMS}) AS unfinished
+        ON unfinished.title_id = show.id AND played_at > coalesce(finished_at, 0)
+      CROSS JOIN media_items ON media_items.id = coalesce(
+        unfinished.item_id, (${EPISODE_AFTER_LAST_FINISHED}), (${FIRST_UNWATCHED_EPISODE})
+      )`,
     clauses: `WHERE show.type = 'show' AND show.is_present AND ${FIT_CLAUSES}`,
     parameters: [availableSec],
   });
@@ -43,17 +52,24 @@ export const listFittingFilms = (database, availableSec) =>
     parameters: [availableSec],
   });
 
+// Sorted before the drives are checked, so that only the first albums need that join. Without a
+// LIMIT, SQLite may drop the order of a subquery.
+const FITTING_ALBUM_LENGTHS = `
+  SELECT album_id, sum(duration_sec) AS durationSec FROM tracks INDEXED BY tracks_by_album
+  WHERE is_present = 1 GROUP BY album_id
+  HAVING count(duration_sec) = count(*) AND durationSec <= ? ORDER BY durationSec DESC LIMIT -1
+`;
+
 /** An album fits only if all of its tracks are reachable and have a known length. */
 export const listFittingAlbums = (database, availableSec) =>
   database.getAll(
     `SELECT albums.id, albums.title, albums.artist, ${ALBUM_COVER} AS cover, durationSec,
        true AS isReachable
      FROM (
-       SELECT album_id, sum(duration_sec) AS durationSec
-       FROM tracks INDEXED BY tracks_by_album ${TRACK_SOURCE_JOIN}
-       WHERE tracks.is_present = 1 GROUP BY album_id
-       HAVING count(duration_sec) = count(*) AND min(is_reachable) AND durationSec <= ?
-       ORDER BY durationSec DESC LIMIT ${HOME_ROW_LIMIT}
+       SELECT * FROM (${FITTING_ALBUM_LENGTHS}) AS fitting WHERE NOT EXISTS (
+         SELECT 1 FROM tracks ${TRACK_SOURCE_JOIN}
+         WHERE tracks.album_id = fitting.album_id AND tracks.is_present = 1 AND NOT is_reachable
+       ) LIMIT ${HOME_ROW_LIMIT}
      ) CROSS JOIN albums ON albums.id = album_id ORDER BY durationSec DESC, sort_title`,
     [availableSec],
   );

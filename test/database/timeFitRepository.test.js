@@ -16,8 +16,7 @@ const library = setUpLibrary(() => ({
   music: createMusicScanHandler(),
 }));
 
-const runSql = (sql, parameters = []) =>
-  library.database.write([], (transaction) => transaction.run(sql, parameters));
+const runSql = (sql, parameters = []) => library.database.writeStatement([], sql, parameters);
 
 const disconnectDrive = () => runSql("UPDATE sources SET status = 'unreachable'");
 
@@ -59,6 +58,25 @@ describe('episodes', () => {
   test('an unfinished episode fits by its remaining time', async () => {
     const progress = { itemId: episodeIds[1], positionSec: 1000, durationSec: 3000 };
     await savePosition(library.database, progress);
+    expect(await listEpisodeNumbers()).toEqual([2]);
+  });
+
+  test('an episode finished after another was left unfinished decides what is next', async () => {
+    const progress = { itemId: episodeIds[0], positionSec: 1000, durationSec: 3000 };
+    await savePosition(library.database, progress);
+    await setWatched(library.database, [episodeIds[1]], true);
+    expect(await listEpisodeNumbers()).toEqual([3]);
+  });
+
+  test('an episode left unfinished after another was finished is offered', async () => {
+    await setWatched(library.database, [episodeIds[1]], true);
+    const progress = { itemId: episodeIds[0], positionSec: 1000, durationSec: 3000 };
+    await savePosition(library.database, progress);
+    expect(await listEpisodeNumbers()).toEqual([1]);
+  });
+
+  test('a show whose finale was watched offers its first unwatched episode', async () => {
+    await setWatched(library.database, [episodeIds[0], episodeIds[2]], true);
     expect(await listEpisodeNumbers()).toEqual([2]);
   });
 
