@@ -1,7 +1,10 @@
 import { createSearchEntry } from '../utils/searchTerms';
 
 // Each batch holds the JavaScript thread and the write queue only briefly.
-const BATCH_SIZE = 250;
+export const INDEX_BATCH_SIZE = 100;
+const MERGE_BATCH_PAGE_COUNT = 50;
+// FTS5 merges some segments by itself, which is enough after a small update.
+const MINIMUM_BATCH_COUNT_TO_MERGE = 10;
 
 const TITLE_TEXTS = 'json_array(title, parsed_title) FROM titles WHERE id = item_id AND is_present';
 
@@ -36,7 +39,7 @@ const TEXT_CASES = SEARCH_KINDS.map(
   (kind) => `WHEN '${kind}' THEN (SELECT ${TEXTS_BY_KIND[kind]})`,
 );
 const STALE_ENTRIES_QUERY = `SELECT id, kind, CASE kind ${TEXT_CASES.join(' ')} END AS texts
-  FROM search_entries WHERE is_stale LIMIT ${BATCH_SIZE}`;
+  FROM search_entries WHERE is_stale AND id <= ? LIMIT ${INDEX_BATCH_SIZE}`;
 
 /** Returns `[entryId, rowid, terms]`, or only the id when the item is gone or has no title. */
 const createIndexRow = ({ id, kind, texts }) => {
@@ -63,29 +66,56 @@ const INDEXING_STATEMENTS = [
    WHERE id IN (SELECT value ->> 0 FROM json_each(?) WHERE value ->> 1 IS NULL)`,
 ];
 
-/** Resolves to the number of entries that it indexed. */
-const indexBatch = async (transaction) => {
-  const entries = await transaction.getAll(STALE_ENTRIES_QUERY, []);
-  const parameters = [JSON.stringify(entries.map(createIndexRow))];
-  for (const sql of INDEXING_STATEMENTS) {
-    await transaction.run(sql, parameters);
+/** Resolves to whether the batch was full, so that more entries may be stale. */
+const indexBatch = (database, lastEntryId) =>
+  database.write(['search_index'], async (transaction) => {
+    const entries = await transaction.getAll(STALE_ENTRIES_QUERY, [lastEntryId]);
+    const parameters = [JSON.stringify(entries.map(createIndexRow))];
+    for (const sql of INDEXING_STATEMENTS) {
+      await transaction.run(sql, parameters);
+    }
+    return entries.length === INDEX_BATCH_SIZE;
+  });
+
+const countChanges = async (transaction) =>
+  (await transaction.getFirst('SELECT total_changes() AS changeCount', [])).changeCount;
+
+/** Resolves to whether FTS5 had work to do, which it reports only by changing two rows or more. */
+const mergeBatch = (database, pageCount) =>
+  database.write(['search_index'], async (transaction) => {
+    const earlierChangeCount = await countChanges(transaction);
+    await transaction.run("INSERT INTO search_index (search_index, rank) VALUES ('merge', ?)", [
+      pageCount,
+    ]);
+    return (await countChanges(transaction)) - earlierChangeCount >= 2;
+  });
+
+/** FTS5's `optimize` in short writes. A negative page count starts a merge of all segments. */
+const mergeSegments = async (database, shouldStop) => {
+  let pageCount = -MERGE_BATCH_PAGE_COUNT;
+  while (!shouldStop() && (await mergeBatch(database, pageCount))) {
+    pageCount = MERGE_BATCH_PAGE_COUNT;
   }
-  return entries.length;
 };
 
-/** Indexes every entry that a trigger has marked. An interrupted run resumes at the next call. */
-export const updateSearchIndex = async (database) => {
-  if (!(await database.getFirst('SELECT 1 FROM search_entries WHERE is_stale', []))) {
+/**
+ * Indexes the entries that triggers have marked, until `shouldStop()`. The next call resumes an
+ * interrupted one. Entries added during the call wait too, so that a scan cannot prolong it.
+ */
+export const updateSearchIndex = async (database, shouldStop = () => false) => {
+  const { lastEntryId } = await database.getFirst(
+    'SELECT max(id) AS lastEntryId FROM search_entries WHERE is_stale',
+    [],
+  );
+  if (lastEntryId === null) {
     return;
   }
   let fullBatchCount = 0;
-  while ((await database.write(['search_index'], indexBatch)) === BATCH_SIZE) {
+  while (!shouldStop() && (await indexBatch(database, lastEntryId))) {
     fullBatchCount += 1;
   }
   // Each batch leaves a segment, and a query has to look in every segment.
-  if (fullBatchCount > 1) {
-    await database.write(['search_index'], (transaction) =>
-      transaction.execute("INSERT INTO search_index (search_index) VALUES ('optimize')"),
-    );
+  if (fullBatchCount >= MINIMUM_BATCH_COUNT_TO_MERGE) {
+    await mergeSegments(database, shouldStop);
   }
 };
