@@ -15,11 +15,17 @@ const toSidecar = (row) => ({ ...row, nfo: JSON.parse(row.nfo) });
 
 /** Saves the `sidecar` of each of `files`, and records that the source's files have changed. */
 export const saveSidecars = async (transaction, sourceId, files) => {
-  const rows = files.map(({ id, sidecar }) => [id, sidecar.kind, sidecar.videoStem, sidecar.nfo]);
+  const rows = files.map(({ id, directory, sidecar }) => [
+    id,
+    directory,
+    sidecar.kind,
+    sidecar.videoStem,
+    sidecar.nfo,
+  ]);
   if (rows.length > 0) {
     await transaction.run(
-      `INSERT OR REPLACE INTO media_sidecars (file_id, kind, video_stem, nfo)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+      `INSERT OR REPLACE INTO media_sidecars (file_id, directory, kind, video_stem, nfo)
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
       [JSON.stringify(rows)],
     );
   }
@@ -56,10 +62,10 @@ export const listVideoSidecars = async (database, titleIds) => {
   const rows = await database.getAll(
     `SELECT title_id AS titleId, item_id AS itemId, kind, nfo, file.location
      FROM media_items ${JOIN_VIDEO_FILES}
-     CROSS JOIN media_sidecars ON video_stem = media_files.stem
+     CROSS JOIN media_sidecars ON media_sidecars.directory = video.directory
+       AND video_stem = media_files.stem
      CROSS JOIN source_files AS file ON file.id = media_sidecars.file_id
-     WHERE title_id IN ${LISTED_VALUES} AND file.is_present
-       AND file.source_id = video.source_id AND file.directory = video.directory
+     WHERE title_id IN ${LISTED_VALUES} AND file.is_present AND file.source_id = video.source_id
      ORDER BY length(file.name) DESC, file.id`,
     [JSON.stringify(titleIds)],
   );
@@ -75,9 +81,9 @@ const serializeDirectories = (directories) => serializeRows(directories, ['sourc
 export const listDirectorySidecars = async (database, directories) => {
   const rows = await database.getAll(
     `SELECT listed.key AS directoryIndex, kind, nfo, location FROM json_each(?) AS listed
-     CROSS JOIN source_files ON source_id = value ->> 0 AND directory = value ->> 1
-     CROSS JOIN media_sidecars ON file_id = source_files.id
-     WHERE is_present AND video_stem IS NULL ORDER BY listed.key, lower(name) DESC`,
+     CROSS JOIN media_sidecars ON media_sidecars.directory = value ->> 1 AND video_stem IS NULL
+     CROSS JOIN source_files ON source_files.id = file_id
+     WHERE is_present AND source_id = value ->> 0 ORDER BY listed.key, lower(name) DESC`,
     [serializeDirectories(directories)],
   );
   return rows.map(toSidecar);

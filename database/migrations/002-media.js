@@ -100,11 +100,18 @@ export const MEDIA_MIGRATION = `
   CREATE TABLE media_sidecars (
     file_id INTEGER PRIMARY KEY REFERENCES source_files (id),
     kind TEXT NOT NULL CHECK (kind IN ('nfo', 'poster', 'backdrop', 'still')),
+    -- A copy of source_files.directory. One directory can hold thousands of videos, and thousands
+    -- of directories the same stem, such as "S01E01", so a search needs both in one index.
+    directory TEXT NOT NULL,
     -- The media_files.stem of the video beside it; null when it describes its directory.
     video_stem TEXT,
     nfo TEXT
   );
-  CREATE INDEX media_sidecars_by_stem ON media_sidecars (video_stem);
+  CREATE INDEX media_sidecars_by_video ON media_sidecars (directory, video_stem);
+
+  CREATE TRIGGER update_sidecar_directory AFTER UPDATE OF directory ON source_files BEGIN
+    UPDATE media_sidecars SET directory = new.directory WHERE file_id = new.id;
+  END;
 
   -- Sources whose files have changed since their sidecars were last applied.
   CREATE TABLE changed_video_sources (source_id TEXT PRIMARY KEY REFERENCES sources (id));

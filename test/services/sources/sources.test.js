@@ -1,8 +1,12 @@
 import { savePosition } from '../../../database/playbackRepository';
 import { listSources, setSourceStatus } from '../../../database/sourceRepository';
+import { applySidecars } from '../../../services/media/applySidecars';
+import { createVideoScanHandler } from '../../../services/media/createVideoScanHandler';
 import { setUpLibrary } from '../../support/setUpLibrary';
 
-const library = setUpLibrary();
+const library = setUpLibrary(() => ({
+  video: createVideoScanHandler({ onScanCompleted: applySidecars }),
+}));
 
 const OTHER_LOCATION = '/storage/BBBB-BBBB';
 const FILM_PATH = 'Films/clip.mp4';
@@ -177,6 +181,14 @@ describe('overlapping sources', () => {
     await library.scanLocation(getFilmsLocation());
     await library.service.scanAllSources();
     expect(await library.listItems()).toMatchObject([{ positionSec: 1800, sourceLabel: 'Films' }]);
+  });
+
+  test('a film keeps its local poster when its directory becomes a source', async () => {
+    await library.scanFiles([FILM_PATH, 'Films/clip.jpg']);
+    await library.scanLocation(getFilmsLocation());
+    expect(await library.listTitles()).toMatchObject([
+      { posterPath: `${getFilmsLocation()}/clip.jpg` },
+    ]);
   });
 
   test('the outer source takes over the files of a removed inner source', async () => {
