@@ -6,7 +6,8 @@ import { fileURLToPath } from 'node:url';
 
 import i18next from 'i18next';
 
-import { listGameFiles, listGames } from '../../database/gameRepository';
+import { getGameLaunch } from '../../database/gameLaunchRepository';
+import { listGames } from '../../database/gameRepository';
 import { listTitleItems } from '../../database/mediaItemRepository';
 import { listTitles } from '../../database/titleRepository';
 import { listReachableTrackIds } from '../../database/trackRepository';
@@ -106,7 +107,7 @@ describe.each(NAMES)('the name %s', (name, titleWord) => {
     await scanDrive(services, DRIVE, 'games');
 
     const [game] = await listGames(database, 'snes', ALL_ROWS);
-    const [file] = await prepareGameFiles(adapters, await listGameFiles(database, game.id));
+    const [file] = await prepareGameFiles(adapters, (await getGameLaunch(database, game.id)).files);
     await writeBatterySave(saveStorage, game.id, Uint8Array.from(Buffer.from('save')));
 
     const { filePath } = await findBatterySave(saveStorage, game.id);
