@@ -7,6 +7,7 @@ import { createMediaServices } from './media/createMediaServices';
 import { createMusicServices } from './music/createMusicServices';
 import { createPlaybackService } from './playback/createPlaybackService';
 import { createRecipeServices } from './recipes/createRecipeServices';
+import { createSearchIndexer } from './search/createSearchIndexer';
 import { createLanguageService } from './settings/createLanguageService';
 import { createSourceService } from './sources/createSourceService';
 
@@ -41,6 +42,8 @@ export const createServices = async (adapters) => {
       music: areas.music.scanHandler,
     },
   });
+  const searchIndexer = createSearchIndexer({ database, scanStore: sources.scanStore });
+  const backgroundServices = [...Object.values(areas), searchIndexer];
 
   return {
     ...areas,
@@ -48,14 +51,15 @@ export const createServices = async (adapters) => {
     settingsStore,
     toastStore,
     sources,
+    searchIndexer,
     start: () =>
       Promise.all([
         sources.scanAllSources(),
-        ...Object.values(areas).map((area) => area.start?.()),
+        ...backgroundServices.map((service) => service.start?.()),
       ]),
     stop: async () => {
       await sources.stop();
-      await Promise.all(Object.values(areas).map((area) => area.stop?.()));
+      await Promise.all(backgroundServices.map((service) => service.stop?.()));
       await database.close();
     },
   };
