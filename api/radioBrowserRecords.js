@@ -6,13 +6,29 @@ const MAXIMUM_BITRATE_KBPS = 10_000;
 const VIDEO_CODEC_PATTERN = /H\.26\d/;
 const SERVER_NAME_PATTERN = /^[a-z0-9-]+\.api\.radio-browser\.info$/;
 
+// The provider uses formal names, such as "The United Kingdom Of Great Britain And Northern Ireland".
+const COMMON_COUNTRY_NAMES = new Map([
+  ['GB', 'United Kingdom'],
+  ['IR', 'Iran'],
+  ['KP', 'North Korea'],
+  ['KR', 'South Korea'],
+  ['LA', 'Laos'],
+  ['MD', 'Moldova'],
+  ['RU', 'Russia'],
+  ['SY', 'Syria'],
+  ['TW', 'Taiwan'],
+  ['TZ', 'Tanzania'],
+  ['US', 'United States'],
+  ['VE', 'Venezuela'],
+]);
+
 // Anyone can edit the directory, so no field is trusted to have its type.
 const readText = (value) => (typeof value === 'string' ? value.replace(/\s+/g, ' ').trim() : '');
 
 const readCount = (value) => (Number.isFinite(value) && value > 0 ? value : 0);
 
-// The provider uses formal names, such as "The Netherlands".
-const readCountryName = (value) => readText(value).replace(/^The /, '');
+const readCountryName = (code, name) =>
+  COMMON_COUNTRY_NAMES.get(code) ?? readText(name).replace(/^The /, '');
 
 const readStation = (record) => {
   const codec = readText(record?.codec);
@@ -25,7 +41,7 @@ const readStation = (record) => {
     tags: readText(record?.tags).split(',').map(readText).filter(Boolean),
     codec: codec === 'UNKNOWN' ? null : codec || null,
     bitrate: Math.round(bitrate > MAXIMUM_BITRATE_KBPS ? bitrate / 1000 : bitrate) || null,
-    country: readCountryName(record?.country) || null,
+    country: readCountryName(record?.countrycode, record?.country) || null,
   };
 };
 
@@ -48,7 +64,10 @@ export const readTags = (records) =>
 
 export const readCountries = (records) =>
   records
-    .map((record) => ({ code: readText(record?.iso_3166_1), name: readCountryName(record?.name) }))
+    .map((record) => ({
+      code: readText(record?.iso_3166_1),
+      name: readCountryName(record?.iso_3166_1, record?.name),
+    }))
     .filter(({ code, name }) => code && name);
 
 /** The list has a row for each address of a server, and has held a foreign host name. */

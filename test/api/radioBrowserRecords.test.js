@@ -1,4 +1,4 @@
-import { readStations } from '../../api/radioBrowserRecords';
+import { readCountries, readStations } from '../../api/radioBrowserRecords';
 
 const RECORD = {
   stationuuid: '9617a958-0601-11e8-ae97-52543be04c81',
@@ -31,6 +31,12 @@ test.each([
   ['a bitrate in bits a second is converted', { bitrate: 64_000 }, { bitrate: 64 }],
   ['the codec UNKNOWN is unknown', { codec: 'UNKNOWN' }, { codec: null }],
   ['a field of the wrong type is ignored', { tags: 7, codec: {} }, { tags: [], codec: null }],
+  ['a country loses its article', { country: 'The Netherlands' }, { country: 'Netherlands' }],
+  [
+    'a country with a formal name gets its common one',
+    { country: 'The United States Of America', countrycode: 'US' },
+    { country: 'United States' },
+  ],
   [
     'an empty resolved address gives way to the submitted one',
     { url_resolved: '', url: 'http://example.com/a' },
@@ -49,4 +55,11 @@ test.each([
   ['a null record', null],
 ])('%s is left out', (_title, record) => {
   expect(readStations([record])).toEqual([]);
+});
+
+test('a listed country with a formal name gets its common one', () => {
+  const name = 'The United Kingdom Of Great Britain And Northern Ireland';
+  expect(readCountries([{ name, iso_3166_1: 'GB' }])).toEqual([
+    { code: 'GB', name: 'United Kingdom' },
+  ]);
 });

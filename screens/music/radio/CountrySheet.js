@@ -8,6 +8,7 @@ import QueryView from '../../../components/status/QueryView';
 import ThemedText from '../../../components/ThemedText';
 import { useRadioCountries } from '../../../queries/radioQueries';
 import { createStylesHook } from '../../../styles/createStylesHook';
+import { getComparableTitle } from '../../../utils/titleKeys';
 
 // The countries with the most stations are listed, and the search finds the other 200.
 const LISTED_COUNTRY_COUNT = 30;
@@ -18,7 +19,7 @@ const CountrySheet = ({ country, onChange, onClose }) => {
   const styles = useStyles();
   const countriesQuery = useRadioCountries();
   const [searchText, setSearchText] = useState('');
-  const searchKey = searchText.trim().toLowerCase();
+  const searchKey = getComparableTitle(searchText.trim());
 
   const renderChoice = (choice) => {
     const isSelected = choice?.code === country?.code;
@@ -39,7 +40,7 @@ const CountrySheet = ({ country, onChange, onClose }) => {
   };
 
   const renderMatches = (countries) => {
-    const matches = countries.filter(({ name }) => name.toLowerCase().includes(searchKey));
+    const matches = countries.filter(({ name }) => getComparableTitle(name).includes(searchKey));
     return matches.length > 0 ? (
       matches.slice(0, LISTED_COUNTRY_COUNT).map(renderChoice)
     ) : (

@@ -69,6 +69,15 @@ test('a country leaves only its own stations', async () => {
   expect(queryControl(/^Harbour Jazz/)).toBeNull();
 });
 
+test('the country search ignores accents', async () => {
+  await openRadio();
+  await press('Jazz · 10 stations');
+  await press('All countries');
+  await findControl('Japan');
+  await typeText('Search countries', 'japán');
+  expect(await findControl('Japan')).toBeOnTheScreen();
+});
+
 test('favourites are listed while offline', async () => {
   const device = await openRadio({ prepare: saveFavourite });
   act(() => device.adapters.network.setConnected(false));
