@@ -46,7 +46,7 @@ export const createRadioBrowserClient = ({ http, settingsStore }) => {
     await settingsStore.setItem(SERVERS_STORAGE_KEY, serverNames.join(','));
   };
 
-  const request = async (path, params) => {
+  const requestRecords = async (path, params) => {
     let cause;
     for (const server of await listServers()) {
       try {
@@ -68,10 +68,13 @@ export const createRadioBrowserClient = ({ http, settingsStore }) => {
   };
 
   return {
-    listTags: async () => readTags(await request('tags', { ...MOST_USED_FIRST, limit: TAG_LIMIT })),
+    listTags: async () =>
+      readTags(await requestRecords('tags', { ...MOST_USED_FIRST, limit: TAG_LIMIT })),
 
     listCountries: async () =>
-      readCountries(await request('countries', { ...MOST_USED_FIRST, limit: COUNTRY_LIMIT })),
+      readCountries(
+        await requestRecords('countries', { ...MOST_USED_FIRST, limit: COUNTRY_LIMIT }),
+      ),
 
     /** Resolves to `{ stations, nextOffset }`; `nextOffset` is null on the last page. */
     listStations: async ({ tag, name, countryCode, offset = 0 }) => {
@@ -79,8 +82,8 @@ export const createRadioBrowserClient = ({ http, settingsStore }) => {
       // The endpoint "bytag" matches substrings, so that "rap" would find "trap".
       const records =
         tag && !name && !countryCode
-          ? await request(`stations/bytagexact/${encodeURIComponent(tag)}`, page)
-          : await request('stations/search', {
+          ? await requestRecords(`stations/bytagexact/${encodeURIComponent(tag)}`, page)
+          : await requestRecords('stations/search', {
               ...page,
               ...(tag && { tag, tagExact: true }),
               ...(name && { name }),
@@ -93,7 +96,7 @@ export const createRadioBrowserClient = ({ http, settingsStore }) => {
     },
 
     getStation: async (uuid) =>
-      readStations(await request('stations/byuuid', { uuids: uuid }))[0] ?? null,
+      readStations(await requestRecords('stations/byuuid', { uuids: uuid }))[0] ?? null,
 
     stop: () => abortController.abort(),
   };

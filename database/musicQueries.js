@@ -54,13 +54,13 @@ export const listArtistAlbums = (database, artistKey) =>
     [artistKey],
   );
 
-export const getArtistName = async (database, artistKey) =>
-  (
-    await database.getFirst(
-      'SELECT listed_artist AS name FROM tracks WHERE is_present = 1 AND listed_artist_key = ?',
-      [artistKey],
-    )
-  )?.name;
+export const getArtistName = async (database, artistKey) => {
+  const row = await database.getFirst(
+    'SELECT listed_artist AS name FROM tracks WHERE is_present = 1 AND listed_artist_key = ?',
+    [artistKey],
+  );
+  return row?.name;
+};
 
 export const countArtists = (database) =>
   getCount(
@@ -68,7 +68,10 @@ export const countArtists = (database) =>
     'SELECT count(DISTINCT listed_artist_key) AS count FROM tracks WHERE is_present = 1',
   );
 
-/** `albumId`, `cover` and `isReachable` describe one of the artist's tracks. */
+/**
+ * `albumId`, `cover` and `isReachable` describe one of the artist's tracks. The page is selected
+ * first, so that the artists before `offset` are not counted.
+ */
 export const listArtists = (database, { offset, limit }) =>
   database.getAll(
     `SELECT artistKey, listed_artist AS name, albumCount, trackCount, album_id AS albumId,
@@ -76,8 +79,10 @@ export const listArtists = (database, { offset, limit }) =>
      FROM (
        SELECT listed_artist_key AS artistKey, count(DISTINCT album_id) AS albumCount,
          count(*) AS trackCount, min(file_id) AS first_file_id
-       FROM tracks WHERE is_present = 1
-       GROUP BY listed_artist_key ORDER BY listed_artist_key LIMIT ? OFFSET ?
+       FROM tracks WHERE is_present = 1 AND listed_artist_key IN (
+         SELECT DISTINCT listed_artist_key FROM tracks WHERE is_present = 1
+         ORDER BY listed_artist_key LIMIT ? OFFSET ?
+       ) GROUP BY listed_artist_key
      ) CROSS JOIN tracks ON file_id = first_file_id ${TRACK_SOURCE_JOIN}
      CROSS JOIN albums ON albums.id = album_id ORDER BY artistKey`,
     [limit, offset],

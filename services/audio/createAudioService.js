@@ -24,22 +24,22 @@ export const createAudioService = ({ adapters, database, toastStore }) => {
   const { playbackStore, positionStore } = createAudioStores();
   const { getState, setState } = playbackStore;
   const { trackTask, waitForTasks } = createTaskTracker(toastStore.getState().showError);
-  const shared = { adapters, database, toastStore, playbackStore, positionStore, trackTask };
+  const dependencies = { adapters, database, toastStore, playbackStore, positionStore, trackTask };
 
-  const stationDirectory = createStationDirectory(shared);
-  const stationPlayer = createStationPlayer({ ...shared, stationDirectory });
-  const queuePlayer = createQueuePlayer(shared);
-  const queueSaver = createQueueSaver(shared);
+  const stationDirectory = createStationDirectory(dependencies);
+  const stationPlayer = createStationPlayer({ ...dependencies, stationDirectory });
+  const queuePlayer = createQueuePlayer(dependencies);
+  const queueSaver = createQueueSaver(dependencies);
 
   const getActivePlayer = () => (getState().station ? stationPlayer : queuePlayer);
   const isPaused = () => getState().status === 'paused';
   const isTrackActive = () => Boolean(getState().track) && !getState().station;
 
-  const unload = () => getActivePlayer().unload();
-  const sleepTimer = createSleepTimer({ audio, playbackStore, onExpire: unload });
+  const unloadSource = () => getActivePlayer().unloadSource();
+  const sleepTimer = createSleepTimer({ audio, playbackStore, onExpire: unloadSource });
 
   const playQueueIndex = (index, queue) => {
-    stationPlayer.detach();
+    stationPlayer.detachSource();
     return queuePlayer.playIndex(index, queue);
   };
 
@@ -74,7 +74,7 @@ export const createAudioService = ({ adapters, database, toastStore }) => {
   };
 
   const stopPlayback = () => {
-    getActivePlayer().clear();
+    getActivePlayer().clearPlayback();
     sleepTimer.setDuration(null);
   };
 
@@ -93,7 +93,7 @@ export const createAudioService = ({ adapters, database, toastStore }) => {
     if (isPaused() !== wasPaused) {
       mediaKeys.reportSessionToggle();
     }
-    sleepTimer.update();
+    sleepTimer.checkDeadline();
   });
 
   return {
@@ -119,8 +119,8 @@ export const createAudioService = ({ adapters, database, toastStore }) => {
     seek: queuePlayer.seek,
 
     playStation: (station) => {
-      queuePlayer.detach();
-      stationPlayer.play(station);
+      queuePlayer.detachSource();
+      stationPlayer.playStation(station);
     },
 
     togglePlayback,
@@ -128,20 +128,20 @@ export const createAudioService = ({ adapters, database, toastStore }) => {
     /** For films and games. It also ends the media session, which would answer their Play key. */
     pause: () => {
       mediaKeys.cancelToggle();
-      unload();
+      unloadSource();
     },
     setSleepTimer: sleepTimer.setDuration,
     handleMediaKey: mediaKeys.handleKey,
 
     start: () =>
       trackTask(
-        queueSaver.restore().then((isRestored) => isRestored && queuePlayer.cueCurrentTrack()),
+        queueSaver.restoreQueue().then((isRestored) => isRestored && queuePlayer.cueCurrentTrack()),
       ),
     stop: async () => {
       unsubscribe();
       mediaKeys.cancelToggle();
       stationDirectory.stop();
-      unload();
+      unloadSource();
       await waitForTasks();
     },
   };

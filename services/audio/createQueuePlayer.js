@@ -5,7 +5,7 @@ import { clamp } from '../../utils/clamp';
 import { getImageUri } from '../../utils/getImageUri';
 import { getUnreachableText } from '../../utils/getUnreachableText';
 import { EMPTY_QUEUE, filterQueue, getCurrentTrackId } from '../../utils/playQueue';
-import { loadTracks } from '../music/loadTracks';
+import { findDeletedTrackIds, loadTracks } from '../music/loadTracks';
 import { findSourceFailure } from '../sources/reachability';
 
 // A missing drive fails every track, and a queue can hold 50,000.
@@ -43,42 +43,41 @@ export const createQueuePlayer = ({
   const isPlaying = () => getState().status === 'playing' && !getState().station;
 
   /** Leaves the audio adapter as it is, for a station to take over. */
-  const detach = () => {
+  const detachSource = () => {
     isLoaded = false;
   };
 
-  const unload = () => {
-    detach();
+  const unloadSource = () => {
+    detachSource();
     if (!getState().station) {
       audio.unload();
       setState({ status: 'paused' });
     }
   };
 
-  const clear = () => {
+  const clearPlayback = () => {
     latestRequestId += 1;
-    unload();
+    unloadSource();
     positionStore.setState({ positionSec: 0 });
     setState({ queue: EMPTY_QUEUE, track: null });
   };
 
   const dropDeletedTracks = async (requestId) => {
-    const { trackIds } = getState().queue;
-    const existingIds = new Set((await loadTracks(database, trackIds)).map(({ id }) => id));
+    const deletedIds = await findDeletedTrackIds(database, getState().queue.trackIds);
     if (requestId !== latestRequestId) {
       return;
     }
     if (isPlaying()) {
       showToast(i18next.t('audio.tracksDeleted'));
     }
-    const isKept = (entryId) => entryId >= trackIds.length || existingIds.has(trackIds[entryId]);
-    const queue = filterQueue(getState().queue, isKept);
+    const { trackIds } = getState().queue;
+    const queue = filterQueue(getState().queue, (entryId) => !deletedIds.has(trackIds[entryId]));
     await selectIndex(queue.index, queue);
   };
 
   /** Reads the current track and, if the queue is playing, starts it at the stored position. */
   const loadCurrentTrack = async () => {
-    detach();
+    detachSource();
     latestRequestId += 1;
     const requestId = latestRequestId;
     const [track] = await loadTracks(database, [getCurrentTrackId(getState().queue)]);
@@ -92,7 +91,7 @@ export const createQueuePlayer = ({
     positionStore.setState({ durationSec: track.durationSec ?? 0 });
     setState({ track });
     if (!isPlaying()) {
-      unload();
+      unloadSource();
     } else if (track.isReachable) {
       const { positionSec } = positionStore.getState();
       audio.load({ ...createSource(adapters, track), positionSec });
@@ -105,12 +104,12 @@ export const createQueuePlayer = ({
   /** An `index` past the end returns to the first track, which plays only with Repeat. */
   const selectIndex = async (index, queue = getState().queue) => {
     if (queue.order.length === 0) {
-      clear();
+      clearPlayback();
       return;
     }
     const isPastEnd = index >= queue.order.length;
     if (isPastEnd && getState().repeatMode === 'off') {
-      unload();
+      unloadSource();
     }
     positionStore.setState({ positionSec: 0 });
     setState({ queue: { ...queue, index: isPastEnd ? 0 : index } });
@@ -129,7 +128,7 @@ export const createQueuePlayer = ({
       showToast(i18next.t('audio.trackFailed', { title: track.title }));
     }
     if (isStopping) {
-      unload();
+      unloadSource();
     }
     // Returning to the first failure lets Play carry on from there once the drive is back.
     await selectIndex(isStopping ? failedIndexes[0] : queue.index + 1);
@@ -137,7 +136,7 @@ export const createQueuePlayer = ({
 
   /** A drive that was pulled pauses the queue at its position. Any other failure skips the track. */
   const handleFailure = async () => {
-    detach();
+    detachSource();
     const requestId = latestRequestId;
     const { track } = getState();
     const context = { database, storage: adapters.storage };
@@ -147,7 +146,7 @@ export const createQueuePlayer = ({
     }
     if (sourceStatus) {
       showToast(getUnreachableText({ ...track, sourceStatus }));
-      unload();
+      unloadSource();
     } else {
       await skipFailedTrack();
     }
@@ -193,7 +192,7 @@ export const createQueuePlayer = ({
     } else if (isPlaying()) {
       trackTask(handleFailure());
     } else {
-      unload();
+      unloadSource();
     }
   };
 
@@ -201,9 +200,9 @@ export const createQueuePlayer = ({
     handleStatus,
     playIndex,
     seek,
-    detach,
-    unload,
-    clear,
+    detachSource,
+    unloadSource,
+    clearPlayback,
     cueCurrentTrack: () =>
       getState().queue.order.length > 0 ? trackTask(loadCurrentTrack()) : undefined,
     resume: () => {

@@ -15,7 +15,7 @@ export const createQueueSaver = ({ database, playbackStore, positionStore, track
     throw error;
   };
 
-  const save = () => {
+  const saveChanges = () => {
     const { queue, repeatMode } = playbackStore.getState();
     const { positionSec } = positionStore.getState();
     const isEdited = queue.order !== saved.queue.order || hasFailed;
@@ -30,15 +30,15 @@ export const createQueueSaver = ({ database, playbackStore, positionStore, track
     }
   };
 
-  playbackStore.subscribe(save);
+  playbackStore.subscribe(saveChanges);
   positionStore.subscribe(({ positionSec }) => {
     if (Math.abs(positionSec - saved.positionSec) >= POSITION_SAVE_INTERVAL_SEC) {
-      save();
+      saveChanges();
     }
   });
 
   /** Resolves to whether it restored a queue. One that was started in the meantime is kept. */
-  const restore = async () => {
+  const restoreQueue = async () => {
     const stored = await loadQueue(database);
     if (!stored || playbackStore.getState().queue !== EMPTY_QUEUE) {
       return false;
@@ -49,5 +49,5 @@ export const createQueueSaver = ({ database, playbackStore, positionStore, track
     return true;
   };
 
-  return { restore };
+  return { restoreQueue };
 };

@@ -1,7 +1,7 @@
 const FADE_DURATION_MS = 30_000;
 
 /**
- * JavaScript timers stop on a locked phone, so this stores a deadline, and `update` compares it
+ * JavaScript timers stop on a locked phone, so this stores a deadline, and `checkDeadline` compares it
  * with the clock at each status from the player.
  */
 export const createSleepTimer = ({ audio, playbackStore, onExpire }) => {
@@ -20,7 +20,7 @@ export const createSleepTimer = ({ audio, playbackStore, onExpire }) => {
     }
   });
 
-  const update = () => {
+  const checkDeadline = () => {
     const remainingMs = getRemainingMs();
     if (remainingMs <= 0) {
       onExpire();
@@ -31,5 +31,5 @@ export const createSleepTimer = ({ audio, playbackStore, onExpire }) => {
     }
   };
 
-  return { setDuration, update };
+  return { setDuration, checkDeadline };
 };

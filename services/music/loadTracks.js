@@ -1,4 +1,4 @@
-import { listTracks } from '../../database/trackRepository';
+import { listAbsentTrackIds, listTracks } from '../../database/trackRepository';
 import { formatArtist } from '../../utils/describeMusic';
 import { ORIGINAL_ALBUM } from './originalAlbum';
 
@@ -27,4 +27,11 @@ export const loadTracks = async (database, trackIds) => {
     ORIGINAL_TRACKS.concat(libraryTracks).map((track) => [track.id, track]),
   );
   return trackIds.map((trackId) => tracksById.get(trackId)).filter(Boolean);
+};
+
+/** Returns the set of `trackIds` that no longer exist, without loading the other tracks. */
+export const findDeletedTrackIds = async (database, trackIds) => {
+  const deletedIds = new Set(await listAbsentTrackIds(database, trackIds));
+  ORIGINAL_TRACKS.forEach(({ id }) => deletedIds.delete(id));
+  return deletedIds;
 };

@@ -2,7 +2,7 @@ import i18next from 'i18next';
 
 import { hasUnsupportedFormat, isWebUrl } from '../../utils/streamUrls';
 
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 10_000;
 // A minute in all, which outlasts a tunnel or a router's restart.
 const RECONNECT_DELAYS_MS = [1000, 2000, 4000, 8000, 15_000, 30_000];
 // A stream that drops sooner than this after a reconnection keeps using up its attempts.
@@ -37,20 +37,20 @@ export const createStationPlayer = ({
     session = null;
   };
 
-  const unload = () => {
+  const unloadSource = () => {
     endSession();
     audio.unload();
     setState({ status: 'paused' });
   };
 
-  const clear = () => {
-    unload();
+  const clearPlayback = () => {
+    unloadSource();
     setState({ station: null });
   };
 
   const reportUnavailable = () => {
     const isFormatCause = !session.hasPlayed && hasUnsupportedFormat(getState().station);
-    clear();
+    clearPlayback();
     toastStore
       .getState()
       .showToast(
@@ -92,7 +92,7 @@ export const createStationPlayer = ({
     connectTimeout = setTimeout(handleTimeout, CONNECT_TIMEOUT_MS);
   };
 
-  const connect = () => {
+  const connectStream = () => {
     const { name, streamUrl } = getState().station;
     if (isWebUrl(streamUrl)) {
       session.phase = 'buffering';
@@ -111,7 +111,7 @@ export const createStationPlayer = ({
     }
     if (station) {
       setState({ station });
-      connect();
+      connectStream();
     } else {
       reportUnavailable();
     }
@@ -119,7 +119,7 @@ export const createStationPlayer = ({
 
   const handleFailure = () => {
     if (session.phase === 'paused') {
-      unload();
+      unloadSource();
     } else if (session.hasPlayed) {
       waitToReconnect();
     } else if (session.isRefreshed) {
@@ -153,10 +153,10 @@ export const createStationPlayer = ({
 
   const handleWaitingStatus = (state) => {
     if (state === 'paused') {
-      unload();
+      unloadSource();
     } else if (Date.now() >= session.deadlineMs) {
       startDeadline();
-      connect();
+      connectStream();
     }
   };
 
@@ -168,18 +168,18 @@ export const createStationPlayer = ({
     failed: handleFailure,
   };
 
-  const play = (station) => {
+  const playStation = (station) => {
     endSession();
     session = { hasPlayed: false, isRefreshed: false, reconnectCount: 0 };
     setState({ station, status: 'connecting' });
     startDeadline();
-    connect();
+    connectStream();
   };
 
   return {
-    play,
-    unload,
-    clear,
+    playStation,
+    unloadSource,
+    clearPlayback,
     handleStatus: ({ state }) => {
       if (session?.phase === 'waiting') {
         handleWaitingStatus(state);
@@ -188,18 +188,18 @@ export const createStationPlayer = ({
       }
     },
     /** Connects again, since what the player had buffered is no longer live. */
-    resume: () => play(getState().station),
+    resume: () => playStation(getState().station),
     /** A playing station keeps its notification, from which it can be resumed. */
     pause: () => {
       if (session?.phase === 'playing') {
         audio.pause();
         handlePaused();
       } else {
-        unload();
+        unloadSource();
       }
     },
     /** Leaves the audio adapter as it is, for the queue to take over. */
-    detach: () => {
+    detachSource: () => {
       endSession();
       setState({ station: null });
     },

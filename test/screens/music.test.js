@@ -138,12 +138,12 @@ test('progress shows while tags are being read', async () => {
   const readsReleased = new Promise((resolve) => {
     releaseReads = resolve;
   });
-  const holdReads = ({ device: { adapters } }) => {
+  const blockReads = ({ device: { adapters } }) => {
     const { readBytes } = adapters.storage;
     adapters.storage.readBytes = (...parameters) =>
       readsReleased.then(() => readBytes(...parameters));
   };
-  await startApp({ files: FILES, prepare: holdReads });
+  await startApp({ files: FILES, prepare: blockReads });
 
   await press('Music');
   await press('Add a music folder');

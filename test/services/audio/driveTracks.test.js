@@ -30,3 +30,14 @@ test('a queue on a missing drive stops where it was, and names the drive', async
   expect(context.getState()).toMatchObject({ status: 'paused', track: { id: trackIds[0] } });
   expect(context.getToastText()).toBe('Connect the drive that holds “USB” to play this.');
 });
+
+test('a deleted track leaves the queue, and the other tracks of its drive stay', async () => {
+  const { sources } = context.services;
+  const [{ sourceId }] = await loadTracks(context.services.database, trackIds);
+  await context.device.drive.removeFile('Shoreline/01 Driftwood.mp3');
+  await sources.scanSource(sourceId);
+
+  await context.audio.playTracks(trackIds);
+
+  expect(context.getState()).toMatchObject({ queue: { order: [1] }, track: { title: 'Ebb' } });
+});

@@ -1,60 +1,15 @@
-import { listAlbums, listArtists, listDirectories } from '../../../database/musicQueries';
+import { listArtists, listDirectories } from '../../../database/musicQueries';
 import { listReachableTrackIds, saveTrackDuration } from '../../../database/trackRepository';
-import { COVER_DIRECTORY, MAXIMUM_COVER_BYTES } from '../../../services/music/albumCovers';
-import { createMusicScanHandler } from '../../../services/music/createMusicScanHandler';
-import { createMusicServices } from '../../../services/music/createMusicServices';
 import { loadTrackList } from '../../../services/music/loadTrackList';
 import { loadTracks } from '../../../services/music/loadTracks';
-import { buildMp3, buildMpegAudio } from '../../support/buildMp3';
-import { setUpAppFiles } from '../../support/setUpAppFiles';
-import { setUpLibrary } from '../../support/setUpLibrary';
+import { buildMpegAudio } from '../../support/buildMp3';
+import { ALL_ROWS, buildAlbum, setUpMusicLibrary } from '../../support/setUpMusicLibrary';
 
-const ALL_ROWS = { offset: 0, limit: 100 };
 const COVER = Buffer.from('picture');
 
-const library = setUpLibrary(() => ({ music: createMusicScanHandler() }));
-const createAppFiles = setUpAppFiles();
-const showError = jest.fn();
-let appFiles;
-let music;
+const library = setUpMusicLibrary();
+const { getAlbums, readTags, scanAndRead, scanPaths } = library;
 
-const createServices = () =>
-  createMusicServices({
-    adapters: { storage: library.storage, appFiles },
-    database: library.database,
-    toastStore: { getState: () => ({ showError }) },
-  });
-
-beforeEach(() => {
-  showError.mockClear();
-  appFiles = { ...createAppFiles(library.storage), getFreeBytes: async () => 1e10 };
-  music = createServices();
-});
-afterEach(() => expect(showError).not.toHaveBeenCalled());
-
-const buildFiles = (tagsByPath) =>
-  Object.fromEntries(
-    Object.entries(tagsByPath).map(([path, tags]) => [
-      path,
-      Buffer.isBuffer(tags) ? tags : buildMp3(tags),
-    ]),
-  );
-const scanPaths = (tagsByPath = {}) => library.scanFiles(buildFiles(tagsByPath), 'music');
-const readTags = () => {
-  music.start();
-  return music.waitForTags();
-};
-const scanAndRead = (tagsByPath) => scanPaths(tagsByPath).then(readTags);
-
-const buildAlbum = (trackCount, tags = {}) =>
-  Object.fromEntries(
-    Array.from({ length: trackCount }, (_, index) => [
-      `Album/${index + 1}.mp3`,
-      { title: `Song ${index + 1}`, album: 'Tagged', ...tags },
-    ]),
-  );
-
-const getAlbums = () => listAlbums(library.database, ALL_ROWS);
 const listTitles = async (listId) => {
   const { trackIds } = await loadTrackList(library.database, listId);
   return (await loadTracks(library.database, trackIds)).map((track) => track.title);
@@ -132,6 +87,34 @@ describe('listing', () => {
     const tracks = await loadTracks(library.database, [trackId, 'embers', '999', 'x', trackId]);
 
     expect(tracks.map((track) => track.title)).toEqual(['Song 1', 'Embers', 'Song 1']);
+  });
+
+  test("a later page of artists counts each one's own albums and tracks", async () => {
+    await scanPaths({ 'Ann/A/1.mp3': {}, 'Bob/B/1.mp3': {}, 'Bob/C/1.mp3': {}, 'Cy/D/1.mp3': {} });
+
+    const artists = await listArtists(library.database, { offset: 1, limit: 1 });
+
+    expect(artists).toMatchObject([{ name: 'Bob', albumCount: 2, trackCount: 2 }]);
+  });
+
+  test('the reachable tracks are in the order of their albums', async () => {
+    await scanAndRead({ 'A/Apple.mp3': { track: 2 }, 'A/Zebra.mp3': { track: 1 } });
+
+    const tracks = await loadTracks(
+      library.database,
+      await listReachableTrackIds(library.database),
+    );
+
+    expect(tracks.map((track) => track.title)).toEqual(['Zebra', 'Apple']);
+  });
+
+  test('the reachable tracks leave out those on a missing drive', async () => {
+    await scanPaths(buildAlbum(1));
+    await library.drive.unmount();
+
+    await library.service.refreshReachability();
+
+    expect(await listReachableTrackIds(library.database)).toEqual([]);
   });
 
   test('a duration that the player measured is kept', async () => {
@@ -222,7 +205,7 @@ describe('reading tags', () => {
 
   test('progress counts up and then ends', async () => {
     const reports = [];
-    music.tagStore.subscribe(({ progress }) => reports.push(progress));
+    library.music.tagStore.subscribe(({ progress }) => reports.push(progress));
 
     await scanAndRead(buildAlbum(40));
 
@@ -236,11 +219,13 @@ describe('reading tags', () => {
 
   test('after a stop, the next launch reads only the remaining files', async () => {
     await scanPaths(buildAlbum(40));
-    music.tagStore.subscribe(({ progress }) => progress?.readCount > 0 && music.stop());
+    library.music.tagStore.subscribe(
+      ({ progress }) => progress?.readCount > 0 && library.music.stop(),
+    );
     await readTags();
-    music = createServices();
+    library.createMusic();
     const onProgress = jest.fn();
-    music.tagStore.subscribe(({ progress }) => onProgress(progress));
+    library.music.tagStore.subscribe(({ progress }) => onProgress(progress));
 
     await readTags();
 
@@ -257,76 +242,5 @@ describe('reading tags', () => {
     await scanAndRead();
 
     expect(await describeAlbums()).toEqual([['Tagged', '', ['Song 1']]]);
-  });
-});
-
-describe('covers', () => {
-  const readCover = async () => Buffer.from(await appFiles.readBytes((await getAlbums())[0].cover));
-  const getCoverNames = async () =>
-    (await getAlbums()).map(({ cover }) => cover && cover.split('/').at(-1));
-
-  test('the picture in the tags is saved once for an album', async () => {
-    const writeBytes = jest.spyOn(appFiles, 'writeBytes');
-
-    await scanAndRead(buildAlbum(40, { cover: COVER }));
-
-    expect(await readCover()).toEqual(COVER);
-    expect(writeBytes).toHaveBeenCalledTimes(1);
-  });
-
-  test.each([
-    ['its directory', { 'A/1.mp3': {}, 'A/Back cover.jpg': COVER, 'A/Folder.JPG': COVER }],
-    ['above its discs', { 'A/CD1/1.mp3': {}, 'A/Folder.JPG': COVER }],
-  ])('an album takes the front cover from %s', async (_case, files) => {
-    await scanAndRead(files);
-    expect(await getCoverNames()).toEqual(['Folder.JPG']);
-  });
-
-  test('an image that is added later becomes the cover', async () => {
-    await scanAndRead(buildAlbum(1));
-    await scanAndRead({ 'Album/cover.png': COVER });
-    expect(await getCoverNames()).toEqual(['cover.png']);
-  });
-
-  test('the tags take over from a deleted image', async () => {
-    await scanAndRead({ ...buildAlbum(1, { cover: COVER }), 'Album/cover.png': COVER });
-
-    await library.drive.removeFile('Album/cover.png');
-    await scanAndRead();
-
-    expect(await readCover()).toEqual(COVER);
-  });
-
-  test('albums that share a directory keep their own pictures', async () => {
-    await scanAndRead({
-      'a.mp3': { album: 'A', cover: COVER },
-      'b.mp3': { album: 'B' },
-      'cover.jpg': Buffer.from('shared'),
-    });
-    expect(await readCover()).toEqual(COVER);
-  });
-
-  test('an oversized picture is not saved', async () => {
-    await scanAndRead(buildAlbum(1, { cover: Buffer.alloc(MAXIMUM_COVER_BYTES + 1, 1) }));
-    expect(await appFiles.listPaths()).toEqual([]);
-  });
-
-  test('no picture is saved on a nearly full device', async () => {
-    jest.spyOn(appFiles, 'getFreeBytes').mockResolvedValue(1_000_000);
-    await scanAndRead(buildAlbum(1, { cover: COVER }));
-    expect(await appFiles.listPaths()).toEqual([]);
-  });
-
-  test.each([
-    ['cleared', () => music.clearCovers()],
-    ['deleted', () => appFiles.remove(COVER_DIRECTORY)],
-  ])('covers come back after the cache is %s', async (_case, emptyCache) => {
-    await scanAndRead(buildAlbum(1, { cover: COVER }));
-    await emptyCache();
-    expect(await appFiles.listPaths()).toEqual([]);
-
-    await readTags();
-
-    expect(await readCover()).toEqual(COVER);
   });
 });

@@ -39,7 +39,7 @@ test('a name with URL syntax in it is searched as text', async () => {
   expect(await listNames({ name: '# The Very' })).toHaveLength(1);
 });
 
-test('a server that answers with a web page is passed over, and not asked again', async () => {
+test('a server that answers with a web page is skipped, and not asked again', async () => {
   context.device.fakes.radio.failingServers.add('all').add('de1');
   await getDirectory().listGenres();
   await getDirectory().listGenres();

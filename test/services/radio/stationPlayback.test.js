@@ -22,7 +22,7 @@ const startStation = async () => {
 };
 
 /** Lets time pass as on a locked phone: the player reports, and no timer runs. */
-const playFor = (durationMs) => {
+const advancePlayback = (durationMs) => {
   advanceClock(durationMs);
   context.output.advance(durationMs / 1000);
 };
@@ -33,7 +33,7 @@ test('a stream that answers 404 shows "Station unavailable" and stops', async ()
   expect([getToastText(), context.output.player.source]).toEqual(['Station unavailable', null]);
 });
 
-test('a stream that sends nothing is given up after 10 s', async () => {
+test('a stream that sends nothing times out after 10 s', async () => {
   await selectStation('Dead Air Radio');
   jest.advanceTimersByTime(9999);
   expect(getState().status).toBe('connecting');
@@ -59,7 +59,7 @@ test('a stream that drops reconnects while timers are stopped', async () => {
   await startStation();
   context.device.fakes.radio.dropStreams();
   await waitForStatus('reconnecting');
-  playFor(1000);
+  advancePlayback(1000);
   await waitForStatus('playing');
   expect(context.output.getPlayingTitle()).toBe('Harbour Jazz');
 });
@@ -71,7 +71,7 @@ test('reconnection waits longer each time, and then gives up', async () => {
   while (getState().station) {
     const startMs = Date.now();
     while (context.output.player.source === 'silence') {
-      playFor(500);
+      advancePlayback(500);
     }
     delaysSec.push((Date.now() - startMs) / 1000);
     context.output.report('failed');
@@ -84,9 +84,9 @@ test('a stream that has played steadily again gets all its attempts back', async
   await startStation();
   for (let dropCount = 0; dropCount < 8; dropCount += 1) {
     context.output.report('failed');
-    playFor(1000);
+    advancePlayback(1000);
     context.output.report('playing');
-    playFor(30_000);
+    advancePlayback(30_000);
   }
   expect(getState().status).toBe('playing');
 });
@@ -117,7 +117,7 @@ test('a pause from the notification ends a reconnection', async () => {
   await startStation();
   context.output.report('failed');
   context.output.report('paused');
-  playFor(60_000);
+  advancePlayback(60_000);
   expect([getState().status, context.output.player.source]).toEqual(['paused', null]);
 });
 
@@ -162,15 +162,15 @@ describe('sleep timer', () => {
 
   test('fades out over the last 30 s', () => {
     const volumes = [30_000, 15_000, 12_000].map((durationMs) => {
-      playFor(durationMs);
+      advancePlayback(durationMs);
       return context.output.player.volume;
     });
     expect(volumes).toEqual([1, 0.25, expect.closeTo(0.01)]);
   });
 
   test('stops playback at its deadline, and restores the volume', () => {
-    playFor(50_000);
-    playFor(10_000);
+    advancePlayback(50_000);
+    advancePlayback(10_000);
     expect(context.output.player).toMatchObject({ source: null, volume: 1 });
   });
 
