@@ -15,6 +15,8 @@ export const getTrackArtwork = ({ cover, albumId }) => ({
   seed: albumId,
 });
 
+export const getAlbumArtwork = ({ cover, id }) => getTrackArtwork({ cover, albumId: id });
+
 export const getStationArtwork = ({ name }) => ({ motif: 'radio', seed: name });
 
 /** Such as "MP3 · 128 kbps". The provider often knows neither. */

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ROUTES } from '../../navigation/routeNames';
-import { getTrackArtwork } from '../audio/describeAudio';
+import { getAlbumArtwork } from '../audio/describeAudio';
 import Card from './Card';
 
 /** Without `album` it is a skeleton. */
 const AlbumCard = ({ album, ...cardProps }) => {
   const navigation = useNavigation();
   const albumProps = album && {
-    artwork: getTrackArtwork({ cover: album.cover, albumId: album.id }),
+    artwork: getAlbumArtwork(album),
     title: album.title,
     isUnreachable: !album.isReachable,
     onPress: () => navigation.navigate(ROUTES.trackList, { albumId: album.id }),

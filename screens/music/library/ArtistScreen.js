@@ -1,35 +1,46 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { getAlbumArtwork } from '../../../components/audio/describeAudio';
 import AlbumCard from '../../../components/cards/AlbumCard';
 import Screen from '../../../components/layout/Screen';
-import GridSkeleton from '../../../components/lists/GridSkeleton';
+import SectionHeading from '../../../components/layout/SectionHeading';
 import VirtualGrid from '../../../components/lists/VirtualGrid';
 import QueryView from '../../../components/status/QueryView';
 import { useDriveMonitor } from '../../../hooks/useDriveMonitor';
 import { useArtist } from '../../../queries/musicQueries';
+import { createStylesHook } from '../../../styles/createStylesHook';
 import { formatArtist } from '../../../utils/describeMusic';
 import { joinDetails } from '../../../utils/joinDetails';
-import PlayButtons from './PlayButtons';
+import CollectionHeader from './CollectionHeader';
 import QueueOptionSheet from './QueueOptionSheet';
-import { useGoneStatus } from './useGoneStatus';
+import { useRemovedStatus } from './useRemovedStatus';
 
 const ArtistScreen = ({ route }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const query = useArtist(route.params.artistKey);
-  const goneStatus = useGoneStatus();
+  const removedStatus = useRemovedStatus();
   const [selection, setSelection] = useState(null);
   useDriveMonitor();
 
-  const artist = query.data;
-  const title = artist ? formatArtist(artist.name) : '';
-  const subtitle =
-    artist &&
-    joinDetails(
-      t('music.albumCount', { count: artist.albums.length }),
-      t('music.trackCount', { count: artist.trackIds.length }),
-    );
+  const renderHeader = ({ name, albums, trackIds }) => (
+    <>
+      <CollectionHeader
+        artwork={getAlbumArtwork(albums[0])}
+        isArtworkRound
+        title={formatArtist(name)}
+        details={joinDetails(
+          t('music.albumCount', { count: albums.length }),
+          t('music.trackCount', { count: trackIds.length }),
+        )}
+        trackIds={trackIds}
+        isReachable={albums.some((album) => album.isReachable)}
+        onOpenOptions={setSelection}
+      />
+      <SectionHeading title={t('music.albums')} style={styles.heading} />
+    </>
+  );
 
   const renderAlbum = (album) => (
     <AlbumCard
@@ -39,22 +50,14 @@ const ArtistScreen = ({ route }) => {
   );
 
   return (
-    <Screen title={title} subtitle={subtitle}>
-      <QueryView query={query} emptyStatus={goneStatus} skeleton={<GridSkeleton shape="square" />}>
-        {({ albums, trackIds }) => (
+    <Screen title={t('music.artist')}>
+      <QueryView query={query} emptyStatus={removedStatus}>
+        {(artist) => (
           <VirtualGrid
             shape="square"
-            itemCount={albums.length}
-            header={
-              <PlayButtons
-                title={title}
-                trackIds={trackIds}
-                isDisabled={albums.every((album) => !album.isReachable)}
-                style={styles.buttons}
-                onOpenOptions={setSelection}
-              />
-            }
-            renderItem={(index) => renderAlbum(albums[index])}
+            itemCount={artist.albums.length}
+            header={renderHeader(artist)}
+            renderItem={(index) => renderAlbum(artist.albums[index])}
           />
         )}
       </QueryView>
@@ -63,6 +66,8 @@ const ArtistScreen = ({ route }) => {
   );
 };
 
-const styles = StyleSheet.create({ buttons: { marginBottom: 20 } });
+const useStyles = createStylesHook(({ isTv }) => ({
+  heading: isTv ? { marginTop: 4, marginBottom: 12 } : {},
+}));
 
 export default ArtistScreen;

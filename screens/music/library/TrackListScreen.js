@@ -10,7 +10,7 @@ import { useTrackList } from '../../../queries/musicQueries';
 import QueueOptionSheet from './QueueOptionSheet';
 import TrackListHeader from './TrackListHeader';
 import TrackRow from './TrackRow';
-import { useGoneStatus } from './useGoneStatus';
+import { useRemovedStatus } from './useRemovedStatus';
 
 /** The route's params are `{ albumId }` or `{ sourceId, directory }`. */
 const TrackListScreen = ({ route }) => {
@@ -18,7 +18,7 @@ const TrackListScreen = ({ route }) => {
   const { isTv } = useTheme();
   const listId = route.params;
   const query = useTrackList(listId);
-  const goneStatus = useGoneStatus();
+  const removedStatus = useRemovedStatus();
   const [selection, setSelection] = useState(null);
   useDriveMonitor();
 
@@ -27,7 +27,7 @@ const TrackListScreen = ({ route }) => {
       title={listId.albumId ? t('music.album') : t('music.directory')}
       subtitle={isTv && query.data ? t('music.remoteHint') : undefined}
     >
-      <QueryView query={query} emptyStatus={goneStatus}>
+      <QueryView query={query} emptyStatus={removedStatus}>
         {(trackList) => (
           <VirtualGrid
             itemCount={trackList.trackIds.length}

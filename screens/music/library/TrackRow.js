@@ -1,9 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import IconButton from '../../../components/controls/IconButton';
-import ListRow from '../../../components/controls/ListRow';
+import OptionsRow from '../../../components/controls/OptionsRow';
 import ThemedText from '../../../components/ThemedText';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -12,8 +10,8 @@ import { useCurrentTrackId } from '../../../queries/audioQueries';
 import { useTrackAtIndex } from '../../../queries/musicQueries';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { formatTimestamp } from '../../../utils/formatTime';
-import { joinDetails } from '../../../utils/joinDetails';
 import { getUnreachableText } from '../../../utils/getUnreachableText';
+import { joinDetails } from '../../../utils/joinDetails';
 import { getLoadingRowProps } from './rowProps';
 import TrackMarker from './TrackMarker';
 
@@ -34,7 +32,7 @@ const TrackRow = ({ trackList, index, onOpenOptions }) => {
     index === 0 || (previousTrack && getDiscNumber(previousTrack) !== getDiscNumber(track));
   const hasDiscHeading = track && isAlbum && discCount > 1 && isFirstOnDisc;
 
-  const openOptions = () => track && onOpenOptions({ title: track.title, trackIds: [track.id] });
+  const openOptions = () => onOpenOptions({ title: track.title, trackIds: [track.id] });
   const playTrack = () =>
     track.isReachable
       ? audio.playTracks(trackIds, { startIndex: trackIds.indexOf(track.id) })
@@ -48,6 +46,7 @@ const TrackRow = ({ trackList, index, onOpenOptions }) => {
       title: track.title,
       titleColor: isCurrent ? 'accentText' : restingColor,
       detail,
+      detailLineCount: 1,
       value,
       label: joinDetails(track.title, detail, value, isCurrent && t('music.playing')),
       renderLeading: (isFocused) => (
@@ -59,6 +58,7 @@ const TrackRow = ({ trackList, index, onOpenOptions }) => {
       ),
       onPress: playTrack,
       onLongPress: openOptions,
+      onOpenOptions: isTv ? null : openOptions,
     };
   };
 
@@ -69,32 +69,11 @@ const TrackRow = ({ trackList, index, onOpenOptions }) => {
           {t('music.disc', { discNumber: getDiscNumber(track) })}
         </ThemedText>
       )}
-      <View style={styles.row}>
-        <ListRow
-          titleLineCount={1}
-          style={styles.track}
-          {...(track ? getRowProps() : getLoadingRowProps())}
-        />
-        {!isTv && track && (
-          <IconButton
-            icon="ellipsis-vertical"
-            iconSize={20}
-            color="secondaryText"
-            label={t('common.optionsFor', { title: track.title })}
-            style={styles.options}
-            onPress={openOptions}
-          />
-        )}
-      </View>
+      <OptionsRow titleLineCount={1} {...(track ? getRowProps() : getLoadingRowProps())} />
     </>
   );
 };
 
-const useStyles = createStylesHook(() => ({
-  disc: { paddingTop: 10, paddingBottom: 4 },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  track: { flex: 1 },
-  options: { marginLeft: 4, marginRight: -12 },
-}));
+const useStyles = createStylesHook(() => ({ disc: { paddingTop: 10, paddingBottom: 4 } }));
 
 export default memo(TrackRow);

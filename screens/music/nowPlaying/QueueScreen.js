@@ -6,6 +6,7 @@ import Screen from '../../../components/layout/Screen';
 import SectionHeading from '../../../components/layout/SectionHeading';
 import ReorderableRows from '../../../components/lists/ReorderableRows';
 import QueryView from '../../../components/status/QueryView';
+import ThemedText from '../../../components/ThemedText';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useOpenTab } from '../../../hooks/useOpenTab';
@@ -16,7 +17,7 @@ import { createStylesHook } from '../../../styles/createStylesHook';
 import { getCurrentEntryId } from '../../../utils/playQueue';
 import { getTrackRowProps } from './trackRowProps';
 
-// About 12 hours of music. A longer queue shows this much of what is to come.
+// About 12 hours of music. Reordering needs each row loaded, and a queue can hold 50,000.
 const LISTED_TRACK_COUNT = 200;
 
 const QueueScreen = () => {
@@ -32,11 +33,8 @@ const QueueScreen = () => {
   const upcomingQuery = useUpcomingTracks(LISTED_TRACK_COUNT);
 
   const upcomingCount = queue.order.length - queue.index - 1;
+  const moreCount = upcomingCount - LISTED_TRACK_COUNT;
   const hint = isTv ? t('audio.remoteHint') : t('audio.touchHint');
-  const heading =
-    upcomingCount > LISTED_TRACK_COUNT
-      ? t('audio.upNextOf', { listedCount: LISTED_TRACK_COUNT, upcomingCount })
-      : t('audio.upNext');
 
   return (
     <Screen title={t('audio.queue')} subtitle={upcomingCount > 0 && hint}>
@@ -45,11 +43,18 @@ const QueueScreen = () => {
           <ListRow
             {...getTrackRowProps(track)}
             titleColor={isStationOn ? 'text' : 'accentText'}
+            // On a phone it also aligns the length with those of the rows that have a menu button.
+            trailingIcon={!isTv && (isStationOn ? 'play' : 'volume-medium')}
             onPress={
               isStationOn ? () => audio.playEntry(getCurrentEntryId(queue)) : audio.togglePlayback
             }
           />
-          {upcomingCount > 0 && <SectionHeading title={heading} style={styles.heading} />}
+          {upcomingCount > 0 && <SectionHeading title={t('audio.upNext')} style={styles.heading} />}
+          {moreCount > 0 && (
+            <ThemedText variant="caption" color="secondaryText" style={styles.moreCount}>
+              {t('audio.moreQueued', { listedCount: LISTED_TRACK_COUNT, moreCount })}
+            </ThemedText>
+          )}
         </FocusGroup>
       )}
       <QueryView
@@ -78,6 +83,9 @@ const QueueScreen = () => {
   );
 };
 
-const useStyles = createStylesHook(({ isTv }) => ({ heading: { marginTop: isTv ? 12 : 0 } }));
+const useStyles = createStylesHook(({ isTv }) => ({
+  heading: isTv ? { marginTop: 12, marginBottom: 4 } : {},
+  moreCount: { marginTop: isTv ? -2 : -10, marginBottom: 6 },
+}));
 
 export default QueueScreen;

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import PlayPauseButton from '../../../components/audio/PlayPauseButton';
 import IconButton from '../../../components/controls/IconButton';
 import FocusGroup from '../../../components/focus/FocusGroup';
-import ThemedText from '../../../components/ThemedText';
 import { useServices } from '../../../context/ServicesContext';
 import { usePlayback } from '../../../queries/audioQueries';
 import { createStylesHook } from '../../../styles/createStylesHook';
-import { RADII } from '../../../styles/metrics';
 import { isQueueShuffled } from '../../../utils/playQueue';
 import FavouriteButton from '../radio/FavouriteButton';
+import ModeButton from './ModeButton';
 
 const REPEAT_LABEL_KEYS = {
   off: 'audio.repeatOff',
@@ -25,7 +23,6 @@ const TransportControls = ({ station, onStop }) => {
   const styles = useStyles();
   const isShuffled = usePlayback(({ queue }) => isQueueShuffled(queue));
   const repeatMode = usePlayback((state) => state.repeatMode);
-  const isRepeating = repeatMode !== 'off';
   const playPauseButton = (
     <PlayPauseButton isPreferred variant="primary" iconSize={30} style={styles.playPause} />
   );
@@ -40,20 +37,16 @@ const TransportControls = ({ station, onStop }) => {
     );
   }
 
-  // A dot marks a mode that is on, for those who cannot tell the colours apart.
   return (
     <FocusGroup style={styles.row}>
-      <View>
-        <IconButton
-          role="switch"
-          aria-checked={isShuffled}
-          icon="shuffle"
-          color={isShuffled ? 'accent' : 'secondaryText'}
-          label={t('audio.shuffle')}
-          onPress={() => audio.setShuffled(!isShuffled)}
-        />
-        {isShuffled && <View style={styles.dot} />}
-      </View>
+      <ModeButton
+        role="switch"
+        aria-checked={isShuffled}
+        icon="shuffle"
+        isOn={isShuffled}
+        label={t('audio.shuffle')}
+        onPress={() => audio.setShuffled(!isShuffled)}
+      />
       <IconButton
         icon="play-skip-back"
         iconSize={26}
@@ -69,25 +62,18 @@ const TransportControls = ({ station, onStop }) => {
         style={styles.skip}
         onPress={audio.skipToNext}
       />
-      <View>
-        <IconButton
-          icon="repeat"
-          color={isRepeating ? 'accent' : 'secondaryText'}
-          label={t(REPEAT_LABEL_KEYS[repeatMode])}
-          onPress={audio.cycleRepeatMode}
-        />
-        {isRepeating && <View style={styles.dot} />}
-        {repeatMode === 'one' && (
-          <ThemedText aria-hidden variant="badge" color="accent" style={styles.repeatCount}>
-            1
-          </ThemedText>
-        )}
-      </View>
+      <ModeButton
+        icon="repeat"
+        isOn={repeatMode !== 'off'}
+        badge={repeatMode === 'one' && '1'}
+        label={t(REPEAT_LABEL_KEYS[repeatMode])}
+        onPress={audio.cycleRepeatMode}
+      />
     </FocusGroup>
   );
 };
 
-const useStyles = createStylesHook(({ colors, isTv, isLandscape }) => {
+const useStyles = createStylesHook(({ isTv, isLandscape }) => {
   const playPauseSize = isLandscape ? 60 : 72;
   const skipSize = isTv ? 44 : 56;
   return {
@@ -101,17 +87,6 @@ const useStyles = createStylesHook(({ colors, isTv, isLandscape }) => {
     stationRow: { justifyContent: isTv ? 'flex-start' : 'space-evenly' },
     playPause: { width: playPauseSize, height: playPauseSize },
     skip: { width: skipSize, height: skipSize },
-    dot: {
-      position: 'absolute',
-      bottom: 4,
-      alignSelf: 'center',
-      width: 4,
-      height: 4,
-      borderRadius: RADII.pill,
-      backgroundColor: colors.accent,
-      pointerEvents: 'none',
-    },
-    repeatCount: { position: 'absolute', top: 4, right: 6, pointerEvents: 'none' },
   };
 });
 

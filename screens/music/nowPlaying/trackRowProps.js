@@ -1,15 +1,14 @@
-import i18next from 'i18next';
-
 import Thumbnail from '../../../components/artwork/Thumbnail';
 import { getTrackArtwork } from '../../../components/audio/describeAudio';
 import { formatTimestamp } from '../../../utils/formatTime';
-import { joinDetails } from '../../../utils/joinDetails';
+import { getDetailProps } from '../library/rowProps';
 
 /** Returns the ListRow props that describe a queued track. */
 export const getTrackRowProps = (track) => ({
   title: track.title,
   titleLineCount: 1,
-  detail: joinDetails(track.artist, !track.isReachable && i18next.t('common.driveNotFound')),
+  ...getDetailProps(track.isReachable, track.artist),
+  detailLineCount: 1,
   value: track.durationSec && formatTimestamp(track.durationSec),
   leading: <Thumbnail {...getTrackArtwork(track)} />,
 });

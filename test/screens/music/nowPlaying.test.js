@@ -98,6 +98,13 @@ test('a track that is removed leaves the queue', async () => {
   expect(queryControl(/^Rain on the Skylight/)).toBeOnTheScreen();
 });
 
+test('a long queue says how many tracks follow the listed ones', async () => {
+  const trackIds = Array(1500).fill(ORIGINAL_TRACK_IDS[0]);
+  await startApp({ prepare: ({ services }) => services.audio.playTracks(trackIds) });
+  await openQueue();
+  expect(await screen.findByText('After these 200 tracks: 1,299 more')).toBeOnTheScreen();
+});
+
 test('pressing a queued track plays it', async () => {
   const output = await startWithQueue();
   await openQueue();

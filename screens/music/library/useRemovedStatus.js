@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 /** Returns the StatusView props for an album, artist or directory that has no track left. */
-export const useGoneStatus = () => {
+export const useRemovedStatus = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return {
