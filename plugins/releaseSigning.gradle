@@ -1,5 +1,5 @@
 // Signs release builds with the key that the environment names. withSnugAndroid.js applies this
-// script last in app/build.gradle, so it overrides the template's use of the debug key.
+// script at the end of app/build.gradle, so it overrides the template's use of the debug key.
 
 def missingNames = [
     'SNUG_KEYSTORE_FILE',

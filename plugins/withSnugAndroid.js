@@ -25,8 +25,7 @@ const FILE_PROVIDER_ROOTS = ['storage', 'mnt'];
 
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
-// The path is relative to android/app/.
-const APPLY_SIGNING_SCRIPT = 'apply from: "../../plugins/releaseSigning.gradle"';
+const GRADLE_SCRIPT_NAMES = ['releaseSigning.gradle', 'hermesRuntime.gradle'];
 
 /** Replaces any element of the same name, since prebuild may run again on its own output. */
 const addNamedElement = (elements = [], name, attributes = {}) => [
@@ -121,10 +120,11 @@ const disableFocusHighlight = (styles) =>
     targetApi: '26',
   });
 
-const applyReleaseSigning = (buildScript) =>
-  buildScript.includes(APPLY_SIGNING_SCRIPT)
-    ? buildScript
-    : `${buildScript}\n${APPLY_SIGNING_SCRIPT}\n`;
+/** Appends each `apply` line that `buildScript` lacks. The paths are relative to android/app/. */
+const applyGradleScripts = (buildScript) => {
+  const lines = GRADLE_SCRIPT_NAMES.map((name) => `apply from: "../../plugins/${name}"\n`);
+  return [buildScript, ...lines.filter((line) => !buildScript.includes(line))].join('\n');
+};
 
 /** The Android settings that app.json cannot express. See docs/android.md. */
 const withSnugAndroid = (config, { banner }) => {
@@ -139,7 +139,7 @@ const withSnugAndroid = (config, { banner }) => {
     return modConfig;
   });
   config = withAppBuildGradle(config, (modConfig) => {
-    modConfig.modResults.contents = applyReleaseSigning(modConfig.modResults.contents);
+    modConfig.modResults.contents = applyGradleScripts(modConfig.modResults.contents);
     return modConfig;
   });
   return withDangerousMod(config, [

@@ -141,6 +141,18 @@ const checkReleaseSigning = (buildScript) => {
   ];
 };
 
+/** A runtime runs the bytecode of any compiler from its own release line. */
+const checkHermesRuntime = (buildScript, compilerVersion) => {
+  const [, runtimeLine, runtimePatch] = /hermes-android:(\d+\.\d+)\.(\d+)/.exec(buildScript) ?? [];
+  const [, compilerLine, compilerPatch] = /(\d+\.\d+)\.(\d+)/.exec(compilerVersion);
+  return [
+    [
+      "hermesRuntime.gradle names a later patch release of React Native's Hermes",
+      runtimeLine === compilerLine && Number(runtimePatch) > Number(compilerPatch),
+    ],
+  ];
+};
+
 const checkGradleProperties = (properties) => [
   ['armeabi-v7a is built', properties.reactNativeArchitectures.split(',').includes('armeabi-v7a')],
   ['Hermes is enabled', properties.hermesEnabled === 'true'],
@@ -160,6 +172,7 @@ export const findProjectProblems = (project) => {
     ...checkResources(project),
     ...checkTheme(project.styles),
     ...checkReleaseSigning(project.appBuildScript),
+    ...checkHermesRuntime(project.appBuildScript, project.hermesCompilerVersion),
     ...checkGradleProperties(project.gradleProperties),
   ]
     .filter(([, isMet]) => !isMet)

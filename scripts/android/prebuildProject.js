@@ -1,4 +1,5 @@
 import { AndroidConfig, XML } from 'expo/config-plugins';
+import { dependencies as reactNativeDependencies } from 'react-native/package.json';
 import { existsSync, readFileSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
@@ -54,5 +55,6 @@ export const prebuildProject = async (projectDirectory, outputDirectory) => {
     hasBanner: existsSync(resolveMainPath('res/drawable-xhdpi/tv_banner.png')),
     gradleProperties: await readGradleProperties(path.join(androidDirectory, 'gradle.properties')),
     appBuildScript: readAppBuildScript(path.join(androidDirectory, 'app')),
+    hermesCompilerVersion: reactNativeDependencies['hermes-compiler'],
   };
 };

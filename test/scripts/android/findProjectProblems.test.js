@@ -56,3 +56,12 @@ test.each([
     `Unmet requirement: ${requirement}`,
   );
 });
+
+test.each(['250829098.0.17', '260318099.0.1'])(
+  'reports the Hermes override once React Native has Hermes %s',
+  (hermesCompilerVersion) => {
+    expect(findProjectProblems({ ...JSON.parse(projectJson), hermesCompilerVersion })).toEqual([
+      expect.stringContaining('hermesRuntime.gradle'),
+    ]);
+  },
+);
