@@ -1,4 +1,4 @@
-// Writes assets/attributions/: the licences of the shipped packages, and TMDB's logo.
+// Writes assets/attributions/: the licences of the shipped npm and Android libraries, and TMDB's logo.
 // Run `npx tsx scripts/generateAttributions.js` after changing the dependencies.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
