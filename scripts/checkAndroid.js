@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { devDependencies } from '../package.json';
 import { exportBundle } from './android/exportBundle';
+import { findBuiltInProblems } from './android/findBuiltInProblems';
 import { findBundleProblems } from './android/findBundleProblems';
 import { findProjectProblems } from './android/findProjectProblems';
 import { prebuildProject } from './android/prebuildProject';
@@ -24,6 +25,7 @@ const findProblems = async (temporaryDirectory) => {
   return [
     ...findProjectProblems(project),
     ...findBundleProblems(bundle, Object.keys(devDependencies)),
+    ...findBuiltInProblems(bundle),
   ];
 };
 
