@@ -3,7 +3,7 @@ import { IS_GAME_PRESENT, listGamesByIds } from './gameRepository';
 import { selectItems, selectTitles } from './mediaQueries';
 import { IS_ALBUM_PRESENT, listAlbumsByIds } from './musicQueries';
 import { listRecipesByIds } from './recipeRepository';
-import { qualifyTerms, ROWIDS_PER_LENGTH, SEARCH_KINDS, updateSearchIndex } from './searchIndex';
+import { qualifyTerms, ROWIDS_PER_LENGTH, SEARCH_KINDS } from './searchIndex';
 import { LISTED_VALUES } from './shownMetadata';
 import { listFavouriteStations } from './stationRepository';
 import { listTracks } from './trackRepository';
@@ -87,8 +87,9 @@ const groupMatches = (matches, query) => {
 
 const loadGroup = async (database, { kind, matches }) => {
   const { idKey, load } = LOADERS_BY_KIND[kind];
-  const ids = matches.map(({ id }) => id);
-  const recordsById = new Map((await load(database, ids)).map((record) => [record[idKey], record]));
+  const ids = matches.filter(({ record }) => !record).map(({ id }) => id);
+  const storedRecords = ids.length > 0 ? await load(database, ids) : [];
+  const recordsById = new Map(storedRecords.map((record) => [record[idKey], record]));
   // A scan can remove an item between the two queries.
   const records = matches.map(({ id, record }) => record ?? recordsById.get(id)).filter(Boolean);
   return { kind, records };
@@ -97,9 +98,9 @@ const loadGroup = async (database, { kind, matches }) => {
 /**
  * Returns `{ kind, records }` for each kind with a match for `text`, best first. `bundledEntries`
  * are the items that have no title in the database: `{ kind, record, ...createSearchEntry() }`.
+ * It only reads the index, so the caller updates that first.
  */
 export const searchLibrary = async (database, text, bundledEntries = []) => {
-  await updateSearchIndex(database);
   const query = parseSearchText(text);
   if (!query) {
     return [];

@@ -22,11 +22,9 @@ const listBundledEntries = (originalGames = []) => [
   ...ORIGINAL_TRACKS.map((track) => createBundledEntry('track', track)),
 ];
 
-/**
- * The data is `{ text, groups }`, and stays that of the previous text until the new one answers.
- * An empty `text` still updates the index, so that it is ready by the first letter.
- */
+/** The data is `{ text, groups }`, and stays that of the previous text until the new one answers. */
 export const useSearchResults = (text) => {
+  const { searchIndexer } = useServices();
   const { data: originalGames, isPending } = useOriginalGames();
   const bundledEntries = useMemo(() => listBundledEntries(originalGames), [originalGames]);
 
@@ -36,10 +34,10 @@ export const useSearchResults = (text) => {
     // cancel a slow query again and again. Results follow drives, and refresh on returning here.
     tables: ['sources'],
     staleTime: 0,
-    load: async (database) => ({
-      text,
-      groups: await searchLibrary(database, text, bundledEntries),
-    }),
+    load: async (database) => {
+      await searchIndexer.updateIndex();
+      return { text, groups: await searchLibrary(database, text, bundledEntries) };
+    },
     enabled: !isPending,
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -5,7 +5,7 @@ import ThemedText from '../../components/ThemedText';
 import { useTheme } from '../../context/ThemeContext';
 import { createStylesHook } from '../../styles/createStylesHook';
 
-/** Explains the wait of the first search after a large scan. */
+/** Explains the wait of a search that starts before the background indexing has ended. */
 const IndexingNotice = () => {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -6,19 +6,11 @@ import { useSearchResults } from '../../queries/searchQueries';
 import IndexingNotice from './IndexingNotice';
 import ResultRows from './ResultRows';
 
+/** `text` is not empty. */
 const SearchResults = ({ text }) => {
   const { t } = useTranslation();
   const query = useSearchResults(text);
 
-  if (text === '' || query.data?.text === '') {
-    return (
-      <StatusView
-        illustration="search"
-        title={t('search.introduction')}
-        message={t('search.introductionMessage')}
-      />
-    );
-  }
   return (
     <QueryView query={query} skeleton={<IndexingNotice />}>
       {(results) =>

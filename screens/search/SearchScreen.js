@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 
 import IconButton from '../../components/controls/IconButton';
 import TextField from '../../components/controls/TextField';
@@ -8,6 +8,7 @@ import FocusGroup from '../../components/focus/FocusGroup';
 import BackButton from '../../components/layout/BackButton';
 import Screen from '../../components/layout/Screen';
 import TvStatusBar from '../../components/layout/TvStatusBar';
+import StatusView from '../../components/status/StatusView';
 import { useTheme } from '../../context/ThemeContext';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStylesHook } from '../../styles/createStylesHook';
@@ -22,6 +23,7 @@ const SearchScreen = () => {
   const padding = usePagePadding();
   const styles = useStyles();
   const [text, setText] = useState('');
+  const searchText = text.trim();
 
   return (
     <Screen>
@@ -51,9 +53,15 @@ const SearchScreen = () => {
         )}
         {isTv && <TvStatusBar style={styles.statusBar} />}
       </FocusGroup>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <SearchResults text={text.trim()} />
-      </KeyboardAvoidingView>
+      {searchText === '' ? (
+        <StatusView
+          illustration="search"
+          title={t('search.introduction')}
+          message={t('search.introductionMessage')}
+        />
+      ) : (
+        <SearchResults text={searchText} />
+      )}
     </Screen>
   );
 };

@@ -1,10 +1,13 @@
+import { updateSearchIndex } from '../../database/searchIndex';
 import { searchLibrary } from '../../database/searchRepository';
 
-/** Returns "kind: name" for each result of `text`, in the order shown. */
-export const listSearchResults = async (database, text) =>
-  (await searchLibrary(database, text)).flatMap(({ kind, records }) =>
+/** Updates the index, and returns "kind: name" for each result of `text`, in the order shown. */
+export const listSearchResults = async (database, text) => {
+  await updateSearchIndex(database);
+  return (await searchLibrary(database, text)).flatMap(({ kind, records }) =>
     records.map((record) => `${kind}: ${record.episodeTitle ?? record.title ?? record.name}`),
   );
+};
 
 export const buildStation = (name, fields) => ({
   uuid: `uuid of ${name}`,

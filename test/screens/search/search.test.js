@@ -3,9 +3,11 @@ import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveRecipes } from '../../../database/recipeRepository';
+import { INDEX_BATCH_SIZE } from '../../../database/searchIndex';
 import { addFavouriteStation } from '../../../database/stationRepository';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { ROUTES } from '../../../navigation/routeNames';
+import { mapValues } from '../../../utils/mapValues';
 import { buildMp3 } from '../../support/buildMp3';
 import { buildRecipe, buildStation } from '../../support/searchActions';
 import { setUpApp } from '../../support/setUpApp';
@@ -29,6 +31,16 @@ const startSearch = async (text, options) => {
   await press('Search');
   await typeText(FIELD, text);
   return device;
+};
+
+/** Each statement of the app waits for `listener(sql)`. */
+const runBeforeStatements = ({ adapters: { database } }, listener) => {
+  const { open } = database;
+  database.open = async () =>
+    mapValues(await open(), (operation) => async (sql, ...parameters) => {
+      await listener(sql);
+      return operation(sql, ...parameters);
+    });
 };
 
 const expectRoute = (name, params) =>
@@ -129,15 +141,7 @@ test('clearing the text shows the introduction again', async () => {
 test('results stay on screen until the next query answers', async () => {
   let pendingRead = Promise.resolve();
   let releaseRead;
-  const prepare = ({ device }) => {
-    const { database } = device.adapters;
-    const { open } = database;
-    database.open = async () => {
-      const connection = await open();
-      const getAll = (...parameters) => pendingRead.then(() => connection.getAll(...parameters));
-      return { ...connection, getAll };
-    };
-  };
+  const prepare = ({ device }) => runBeforeStatements(device, () => pendingRead);
   await startSearch('tuck', { prepare });
   await findControl(/^Tuck In/);
   pendingRead = new Promise((resolve) => {
@@ -150,6 +154,29 @@ test('results stay on screen until the next query answers', async () => {
   expect(queryControl(/^Tuck In/)).not.toBeNull();
   releaseRead();
   await findControl(/^Quilt Quarrel/);
+});
+
+test('a search during background indexing waits for it, and finds the last entry', async () => {
+  let releaseIndexing;
+  const release = new Promise((resolve) => {
+    releaseIndexing = resolve;
+  });
+  const holdIndexing = jest.fn(() => release);
+  await startApp({
+    prepare: async ({ device, services }) => {
+      const pies = Array.from({ length: INDEX_BATCH_SIZE * 3 }, (_, index) => `Pie ${index}`);
+      await saveRecipes(services.database, [...pies.map(buildRecipe), TART]);
+      runBeforeStatements(device, (sql) => /INTO search_index/.test(sql) && holdIndexing());
+    },
+  });
+  await waitFor(() => expect(holdIndexing).toHaveBeenCalled());
+  await press('Search');
+  await typeText(FIELD, 'tart');
+  await screen.findByText('Getting your library ready to search…');
+
+  releaseIndexing();
+
+  expect(await findControl(/^Apple Tart/)).toBeOnTheScreen();
 });
 
 test.each([
