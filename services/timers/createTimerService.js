@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import uuid from 'react-native-uuid';
 import { createStore } from 'zustand';
 
@@ -20,6 +21,7 @@ const CHECK_INTERVAL_MS = 500;
 export const createTimerService = ({ adapters, database, toastStore }) => {
   const clockDelegate = createClockDelegate({ adapters, toastStore });
   const store = createStore(() => ({ timers: [] }));
+  const startQueue = new PQueue({ concurrency: 1 });
   let checkTimeout = null;
   let isStopped = false;
 
@@ -51,20 +53,44 @@ export const createTimerService = ({ adapters, database, toastStore }) => {
 
   const findTimer = (id) => store.getState().timers.find((timer) => timer.id === id);
 
+  const hasStepTimer = ({ mealId, stepIndex, durationSec }) =>
+    store
+      .getState()
+      .timers.some(
+        (timer) =>
+          timer.mealId === mealId &&
+          timer.stepIndex === stepIndex &&
+          timer.durationSec === durationSec,
+      );
+
+  const addTimer = async ({
+    label,
+    durationSec,
+    mealId = null,
+    stepIndex = null,
+    usesClockApp,
+  }) => {
+    const deadlineMs = Date.now() + durationSec * 1000;
+    const timer = { id: uuid.v4(), label, mealId, stepIndex, durationSec, deadlineMs };
+    if (hasStepTimer(timer)) {
+      return;
+    }
+    await insertTimer(database, timer);
+    await loadTimers();
+    if (usesClockApp) {
+      await clockDelegate.delegateTimer(timer);
+    }
+  };
+
   return {
     store,
     loadTimers,
     isDelegated: clockDelegate.isDelegated,
-    /** `mealId` and `stepIndex` name the timer's step. With `usesClockApp`, that app rings for it. */
-    startTimer: async ({ label, durationSec, mealId = null, stepIndex = null, usesClockApp }) => {
-      const deadlineMs = Date.now() + durationSec * 1000;
-      const timer = { id: uuid.v4(), label, mealId, stepIndex, durationSec, deadlineMs };
-      await insertTimer(database, timer);
-      await loadTimers();
-      if (usesClockApp) {
-        await clockDelegate.delegateTimer(timer);
-      }
-    },
+    /**
+     * Takes `{ label, durationSec, mealId, stepIndex, usesClockApp }`. A step has one timer of each
+     * length, and starts are queued, so that a double press starts one.
+     */
+    startTimer: (options) => startQueue.add(() => addTimer(options)),
     extendTimer: async (id, extensionSec) => {
       const timer = findTimer(id);
       await extendDeadline(database, id, extensionSec * 1000);

@@ -50,6 +50,15 @@ test.each(['tv', 'phone'])('a timer on another screen leads to its step (%s)', a
   expect(await screen.findByText('Step 2 of 4')).toBeOnTheScreen();
 });
 
+test.each(['tv', 'phone'])('Search shows a running timer (%s)', async (layout) => {
+  await startWithStoredTimer(600, { layout });
+
+  await press('Search');
+  await screen.findByText('One search for all of Snug');
+
+  expect(await findControl(/^Timer: Rice/)).toBeOnTheScreen();
+});
+
 test('a finished timer offers the next step', async () => {
   await startStepTimer();
   await leaveCookMode();

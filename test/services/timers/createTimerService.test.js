@@ -36,6 +36,14 @@ test('each timer finishes at its own deadline', async () => {
   ]);
 });
 
+test('two simultaneous starts for one step create one timer', async () => {
+  const timer = { label: 'Rice', durationSec: 600, mealId: '1', stepIndex: 0 };
+
+  await Promise.all([service.startTimer(timer), service.startTimer(timer)]);
+
+  expect(listStates()).toEqual([['Rice', false]]);
+});
+
 test('a deadline that passed while the app was closed is finished at launch', async () => {
   await service.startTimer({ label: 'Rice', durationSec: 600 });
   service.stop();
