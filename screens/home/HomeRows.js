@@ -9,6 +9,7 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStylesHook } from '../../styles/createStylesHook';
 import AddMediaBanner from './AddMediaBanner';
 import AreaShortcuts from './AreaShortcuts';
+import FirstScanBanners from './FirstScanBanners';
 import TimeFitBanner from './TimeFitBanner';
 
 /** `onFocusEntry` receives the `{ rowTitle, index }` of a card that gains focus. */
@@ -40,7 +41,12 @@ const HomeRows = ({ rows, onFocusEntry }) => {
               )}
             />
           )}
-          {rowIndex === 0 && <TimeFitBanner style={bannerStyle} />}
+          {rowIndex === 0 && (
+            <>
+              <FirstScanBanners style={bannerStyle} />
+              <TimeFitBanner style={bannerStyle} />
+            </>
+          )}
         </Fragment>
       ))}
       <AddMediaBanner style={bannerStyle} />

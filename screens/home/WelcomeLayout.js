@@ -6,6 +6,7 @@ import Screen from '../../components/layout/Screen';
 import { useTheme } from '../../context/ThemeContext';
 import { createStylesHook } from '../../styles/createStylesHook';
 import AreaShortcuts from './AreaShortcuts';
+import FirstScanBanners from './FirstScanBanners';
 import TimeFitBanner from './TimeFitBanner';
 import WelcomeCard from './WelcomeCard';
 
@@ -21,6 +22,7 @@ const WelcomeLayout = () => {
         <FocusGroup>
           <WelcomeCard />
         </FocusGroup>
+        <FirstScanBanners />
         <TimeFitBanner />
         <FocusGroup>
           <AreaShortcuts />

@@ -81,6 +81,56 @@ test('Home draws after at most 10 SQL statements', async () => {
   expect(statements.length).toBeLessThanOrEqual(10);
 });
 
+describe('while a drive is being scanned', () => {
+  let releaseScan;
+
+  const holdScan = ({ adapters: { storage } }) => {
+    const { listDirectory } = storage;
+    const release = new Promise((resolve) => {
+      releaseScan = resolve;
+    });
+    jest
+      .spyOn(storage, 'listDirectory')
+      .mockImplementation((location) => release.then(() => listDirectory(location)));
+  };
+
+  const startWithFirstScan = () =>
+    startApp({
+      files: ['Low Orbit (2010).mkv'],
+      prepare: async ({ device, services }) => {
+        const { location } = device.drive;
+        await services.sources.addSource({ kind: 'video', location, label: 'USB' });
+        holdScan(device);
+      },
+    });
+
+  afterEach(() => releaseScan());
+
+  test('Home shows the progress of a first scan', async () => {
+    await startWithFirstScan();
+    expect(await findControl('USB · Scanning… 0 found')).toBeOnTheScreen();
+  });
+
+  test('the progress goes when the scan ends', async () => {
+    await startWithFirstScan();
+    await findControl(/Scanning/);
+
+    releaseScan();
+
+    await findControl(/^Low Orbit/);
+    await waitFor(() => expect(queryControl(/Scanning/)).toBeNull());
+  });
+
+  test('Home does not show a rescan', async () => {
+    const { adapters } = await startWithUnfinishedFilm({
+      prepare: ({ device }) => holdScan(device),
+    });
+    await waitFor(() => expect(adapters.storage.listDirectory).toHaveBeenCalled());
+    await findControl(/^I have 40 minutes/);
+    expect(queryControl(/Scanning/)).toBeNull();
+  });
+});
+
 describe('with a played game', () => {
   const playGame = (database) => recordGamePlayed(database, 'original:ember-watch');
 
