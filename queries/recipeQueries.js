@@ -84,12 +84,12 @@ export const useRecipeArtwork = (recipe) => {
 
 /**
  * Keeps the cache filled while the enclosing screen is shown, and asks the provider for `filter`.
- * Returns `{ isSyncing, isOffline, error, retry }`.
+ * Returns `{ isSyncing, hasSynced, isOffline, error, retry }`.
  */
 export const useRecipeProvider = ({ searchText, category, area } = {}) => {
   const { catalog } = useServices().recipes;
   const queryClient = useQueryClient();
-  const { isSyncing, error } = useStore(catalog.store);
+  const { isSyncing, hasSynced, error } = useStore(catalog.store);
   const isConnected = useIsConnected();
   const canRequest = useIsScreenActive() && isConnected;
 
@@ -118,5 +118,5 @@ export const useRecipeProvider = ({ searchText, category, area } = {}) => {
     fetchInEffect({ searchText, category, area });
   }, [searchText, category, area]);
 
-  return { isSyncing, isOffline: !isConnected, error, retry };
+  return { isSyncing, hasSynced, isOffline: !isConnected, error, retry };
 };

@@ -20,11 +20,11 @@ const MAXIMUM_LOOKUP_COUNT = 10;
 const USER_PRIORITY = 1;
 
 /**
- * Copies TheMealDB into SQLite. A failed request does not reject: `store` holds `isSyncing` and the
- * latest `error`, which lasts until the next sync.
+ * Copies TheMealDB into SQLite. A failed request does not reject: `store` holds `isSyncing`,
+ * `hasSynced` and the latest `error`, which lasts until the next sync.
  */
 export const createRecipeCatalog = ({ adapters, database }) => {
-  const store = createStore(() => ({ isSyncing: false, error: null }));
+  const store = createStore(() => ({ isSyncing: false, hasSynced: false, error: null }));
   const queue = new PQueue({ concurrency: MAXIMUM_CONCURRENT_REQUEST_COUNT });
   const stopController = new AbortController();
   const { signal } = stopController;
@@ -60,7 +60,7 @@ export const createRecipeCatalog = ({ adapters, database }) => {
         .map((resource) => runTask(() => syncResource(resource))),
     );
     runningSync = null;
-    store.setState({ isSyncing: false });
+    store.setState({ isSyncing: false, hasSynced: true });
   };
 
   const lookUpUncached = async (mealIds) => {

@@ -53,8 +53,9 @@ export const useRecipeBrowser = () => {
   };
 
   const isUnfiltered = !isNarrowed && !choices.isFavouriteOnly;
-  const isAwaitingFirstRecipes =
-    countQuery.data === 0 && isUnfiltered && !provider.error && !provider.isOffline;
+  const isSyncPending =
+    (provider.isSyncing || !provider.hasSynced) && !provider.error && !provider.isOffline;
+  const isAwaitingFirstRecipes = countQuery.data === 0 && isUnfiltered && isSyncPending;
 
   return {
     filter,

@@ -80,6 +80,12 @@ test('after a provider failure, Retry loads the recipes and removes the banner',
   expect(queryControl('Retry')).toBeNull();
 });
 
+test('a sync that finds no recipe ends the loading state', async () => {
+  await startRecipes(startApp, []);
+
+  expect(await screen.findByText('No saved recipes yet')).toBeOnTheScreen();
+});
+
 test('only a measure with no amount and no advice of its own says "(adjust to taste)"', async () => {
   await startRecipes(startApp, ['Spaghetti with Slow Tomatoes']);
 
