@@ -1,5 +1,6 @@
 import { normalizeFoodName } from '../utils/recipes/ingredientNames';
 import { getComparableTitle, getSortTitle } from '../utils/titleKeys';
+import { LISTED_VALUES } from './shownMetadata';
 
 export const RECIPE_TABLES = ['recipes', 'recipe_states'];
 
@@ -70,7 +71,7 @@ export const listRecipes = async (database, filter, { offset, limit }) => {
 export const listRecipesByIds = async (database, mealIds) => {
   const rows = await database.getAll(
     `SELECT ${SUMMARY_COLUMNS} FROM ${RECIPES_WITH_STATES}
-     WHERE meal_id IN (SELECT value FROM json_each(?))`,
+     WHERE meal_id IN ${LISTED_VALUES}`,
     [JSON.stringify(mealIds)],
   );
   return rows.map(readSummary);

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { splitIntoParagraphs } from '../splitIntoParagraphs';
 import { addQuantities } from './addQuantities';
 import { normalizeFoodName } from './ingredientNames';
@@ -8,21 +9,12 @@ import { normalizeFoodName } from './ingredientNames';
 // A phone reads a code of this many characters from the sofa.
 const MAXIMUM_PAGE_LENGTH = 500;
 
-const groupItems = (items, getKey) => {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
-  }
-  return [...groups.values()];
-};
-
 const sumQuantities = (items) =>
   items.map(({ quantityText }) => quantityText).reduce((sum, text) => addQuantities(sum, text));
 
 /** Merges the items that have the same name and source into the first of them. */
 export const mergeItems = (items) =>
-  groupItems(items, ({ sourceMealId, name }) => `${sourceMealId}:${normalizeFoodName(name)}`).map(
+  groupBy(items, ({ sourceMealId, name }) => `${sourceMealId}:${normalizeFoodName(name)}`).map(
     (group) => ({
       ...group[0],
       quantityText: sumQuantities(group),
@@ -32,7 +24,7 @@ export const mergeItems = (items) =>
 
 /** Returns `[{ title, entries }]`, manual entries first. An entry is an item with its `ids`. */
 export const groupBySource = (items, manualTitle) =>
-  groupItems(items, ({ sourceMealId }) => sourceMealId)
+  groupBy(items, ({ sourceMealId }) => sourceMealId)
     .sort(([first], [second]) => Boolean(first.sourceMealId) - Boolean(second.sourceMealId))
     .map((group) => ({
       title: group[0].sourceName ?? manualTitle,
@@ -44,10 +36,7 @@ export const groupBySource = (items, manualTitle) =>
  * `sourceNames`. Checked amounts stay apart, so that an unchecked entry is what remains to buy.
  */
 export const combineAcrossSources = (items, manualTitle) => {
-  const entries = groupItems(
-    items,
-    ({ name, isChecked }) => `${isChecked}:${normalizeFoodName(name)}`,
-  )
+  const entries = groupBy(items, ({ name, isChecked }) => `${isChecked}:${normalizeFoodName(name)}`)
     .map((group) => ({
       ids: group.map(({ id }) => id),
       name: group[0].name,
