@@ -39,12 +39,13 @@ const ReorderableRows = ({ items: storedItems, getKey, getRowProps, onMove, onRe
         <OptionSheet
           title={getRowProps(items[menuIndex], menuIndex).title}
           options={[
-            isTv && {
-              title: t('reorder.move'),
-              icon: 'swap-vertical',
-              onPress: () => setRemoteMove({ fromIndex: menuIndex, toIndex: menuIndex }),
-            },
-            {
+            isTv &&
+              items.length > 1 && {
+                title: t('reorder.move'),
+                icon: 'swap-vertical',
+                onPress: () => setRemoteMove({ fromIndex: menuIndex, toIndex: menuIndex }),
+              },
+            menuIndex > 0 && {
               title: t('reorder.moveToTop'),
               icon: 'arrow-up',
               onPress: () => moveItem(menuIndex, 0),
