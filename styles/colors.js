@@ -17,6 +17,8 @@ export const DARK_COLORS = {
   background: BRAND_COLORS.midnight,
   surface: '#162933',
   control: 'rgba(255, 245, 232, 0.12)',
+  // `control` over `background`.
+  opaqueControl: '#2B3439',
   divider: '#22343E',
   switchTrack: '#647985',
   text: BRAND_COLORS.cream,
@@ -39,6 +41,7 @@ export const LIGHT_COLORS = {
   background: BRAND_COLORS.white,
   surface: '#F5F6FA',
   control: 'rgba(33, 62, 77, 0.07)',
+  opaqueControl: '#EFF1F3',
   divider: '#E6E8EC',
   switchTrack: '#87939A',
   text: BRAND_COLORS.navy,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BRAND_COLORS } from '../../styles/colors';
 import { createStylesHook } from '../../styles/createStylesHook';
 import { ASPECT_RATIOS, RADII } from '../../styles/metrics';
 import { joinDetails } from '../../utils/joinDetails';
@@ -40,7 +41,13 @@ const Card = ({
     >
       {(isFocused) => (
         <>
-          <View style={[styles.picture, { aspectRatio: ASPECT_RATIOS[shape] }]}>
+          <View
+            style={[
+              styles.picture,
+              isUnreachable && styles.unreachablePicture,
+              { aspectRatio: ASPECT_RATIOS[shape] },
+            ]}
+          >
             {artwork && (
               <Artwork
                 shape={shape === 'photo' ? 'landscape' : shape}
@@ -84,6 +91,8 @@ const Card = ({
 const useStyles = createStylesHook(({ colors, isTv }) => ({
   picture: { borderRadius: RADII.card, backgroundColor: colors.surface },
   artwork: { position: 'absolute', inset: 0, borderRadius: RADII.card },
+  // Dimmed artwork over a light surface would leave a tile's cream title illegible.
+  unreachablePicture: { backgroundColor: BRAND_COLORS.midnight },
   unreachable: { opacity: 0.4 },
   progress: { position: 'absolute', left: 10, right: 10, bottom: 10 },
   posterProgress: { bottom: 6 },

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStylesHook } from '../../styles/createStylesHook';
@@ -25,6 +26,7 @@ const PhoneDetailLayout = ({
   actions: [mainAction, ...otherActions],
   children,
 }) => {
+  const insets = useSafeAreaInsets();
   const padding = usePagePadding();
   const styles = useStyles();
   const artwork = { shape: 'landscape', ...backdrop, image: backdrop.image ?? poster?.image };
@@ -42,7 +44,8 @@ const PhoneDetailLayout = ({
         />
       ))}
     >
-      <FocusScrollView contentContainerStyle={styles.content}>
+      {/* The status bar's icons would be illegible over artwork or scrolled text. */}
+      <FocusScrollView style={{ marginTop: insets.top }} contentContainerStyle={styles.content}>
         <View style={styles.header}>
           {artwork.contentFit === 'contain' && (
             <Artwork

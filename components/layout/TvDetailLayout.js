@@ -60,12 +60,19 @@ const TvDetailLayout = ({
             <View style={styles.actions}>
               {actions.map(({ key, isIconOnly, isInFooter, ...buttonProps }, index) =>
                 isIconOnly ? (
-                  <IconButton key={key} variant="filled" iconSize={20} {...buttonProps} />
+                  <IconButton
+                    key={key}
+                    variant="filled"
+                    iconSize={20}
+                    style={styles.opaqueButton}
+                    {...buttonProps}
+                  />
                 ) : (
                   <PillButton
                     key={key}
                     variant={index === 0 ? 'primary' : 'secondary'}
                     isPreferred={index === 0}
+                    style={index > 0 && styles.opaqueButton}
                     {...buttonProps}
                   />
                 ),
@@ -79,7 +86,7 @@ const TvDetailLayout = ({
   );
 };
 
-const useStyles = createStylesHook(({ metrics }) => ({
+const useStyles = createStylesHook(({ colors, metrics }) => ({
   statusBar: { justifyContent: 'flex-end', marginTop: metrics.verticalMargin },
   content: { flexGrow: 1, paddingBottom: 16 },
   spaciousContent: { justifyContent: 'center', paddingBottom: 56 },
@@ -91,6 +98,8 @@ const useStyles = createStylesHook(({ metrics }) => ({
   overview: { maxWidth: 460 },
   notice: { alignItems: 'flex-start', maxWidth: 520 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 4 },
+  // A bright backdrop would show through the usual translucent fill.
+  opaqueButton: { backgroundColor: colors.opaqueControl },
 }));
 
 export default TvDetailLayout;

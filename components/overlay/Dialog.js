@@ -52,6 +52,9 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     maxWidth: 420,
     maxHeight: '90%',
     borderRadius: RADII.sheet,
+    // In the dark theme the scrim alone hardly separates a dialog from the cards behind it.
+    borderWidth: 1,
+    borderColor: colors.control,
     backgroundColor: isDark ? colors.surface : colors.background,
   },
   content: { gap: 10, padding: 24 },

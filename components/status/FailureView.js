@@ -1,8 +1,11 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '../../context/AdaptersContext';
+import { useTheme } from '../../context/ThemeContext';
 import { createStylesHook } from '../../styles/createStylesHook';
 import { getErrorText } from '../../utils/getErrorText';
 import FocusScope from '../focus/FocusScope';
@@ -12,13 +15,16 @@ import StatusView from './StatusView';
 const FailureView = ({ error, onRetry, ...statusProps }) => {
   const { t } = useTranslation();
   const { display } = useAdapters();
+  const { isDark } = useTheme();
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
 
   useEffect(() => display.hideSplashScreen(), [display]);
 
   return (
     <FocusScope>
-      <View style={styles.page}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <View style={[styles.page, { paddingTop: insets.top }]}>
         <StatusView
           illustration="error"
           title={t('errors.appFailed')}

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStylesHook } from '../../styles/createStylesHook';
 import Illustration from '../artwork/Illustration';
 import PillButton from '../controls/PillButton';
@@ -12,10 +13,14 @@ import ThemedText from '../ThemedText';
  */
 const StatusView = ({ illustration, title, message, actions = [] }) => {
   const { isLandscape, isTv, toDp } = useTheme();
+  const padding = usePagePadding();
   const styles = useStyles();
 
   return (
-    <ScrollView focusable={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      focusable={false}
+      contentContainerStyle={[styles.content, { paddingBottom: padding.bottom }]}
+    >
       <Illustration name={illustration} size={toDp(isLandscape && !isTv ? 96 : 160)} />
       <ThemedText role="heading" variant="subtitle" style={styles.text}>
         {title}

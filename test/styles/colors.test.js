@@ -2,12 +2,21 @@ import { DARK_COLORS, LIGHT_COLORS } from '../../styles/colors';
 import { getContrastRatio } from '../support/getContrastRatio';
 
 const WCAG_AA_RATIO = 4.5;
-const TEXT_COLORS = ['text', 'bodyText', 'secondaryText', 'accentText', 'warningText'];
+const TEXT_COLORS = [
+  'text',
+  'bodyText',
+  'secondaryText',
+  'accentText',
+  'warningText',
+  'successText',
+];
 const COLOR_PAIRS = [
   ...TEXT_COLORS.flatMap((text) => [
     [text, 'background'],
     [text, 'surface'],
   ]),
+  ['text', 'opaqueControl'],
+  ['secondaryText', 'opaqueControl'],
   ['onAccent', 'accent'],
   ['onSelected', 'selected'],
   ['onFocus', 'focus'],
