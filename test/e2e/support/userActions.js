@@ -16,8 +16,6 @@ export const getControl = (page, name) => {
     .first();
 };
 
-export const getFocusedLabel = (page) => page.evaluate(() => document.activeElement.ariaLabel);
-
 export const expectFocus = (page, name) => expect(getControl(page, name)).toBeFocused();
 
 export const pressKeys = async (page, ...keys) => {

@@ -49,6 +49,11 @@ const addToWatchlist = (name) => [
   waitForControl('Remove from Watchlist'),
 ];
 
+const addToFridge = (name) => [
+  press(name),
+  (page) => page.locator(`[aria-label="${name}"][aria-selected="true"]`).waitFor(),
+];
+
 /** Fills a fresh installation from the sample drive and the provider fakes, by touch. */
 export const LIBRARY_STEPS = [
   openRoute(ROUTES.keys),
@@ -87,7 +92,9 @@ export const LIBRARY_STEPS = [
   press('Save'),
   resetToHome(),
   openRoute(ROUTES.fridgeMatch),
-  press('Add ingredients', 'Onions', 'Garlic', 'Egg', 'Close'),
+  press('Add ingredients'),
+  ['Onions', 'Garlic', 'Egg'].map(addToFridge),
+  press('Close'),
 
   resetToHome(),
   openRoute(ROUTES.music),
