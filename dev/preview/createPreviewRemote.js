@@ -1,11 +1,16 @@
 import { navigationRef } from '../../navigation/navigationRef';
 
-const REMOTE_KEYS = {
+// The fork reports a hold for these keys only.
+const HOLDABLE_KEYS = {
   ArrowUp: 'up',
   ArrowDown: 'down',
   ArrowLeft: 'left',
   ArrowRight: 'right',
   Enter: 'select',
+};
+
+const REMOTE_KEYS = {
+  ...HOLDABLE_KEYS,
   ContextMenu: 'menu',
   MediaPlayPause: 'playPause',
   MediaStop: 'stop',
@@ -58,7 +63,7 @@ export const createPreviewRemote = () => {
   };
 
   const handleKeyDown = ({ key, repeat }) => {
-    if (repeat && key in REMOTE_KEYS && heldKey === null) {
+    if (repeat && key in HOLDABLE_KEYS && heldKey === null) {
       heldKey = key;
       emitKey(REMOTE_KEYS[key], 'holdStart');
     }

@@ -3,7 +3,7 @@ import { open, readdir, realpath, rename, rm, stat, writeFile } from 'node:fs/pr
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-const INTERNAL_VOLUME_LOCATION = '/storage/emulated/0';
+import { INTERNAL_LOCATION } from '../locations';
 
 const isWithin = (parentPath, childPath) =>
   childPath === parentPath || childPath.startsWith(`${parentPath}${path.sep}`);
@@ -63,7 +63,7 @@ export const createNodeStorage = () => {
       [...directoriesByLocation.keys()].map((location) => ({
         location,
         name: path.posix.basename(location),
-        isRemovable: location !== INTERNAL_VOLUME_LOCATION,
+        isRemovable: location !== INTERNAL_LOCATION,
       })),
 
     listDirectory: async (location) => {
