@@ -47,7 +47,7 @@ const TitleDetail = ({ title, items }) => {
         backdrop={getBackdropArtwork(title)}
         title={title.title}
         details={joinDetails(facts, title.isWatched && t('media.watched'))}
-        highlight={formatEndTime(itemToPlay, nowMs)}
+        highlight={itemToPlay.isReachable ? formatEndTime(itemToPlay, nowMs) : null}
         overview={title.overview}
         notice={
           !itemToPlay.isReachable && (

@@ -50,6 +50,8 @@ export const useTitleActions = ({ title, items, seasonItems, itemToPlay, onOpenS
       key: 'watchlist',
       label: title.isInWatchlist ? t('media.removeFromWatchlist') : t('media.addToWatchlist'),
       icon: title.isInWatchlist ? 'bookmark' : 'bookmark-outline',
+      // With Start over, a label here would wrap a TV's buttons onto a second row.
+      isIconOnly: canResume,
       onPress: () => setInWatchlist({ titleId: title.id, isInWatchlist: !title.isInWatchlist }),
     },
     {

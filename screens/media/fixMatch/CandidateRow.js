@@ -12,13 +12,15 @@ const CandidateRow = ({ candidate, isCurrent, isSaving, onPress }) => {
   const { colors } = useTheme();
   const thumbnail = useCandidateThumbnail(candidate);
   const { type, title, year, overview } = candidate;
-  const heading = joinDetails(title, year, type === 'film' ? t('fixMatch.film') : t('media.show'));
+  const facts = joinDetails(year, type === 'film' ? t('fixMatch.film') : t('media.show'));
 
   return (
     <ListRow
-      label={joinDetails(heading, isCurrent && t('fixMatch.current'))}
-      title={heading}
-      detail={overview}
+      label={joinDetails(title, facts, isCurrent && t('fixMatch.current'))}
+      title={title}
+      // The year tells namesakes apart, so a long title must not push it out of the row.
+      detail={[facts, overview].filter(Boolean).join('\n')}
+      detailLineCount={3}
       leading={<Thumbnail shape="poster" image={thumbnail} seed={title} />}
       trailingIcon={isCurrent && !isSaving ? 'checkmark-circle' : undefined}
       renderTrailing={() => isSaving && <ActivityIndicator color={colors.accent} />}

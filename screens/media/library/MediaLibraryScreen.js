@@ -1,22 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import IconButton from '../../../components/controls/IconButton';
 import Screen from '../../../components/layout/Screen';
 import GridSkeleton from '../../../components/lists/GridSkeleton';
 import VirtualGrid from '../../../components/lists/VirtualGrid';
 import MatchProgress from '../../../components/media/MatchProgress';
 import QueryView from '../../../components/status/QueryView';
 import { useDriveMonitor } from '../../../hooks/useDriveMonitor';
-import { ROUTES } from '../../../navigation/routeNames';
 import LibraryCard from './LibraryCard';
 import LibraryToolbar from './LibraryToolbar';
 import { useLibrary } from './useLibrary';
+import WatchlistLink from './WatchlistLink';
 
 const MediaLibraryScreen = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const gridRef = useRef(null);
   const { libraryQuery, changeQuery, countQuery, countText, emptyStatus, hasTitles } = useLibrary();
   useDriveMonitor();
@@ -29,12 +26,7 @@ const MediaLibraryScreen = () => {
         hasTitles && (
           <>
             <MatchProgress />
-            <IconButton
-              icon="bookmark-outline"
-              iconSize={22}
-              label={t('watchlist.title')}
-              onPress={() => navigation.navigate(ROUTES.watchlist)}
-            />
+            <WatchlistLink />
           </>
         )
       }

@@ -14,7 +14,11 @@ import { useRemoteKeys } from '../../../hooks/useRemoteKeys';
 import { useSetting } from '../../../hooks/useSetting';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { ASPECT_RATIOS, RADII } from '../../../styles/metrics';
-import { formatEpisodeCode, formatTimeLeft } from '../../../utils/describeMedia';
+import {
+  formatEpisodeCode,
+  formatEpisodeNumber,
+  formatTimeLeft,
+} from '../../../utils/describeMedia';
 import { joinDetails } from '../../../utils/joinDetails';
 
 // Long enough to find the remote.
@@ -74,7 +78,7 @@ const NextEpisodeOffer = ({ session, episode, onPlay, onDecline }) => {
             : t('player.upNext')}
         </ThemedText>
         <ThemedText role="heading" variant="hero" numberOfLines={2}>
-          {episode.episodeTitle || formatEpisodeCode(episode)}
+          {episode.episodeTitle || t('media.episode', { number: formatEpisodeNumber(episode) })}
         </ThemedText>
         <ThemedText variant="metadata" color="secondaryText" numberOfLines={2}>
           {joinDetails(episode.title, formatEpisodeCode(episode), formatTimeLeft(episode))}

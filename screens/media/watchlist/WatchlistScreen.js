@@ -25,16 +25,20 @@ const WatchlistScreen = ({ navigation }) => {
   const setInWatchlist = useSetInWatchlist();
   const hint = isTv ? t('watchlist.remoteHint') : t('watchlist.touchHint');
 
-  const getRowProps = (title) => ({
-    title: title.title,
-    detail: joinDetails(
+  const getRowProps = (title) => {
+    const facts = joinDetails(
       formatFacts(title, title.type === 'show' ? t('media.show') : null),
       title.isWatched && t('media.watched'),
       !title.isReachable && t('common.driveNotFound'),
-    ),
-    leading: <Thumbnail shape="poster" {...getPosterArtwork(title)} />,
-    onPress: () => navigation.navigate(ROUTES.titleDetail, { titleId: title.id }),
-  });
+    );
+    return {
+      title: title.title,
+      // A TV's row is wide enough for the start of the overview.
+      detail: [facts, isTv && title.overview].filter(Boolean).join('\n'),
+      leading: <Thumbnail shape="poster" {...getPosterArtwork(title)} />,
+      onPress: () => navigation.navigate(ROUTES.titleDetail, { titleId: title.id }),
+    };
+  };
 
   return (
     <Screen title={t('watchlist.title')} subtitle={watchlistQuery.data?.length > 0 && hint}>
