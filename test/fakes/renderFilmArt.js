@@ -18,7 +18,7 @@ const renderTitle = (title, width) =>
       rgba: true,
     },
   })
-    .extend({ bottom: Math.round(width * 0.1), background: '#0000' })
+    .extend({ bottom: Math.round(width * 0.15), background: '#0000' })
     .png()
     .toBuffer();
 
