@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 
-// Leaves half of the promised 10 s for the transfer and the app's write.
-export const BATTERY_CHECK_INTERVAL_MS = 5000;
+// A save must be on disk within 10 s. The other half is for the transfer and the app's write.
+const BATTERY_CHECK_INTERVAL_MS = 5000;
 
 /**
  * Calls `reportChange(bytes)` whenever `readBatterySave()` differs from its previous value.

@@ -1,6 +1,11 @@
 import { Buffer } from 'buffer';
 
-import { CHUNK_SIZE_BYTES, COMMANDS, parseAppMessage } from '../services/games/page/protocol';
+import {
+  CHUNK_SIZE_BYTES,
+  COMMANDS,
+  MAX_TRANSFER_BYTES,
+  parseAppMessage,
+} from '../services/games/page/protocol';
 import { describeFailure } from './PageError';
 
 /** Returns the page's side of the protocol. */
@@ -8,9 +13,13 @@ export const createBridge = (postMessage) => {
   const acknowledgementCallbacks = new Map();
   let nextTransferId = 1;
 
-  const send = (message) => postMessage(JSON.stringify(message));
+  const sendMessage = (message) => postMessage(JSON.stringify(message));
 
   const sendBytes = async (bytes) => {
+    // The app drops the chunks of a larger transfer, so no acknowledgement would arrive.
+    if (bytes.length > MAX_TRANSFER_BYTES) {
+      throw new RangeError(`${bytes.length} bytes exceed the limit of ${MAX_TRANSFER_BYTES}`);
+    }
     const transferId = nextTransferId++;
     let offset = 0;
     do {
@@ -18,7 +27,7 @@ export const createBridge = (postMessage) => {
       const base64 = Buffer.from(chunk).toString('base64');
       await new Promise((resolve) => {
         acknowledgementCallbacks.set(transferId, resolve);
-        send({ type: 'chunk', transferId, totalBytes: bytes.length, base64 });
+        sendMessage({ type: 'chunk', transferId, totalBytes: bytes.length, base64 });
       });
       offset += CHUNK_SIZE_BYTES;
     } while (offset < bytes.length);
@@ -33,7 +42,7 @@ export const createBridge = (postMessage) => {
       if (value instanceof Uint8Array) transfers[name] = await sendBytes(value);
       else payload[name] = value;
     }
-    send({ ...header, payload, transfers });
+    sendMessage({ ...header, payload, transfers });
   };
 
   const runCommand = async ({ id, name, parameters }, commandHandlers) => {
@@ -41,7 +50,7 @@ export const createBridge = (postMessage) => {
       const result = await commandHandlers[name](COMMANDS[name].parameters.parse(parameters));
       await sendWithFields({ type: 'result', id }, result);
     } catch (error) {
-      send({ type: 'failure', id, failure: describeFailure(error) });
+      sendMessage({ type: 'failure', id, failure: describeFailure(error) });
     }
   };
 

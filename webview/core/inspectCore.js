@@ -23,11 +23,11 @@ const REQUIRED_EXPORTS = [
 
 const decodeText = (bytes) => new TextDecoder().decode(bytes);
 
-const parseManifest = (members, name) => {
+const readManifestField = (members, manifestName, field) => {
   try {
-    return { ...JSON.parse(decodeText(members.get(name))) };
+    return String(JSON.parse(decodeText(members.get(manifestName)))[field]);
   } catch (error) {
-    throw new PageError('corruptArchive', `${name} is not JSON: ${error.message}`);
+    throw new PageError('corruptArchive', `Invalid ${field} in ${manifestName}: ${error.message}`);
   }
 };
 
@@ -43,7 +43,7 @@ export const inspectCore = (members) => {
     throw new PageError('notACore', 'The archive lacks core.json or build.json');
   }
 
-  const name = String(parseManifest(members, 'core.json').name);
+  const name = readManifestField(members, 'core.json', 'name');
   const supportedNames = Object.keys(CORES);
   if (!supportedNames.includes(name)) {
     throw new PageError('unsupportedCore', `Unsupported core: ${name}`, {
@@ -71,7 +71,7 @@ export const inspectCore = (members) => {
   return {
     name,
     system,
-    version: String(parseManifest(members, 'build.json').version),
+    version: readManifestField(members, 'build.json', 'version'),
     isLegacyBuild: scriptText.includes('getContext("webgl"'),
     script,
     wasm,

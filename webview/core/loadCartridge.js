@@ -32,7 +32,10 @@ export const unzipCartridge = (zipName, zipBytes, extensions) => {
     });
   }
   checkFileSize({ name: rom.name, sizeBytes: rom.originalSize }, MAX_CARTRIDGE_MEGABYTES);
-  const bytes = unzipEntries(zipName, zipBytes, ({ name }) => name === rom.name)[rom.name];
+  // Selected by index, because any number of entries can have the same name.
+  const romIndex = entries.indexOf(rom);
+  let index = 0;
+  const bytes = unzipEntries(zipName, zipBytes, () => index++ === romIndex)[rom.name];
   return { name: rom.name, bytes };
 };
 

@@ -1,27 +1,53 @@
-import { parseCueSheet, parsePlaylist, replaceCueReferences } from '../../utils/discSheets';
+import {
+  parseCueSheet,
+  parsePlaylist,
+  replaceCueReferences,
+  replaceNonBreakingSpaces,
+} from '../../utils/discSheets';
 import { getFileExtension, getFileName, removeFileExtension } from '../../utils/filePaths';
 import { PageError } from '../PageError';
 import { checkFileSize, createInvalidRomError } from './gameFiles';
 
 // A cue sheet with 99 tracks is a few kilobytes.
 const MAX_SHEET_MEGABYTES = 1;
+// A CD has at most 99 tracks, and no game has that many discs.
+export const MAX_SHEET_REFERENCES = 99;
 
 const normalizePath = (path) =>
-  path.normalize().toLowerCase().replace(/\\/g, '/').replace(/^\.\//, '');
+  replaceNonBreakingSpaces(path.normalize()).toLowerCase().replace(/\\/g, '/').replace(/^\.\//, '');
 
 // A sheet saved in a legacy code page keeps only its ASCII characters intact.
 const getAsciiBaseName = (path) => getFileName(normalizePath(path)).replace(/[^ -~]/g, '');
 
-const findFile = (files, path) =>
-  files.find(({ name }) => normalizePath(name) === normalizePath(path));
+/** Returns `findByPath` and `findByAsciiName`, which look a path up among `files`. */
+const createFileIndex = (files) => {
+  const filesByPath = new Map();
+  const filesByAsciiName = new Map();
+  for (const file of files) {
+    const asciiName = getAsciiBaseName(file.name);
+    filesByPath.set(normalizePath(file.name), file);
+    // A name that several files have resolves to none: a guess could be the wrong track.
+    filesByAsciiName.set(asciiName, filesByAsciiName.has(asciiName) ? null : file);
+  }
+  return {
+    findByPath: (path) => filesByPath.get(normalizePath(path)),
+    findByAsciiName: (path) => filesByAsciiName.get(getAsciiBaseName(path)),
+  };
+};
+
+const checkReferenceCount = (sheet, references) => {
+  if (references.length === 0 || references.length > MAX_SHEET_REFERENCES) {
+    throw createInvalidRomError(sheet.name, `${sheet.name} refers to ${references.length} files`);
+  }
+};
 
 /** Finds the file that a sheet means, whatever letter case, separators or old directory it gives. */
-const resolveReference = (files, sheet, reference) => {
+const resolveReference = (fileIndex, sheet, reference) => {
   const directory = sheet.name.slice(0, -getFileName(sheet.name).length);
   return (
-    findFile(files, directory + normalizePath(reference)) ??
-    findFile(files, directory + getFileName(reference)) ??
-    files.find(({ name }) => getAsciiBaseName(name) === getAsciiBaseName(reference))
+    fileIndex.findByPath(directory + normalizePath(reference)) ??
+    fileIndex.findByPath(directory + getFileName(reference)) ??
+    fileIndex.findByAsciiName(reference)
   );
 };
 
@@ -32,17 +58,17 @@ const throwMissingFile = (sheet, reference) => {
   });
 };
 
-const planCueSheet = (files, sheet, text) => {
-  const referenceCount = parseCueSheet(text).references.length;
-  if (referenceCount === 0) throw createInvalidRomError(sheet.name, `${sheet.name} has no FILE`);
+const planCueSheet = (fileIndex, sheet, text) => {
+  const { references } = parseCueSheet(text);
+  checkReferenceCount(sheet, references);
   // People rename a .cue and its one .bin together, and leave the sheet's text as it was.
   const renamedTrack =
-    referenceCount === 1 && findFile(files, `${removeFileExtension(sheet.name)}.bin`);
+    references.length === 1 && fileIndex.findByPath(`${removeFileExtension(sheet.name)}.bin`);
 
   const tracks = [];
   const rewrittenText = replaceCueReferences(text, (reference) => {
     const file =
-      resolveReference(files, sheet, reference) ||
+      resolveReference(fileIndex, sheet, reference) ||
       renamedTrack ||
       throwMissingFile(sheet, reference);
     tracks.push({ path: getFileName(file.name), file });
@@ -56,6 +82,8 @@ const planCueSheet = (files, sheet, text) => {
  * `{ path, text }` for a rewritten sheet or `{ path, file }` for an image. `files[0]` is the game.
  */
 export const planDiscFiles = async (files, readSheet) => {
+  const fileIndex = createFileIndex(files);
+
   const readText = (sheet) => {
     checkFileSize(sheet, MAX_SHEET_MEGABYTES);
     return readSheet(sheet);
@@ -69,10 +97,10 @@ export const planDiscFiles = async (files, readSheet) => {
     }
     const entries =
       getFileExtension(disc.name) === 'cue'
-        ? planCueSheet(files, disc, await readText(disc))
+        ? planCueSheet(fileIndex, disc, await readText(disc))
         : [{ path: getFileName(disc.name), file: disc }];
     // Some European discs need the subchannel data in an .sbi file of the same name.
-    const subchannel = findFile(files, `${removeFileExtension(disc.name)}.sbi`);
+    const subchannel = fileIndex.findByPath(`${removeFileExtension(disc.name)}.sbi`);
     if (!subchannel) return entries;
     return [...entries, { path: `${removeFileExtension(entries[0].path)}.sbi`, file: subchannel }];
   };
@@ -81,10 +109,11 @@ export const planDiscFiles = async (files, readSheet) => {
   if (getFileExtension(game.name) !== 'm3u') return planDisc(game);
 
   const references = parsePlaylist(await readText(game));
-  if (references.length === 0) throw createInvalidRomError(game.name, `${game.name} has no disc`);
+  checkReferenceCount(game, references);
   const discs = await Promise.all(
     references.map(async (reference, index) => {
-      const disc = resolveReference(files, game, reference) ?? throwMissingFile(game, reference);
+      const disc =
+        resolveReference(fileIndex, game, reference) ?? throwMissingFile(game, reference);
       const entries = await planDisc(disc);
       return entries.map((entry) => ({ ...entry, path: `disc${index + 1}/${entry.path}` }));
     }),

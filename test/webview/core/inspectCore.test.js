@@ -9,7 +9,7 @@ const MEMBERS = {
   'snes9x_libretro.wasm': '',
 };
 
-const inspect = (changes) => () =>
+const inspectMembers = (changes) =>
   inspectCore(
     new Map(
       Object.entries({ ...MEMBERS, ...changes }).map(([name, text]) => [name, strToU8(text)]),
@@ -17,7 +17,7 @@ const inspect = (changes) => () =>
   );
 
 test('a core without the exports that the host calls names the file to use', () => {
-  expect(inspect({})).toThrow(
+  expect(() => inspectMembers({})).toThrow(
     expect.objectContaining({
       code: 'missingExports',
       values: { fileName: 'snes9x-legacy-wasm.data' },
@@ -31,5 +31,7 @@ test.each([
   ['a manifest of another core than the script', '{"name":"fceumm"}', 'corruptArchive'],
   ['a damaged manifest', '{"na', 'corruptArchive'],
 ])('%s is refused', (_, manifest, code) => {
-  expect(inspect({ 'core.json': manifest })).toThrow(expect.objectContaining({ code }));
+  expect(() => inspectMembers({ 'core.json': manifest })).toThrow(
+    expect.objectContaining({ code }),
+  );
 });
