@@ -3,12 +3,16 @@ const path = require('node:path');
 
 const esbuild = require('esbuild');
 
+const WEBVIEW_VERSIONS = require('../services/games/page/webViewVersions.json');
+
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const GAME_PAGE_PATH = path.join(ROOT_DIRECTORY, 'assets/generated/game-page.html');
 // Android 10's own WebView. Cores need a later one, but the page must run to say so.
-const TARGET = 'chrome74';
+const TARGET = `chrome${WEBVIEW_VERSIONS.page}`;
+// The WebView of Android 7, the oldest that Snug installs on.
+const VERSION_CHECK_TARGET = 'chrome51';
 
-const bundle = async (entryPoint, options) => {
+const buildBundle = async (entryPoint, options) => {
   const { outputFiles } = await esbuild.build({
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints: [entryPoint],
@@ -28,7 +32,7 @@ const SCRIPT_OPTIONS = { format: 'iife', define: { 'import.meta.url': 'self.loca
 /** Returns libarchive.js's worker with its wasm inlined, which esbuild does not do for `new URL`. */
 const bundleArchiveWorker = async () => {
   const [script, wasmBase64] = await Promise.all([
-    bundle('libarchive.js/dist/worker-bundle.js', {
+    buildBundle('libarchive.js/dist/worker-bundle.js', {
       ...SCRIPT_OPTIONS,
       external: ['module'],
       // Rewritten `?.()` calls break the worker's proxies. Every WebView that can run a core has them.
@@ -44,14 +48,19 @@ const bundleArchiveWorker = async () => {
 
 /** Returns the game page as one self-contained HTML document. */
 const createGamePageHtml = async () => {
-  const [template, style, script, archiveWorker] = await Promise.all([
+  const [template, style, versionCheck, script, archiveWorker] = await Promise.all([
     readFile(path.join(ROOT_DIRECTORY, 'webview/page.html'), 'utf8'),
-    bundle('webview/page.css', { loader: { '.ttf': 'dataurl' } }),
-    bundle('webview/main.js', { ...SCRIPT_OPTIONS, loader: { '.ttf': 'dataurl' } }),
+    buildBundle('webview/page.css', { loader: { '.ttf': 'dataurl' } }),
+    buildBundle('webview/reportOutdatedWebView.js', {
+      format: 'iife',
+      target: VERSION_CHECK_TARGET,
+    }),
+    buildBundle('webview/main.js', { ...SCRIPT_OPTIONS, loader: { '.ttf': 'dataurl' } }),
     bundleArchiveWorker(),
   ]);
   const elements = {
     style: `<style>${style}</style>`,
+    versionCheck: `<script>${versionCheck}</script>`,
     script: `<script>${script}</script>`,
     archiveWorker: `<script id="archive-worker" type="text/plain">${archiveWorker}</script>`,
   };

@@ -1,3 +1,4 @@
+import { getWebViewVersion } from './getWebViewVersion';
 import { readBytes } from './readUri';
 
 // (module (func (result v128) (i8x16.popcnt (i8x16.splat (i32.const 0)))))
@@ -7,11 +8,6 @@ const SIMD_MODULE = [
 ];
 // The page starts with "<!doctype html>".
 const RANGE_PROBE = { offset: 2, text: 'doctype' };
-
-export const getWebViewVersion = () => {
-  const match = /Chrome\/(\d+)/.exec(navigator.userAgent);
-  return match ? Number(match[1]) : null;
-};
 
 export const hasWebAssembly = () => typeof WebAssembly === 'object';
 

@@ -1,5 +1,6 @@
 import { probeCapabilities } from './capabilities';
 import { extractCore } from './core/extractCore';
+import { createGamepadHandlers } from './input/createGamepadHandlers';
 import { createGamepadMonitor } from './input/createGamepadMonitor';
 import { startGameSession } from './startGameSession';
 
@@ -38,14 +39,6 @@ export const createCommandHandlers = (emitEvent) => {
     setFastForward: forwardToSession('setFastForward'),
     setRewind: forwardToSession('setRewind'),
     swapDisc: forwardToSession('swapDisc'),
-    watchGamepads: ({ portHints }) => {
-      gamepadMonitor.start(portHints);
-      return { ports: gamepadMonitor.listPorts() };
-    },
-    reassignPort: async ({ port }) => ({ ports: await gamepadMonitor.reassignPort(port - 1) }),
-    captureBinding: async ({ port }) => ({
-      binding: await gamepadMonitor.captureBinding(port - 1),
-    }),
-    cancelCapture: gamepadMonitor.cancelCapture,
+    ...createGamepadHandlers(gamepadMonitor),
   };
 };

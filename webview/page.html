@@ -13,6 +13,7 @@
   <body>
     <div id="picture"></div>
     <div id="touch-controls"></div>
+    <!-- inline:versionCheck -->
     <!-- inline:archiveWorker -->
     <!-- inline:script -->
   </body>

@@ -1,19 +1,22 @@
 import { CORES, getRecommendedCoreFileName } from '../../services/games/page/cores';
-import { getWebViewVersion, hasGraphicsContext, hasSimd, hasWebAssembly } from '../capabilities';
+import { describeOutdatedWebView } from '../../services/games/page/pageErrors';
+import WEBVIEW_VERSIONS from '../../services/games/page/webViewVersions.json';
+import { hasGraphicsContext, hasSimd, hasWebAssembly } from '../capabilities';
+import { getWebViewVersion } from '../getWebViewVersion';
 import { PageError } from '../PageError';
-
-// Every core's script uses logical assignment and passes BigInt values to WebAssembly.
-const MIN_WEBVIEW_VERSION = 85;
 
 const createUnsupportedError = (feature) =>
   new PageError('unsupportedWebView', `The WebView lacks ${feature}`, { feature });
 
 /** Throws unless this WebView can run any core. */
 export const checkWebViewSupport = () => {
-  const version = getWebViewVersion() ?? MIN_WEBVIEW_VERSION;
-  if (!hasWebAssembly() || version < MIN_WEBVIEW_VERSION) {
-    throw createUnsupportedError('WebAssembly BigInt');
+  const version = getWebViewVersion();
+  // Every core's script uses logical assignment and passes BigInt values to WebAssembly.
+  if (version !== null && version < WEBVIEW_VERSIONS.cores) {
+    const { code, message, values } = describeOutdatedWebView(version);
+    throw new PageError(code, message, values);
   }
+  if (!hasWebAssembly()) throw createUnsupportedError('WebAssembly');
 };
 
 /** Throws unless this WebView can run the core `name`. `isLegacyBuild` means that it has WebGL 1 code. */

@@ -1,8 +1,8 @@
 import { createTransferReceiver } from './createTransferReceiver';
-import { createGamePageError } from './pageErrors';
+import { createGamePageError, describeOutdatedWebView } from './pageErrors';
 import { COMMANDS, EVENTS, parsePageMessage } from './protocol';
 
-// A WebView too old to run the page sends nothing. A slow box needs a few seconds to create one.
+// A slow box needs a few seconds to create a WebView and load the page.
 export const READY_TIMEOUT_MS = 30_000;
 
 /**
@@ -15,19 +15,22 @@ export const createGamePageClient = ({ postMessage }) => {
   const listeners = new Set();
   let nextCommandId = 1;
   let isReady = false;
-  let isDisposed = false;
+  let terminalError = null;
   let readyTimer = null;
 
-  const send = (message) => postMessage(JSON.stringify(message));
-
-  const createClosedError = () =>
-    createGamePageError({ code: 'pageClosed', message: 'The game page client is disposed' });
+  const sendMessage = (message) => postMessage(JSON.stringify(message));
 
   const rejectPendingCommands = (error) => {
     clearTimeout(readyTimer);
     readyTimer = null;
     pendingCommands.forEach(({ reject }) => reject(error));
     pendingCommands.clear();
+  };
+
+  /** Rejects every pending and later command with `failure`, and ignores later messages. */
+  const closeClient = (failure) => {
+    terminalError = createGamePageError(failure);
+    rejectPendingCommands(terminalError);
   };
 
   const handleReadyTimeout = () =>
@@ -40,7 +43,7 @@ export const createGamePageClient = ({ postMessage }) => {
 
   const sendCommand = (name, parameters = {}) =>
     new Promise((resolve, reject) => {
-      if (isDisposed) throw createClosedError();
+      if (terminalError) throw terminalError;
       const message = {
         type: 'command',
         id: nextCommandId++,
@@ -48,7 +51,7 @@ export const createGamePageClient = ({ postMessage }) => {
         parameters: COMMANDS[name].parameters.parse(parameters),
       };
       pendingCommands.set(message.id, { message, resolve, reject });
-      if (isReady) send(message);
+      if (isReady) sendMessage(message);
       else readyTimer ??= setTimeout(handleReadyTimeout, READY_TIMEOUT_MS);
     });
 
@@ -77,7 +80,7 @@ export const createGamePageClient = ({ postMessage }) => {
     if (name === 'ready' && !isReady) {
       isReady = true;
       clearTimeout(readyTimer);
-      pendingCommands.forEach((command) => send(command.message));
+      pendingCommands.forEach((command) => sendMessage(command.message));
     }
     const fields = name === 'error' ? { error: createGamePageError(payload.data) } : payload.data;
     listeners.forEach((listener) => listener({ type: name, ...fields }));
@@ -85,13 +88,15 @@ export const createGamePageClient = ({ postMessage }) => {
 
   /** Handles one message from the page. The page runs a user's core, so invalid text is dropped. */
   const receiveMessage = (text) => {
-    const message = isDisposed ? null : parsePageMessage(text);
+    const message = terminalError ? null : parsePageMessage(text);
     if (!message) return;
     if (message.type === 'chunk') {
       transferReceiver.addChunk(message);
-      send({ type: 'chunkReceived', transferId: message.transferId });
+      sendMessage({ type: 'chunkReceived', transferId: message.transferId });
     } else if (message.type === 'event') {
       handleEvent(message);
+    } else if (message.type === 'outdatedWebView') {
+      closeClient(describeOutdatedWebView(message.version));
     } else {
       settleCommand(message);
     }
@@ -104,10 +109,8 @@ export const createGamePageClient = ({ postMessage }) => {
     };
   };
 
-  const dispose = () => {
-    isDisposed = true;
-    rejectPendingCommands(createClosedError());
-  };
+  const dispose = () =>
+    closeClient({ code: 'pageClosed', message: 'The game page client is disposed' });
 
   const commands = Object.keys(COMMANDS).map((name) => [
     name,

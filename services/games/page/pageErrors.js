@@ -1,4 +1,5 @@
 import { UserFacingError } from '../../../utils/UserFacingError';
+import WEBVIEW_VERSIONS from './webViewVersions.json';
 
 const MESSAGE_KEYS = {
   androidCore: 'gamePage.errors.androidCore',
@@ -8,6 +9,7 @@ const MESSAGE_KEYS = {
   threadedCore: 'gamePage.errors.threadedCore',
   missingExports: 'gamePage.errors.missingExports',
   coreNeedsWebGl2: 'gamePage.errors.coreNeedsWebGl2',
+  outdatedWebView: 'gamePage.errors.outdatedWebView',
   unsupportedWebView: 'gamePage.errors.unsupportedWebView',
   coreUnreadable: 'gamePage.errors.coreUnreadable',
   coreCrashed: 'gamePage.errors.coreCrashed',
@@ -31,3 +33,10 @@ export const ERROR_CODES = Object.keys(MESSAGE_KEYS);
 /** Returns the UserFacingError for a page failure, with the failure's `code` as a property. */
 export const createGamePageError = ({ code, message, values }) =>
   Object.assign(new UserFacingError(message, { messageKey: MESSAGE_KEYS[code], values }), { code });
+
+/** Returns the failure for a WebView of `version`. It recommends the version that runs every core. */
+export const describeOutdatedWebView = (version) => ({
+  code: 'outdatedWebView',
+  message: `WebView version ${version} is too old`,
+  values: { version, recommendedVersion: WEBVIEW_VERSIONS.simdCores },
+});

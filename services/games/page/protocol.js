@@ -154,6 +154,7 @@ const payloadFields = {
 
 const pageMessage = z.discriminatedUnion('type', [
   z.object({ type: z.literal('result'), id: count, ...payloadFields }),
+  z.object({ type: z.literal('outdatedWebView'), version: count }),
   z.object({ type: z.literal('failure'), id: count, failure }),
   z.object({ type: z.literal('event'), name: z.enum(Object.keys(EVENTS)), ...payloadFields }),
   z.object({

@@ -1,4 +1,5 @@
 import { createBridge } from '../../../webview/createBridge';
+import { createGamepadHandlers } from '../../../webview/input/createGamepadHandlers';
 import { createSteppedGamepadMonitor } from './createSteppedGamepadMonitor';
 import { extractCoreInNode } from './extractCoreInNode';
 import { startCounterGame } from './startCounterGame';
@@ -18,15 +19,7 @@ export const loadTestPage = ({ postMessage, capabilities, overrides }) => {
       emitEvent('started');
       return session.startResult;
     },
-    watchGamepads: ({ portHints }) => {
-      gamepadMonitor.start(portHints);
-      return { ports: gamepadMonitor.listPorts() };
-    },
-    reassignPort: async ({ port }) => ({ ports: await gamepadMonitor.reassignPort(port - 1) }),
-    captureBinding: async ({ port }) => ({
-      binding: await gamepadMonitor.captureBinding(port - 1),
-    }),
-    cancelCapture: gamepadMonitor.cancelCapture,
+    ...createGamepadHandlers(gamepadMonitor),
   };
 
   return {
