@@ -1,18 +1,80 @@
 import { ROUTES } from '../../../../navigation/routeNames';
+import {
+  connectGamepad,
+  failRomRead,
+  importCore,
+  prepareSnesGame,
+  replaceAppFilesReply,
+  stallGamePage,
+  waitForRunningGame,
+} from './gameSteps';
 import { EMPTY, LIBRARY, listScenes, UNPLUGGED } from './listScenes';
-import { openGameMenu, openRoute, press, pressPlay, waitForControl, waitForText } from './steps';
+import {
+  browseDrive,
+  openGameMenu,
+  openRoute,
+  press,
+  pressPlay,
+  resetToHome,
+  waitForControl,
+  waitForText,
+} from './steps';
+
+// The library has no core, so the scenes that need one share another installation.
+const SNES = { installation: 'snes' };
+// A game page that stayed open would keep running, and take the next scene's keys.
+const PAGE_HAS_FOCUS = { hasControls: false, toggleStep: resetToHome() };
 
 const games = openRoute(ROUTES.gamesLibrary);
-const playGame = [games, ...press(/^Quilt Quarrel/, 'Continue'), openGameMenu()];
+const coreManager = openRoute(ROUTES.coreManager);
+const originalGame = [games, press(/^Quilt Quarrel/), waitForControl('Continue')];
+const originalMenu = [originalGame, press('Continue'), openGameMenu()];
+const gamepadControllers = [
+  originalGame,
+  press('Continue'),
+  waitForRunningGame(),
+  connectGamepad('Wireless Controller'),
+  openGameMenu(),
+  press('Controllers'),
+];
+const snesGame = [prepareSnesGame(), games, press(/^Comet Courier/), waitForText('Save slots')];
 
 export const GAME_SCENES = [
   ...listScenes(EMPTY, {
     'games-empty': [games, waitForControl(/^Quilt Quarrel/)],
+    'game-missing': [
+      openRoute(ROUTES.gameDetail, { gameId: 'snes:removed' }),
+      waitForText('This game is no longer here'),
+    ],
+    'core-manager': [coreManager, waitForControl(/^SNES/)],
+    'core-import-loading': [
+      stallGamePage(),
+      importCore(/^fceumm-legacy/),
+      waitForText(/^Checking/),
+    ],
+    'core-import-error': [importCore(/^fceumm-thread/), waitForText('No core added')],
+    'core-trust-dialog': [
+      replaceAppFilesReply('computeSha256', { result: 'unpublished' }),
+      importCore(/^fceumm-legacy/),
+      waitForControl('Trust and add'),
+    ],
+    'bios-picker': [
+      coreManager,
+      press(/^PS1 BIOS/),
+      browseDrive('Games', 'PS1'),
+      waitForControl(/^Velvet Rally/),
+    ],
+    'bios-error': [
+      coreManager,
+      press(/^PS1 BIOS/),
+      browseDrive('Games', 'PS1', /^Velvet Rally/),
+      waitForText(/isn’t a PS1 BIOS/),
+    ],
   }),
   ...listScenes(LIBRARY, {
     games: [games, waitForControl(/^Acorn Patrol/)],
     game: [games, press(/^Acorn Patrol/), waitForText('Save slots')],
-    'game-original': [games, press(/^Quilt Quarrel/), waitForControl('Continue')],
+    'game-original': [originalGame],
     'game-long-text': [games, press('SNES', /Teapot/), waitForText('Save slots')],
     'game-core-dialog': [
       games,
@@ -21,15 +83,67 @@ export const GAME_SCENES = [
       pressPlay(),
       waitForControl('Open Core Manager'),
     ],
-    'core-manager': [openRoute(ROUTES.coreManager), waitForControl(/^SNES/)],
+    'game-settings': [
+      games,
+      press('PS1', /^Clockwork Tide/, 'Game settings'),
+      waitForControl(/^Analogue/),
+    ],
+    'game-slot-options': [originalGame, press(/^Slot 1/), waitForControl('Delete slot')],
+    'game-slot-delete-dialog': [
+      originalGame,
+      press(/^Slot 1/, 'Delete slot'),
+      waitForText('Delete slot 1?'),
+    ],
+    'game-slot-picker': [originalMenu, press('Save to slot'), waitForControl(/^Slot 1/)],
+    'game-overwrite-dialog': [
+      originalMenu,
+      press('Save to slot', /^Slot 1/),
+      waitForControl('Overwrite'),
+    ],
+    'game-quit-dialog': [
+      originalMenu,
+      replaceAppFilesReply('writeBytes', { errorMessage: 'ENOSPC' }),
+      press('Quit'),
+      waitForControl('Quit anyway'),
+    ],
+    'game-controllers': [gamepadControllers, waitForControl(/^Change buttons/)],
+    'game-buttons': [
+      gamepadControllers,
+      press(/^Change buttons/),
+      waitForControl(/^Bottom button/),
+    ],
     controllers: [openRoute(ROUTES.controllers), waitForText('Port 4')],
   }),
+  ...listScenes(
+    { ...LIBRARY, ...PAGE_HAS_FOCUS },
+    {
+      'game-player-loading': [
+        originalGame,
+        stallGamePage(),
+        press('Continue'),
+        waitForText('Starting…'),
+      ],
+      'game-player-original': [originalGame, press('Continue'), waitForRunningGame()],
+      'controllers-reassign': [
+        openRoute(ROUTES.controllers),
+        press(/^Port 2/),
+        waitForText(/^Press any button on/),
+      ],
+    },
+  ),
   ...listScenes(UNPLUGGED, {
     'games-unreachable': [games, waitForControl(/Drive not found/)],
+    'game-unreachable': [games, press(/^Acorn Patrol.*Drive not found/), waitForText('Save slots')],
   }),
-  // Back opens and closes a game's menu, so that a stray press cannot end the game.
+  ...listScenes(SNES, {
+    'core-import': [prepareSnesGame(), importCore(/^snes9x-legacy/), waitForText('1 core added')],
+    'core-options': [prepareSnesGame(), coreManager, press(/^SNES/), waitForControl('Remove core')],
+    'game-earlier-saves': [snesGame, press('Earlier saves'), waitForControl(/Restore$/)],
+    'game-player-dialog': [snesGame, pressPlay(), openGameMenu()],
+    'game-player-error': [snesGame, failRomRead(), pressPlay(), waitForControl('Retry')],
+  }),
   ...listScenes(
-    { ...LIBRARY, exitSteps: [press('Quit'), waitForControl('Continue')] },
-    { 'game-player-dialog': [playGame] },
+    { ...SNES, ...PAGE_HAS_FOCUS },
+    { 'game-player': [snesGame, pressPlay(), waitForRunningGame()] },
   ),
 ];

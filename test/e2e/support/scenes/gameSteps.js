@@ -1,0 +1,84 @@
+import { encodeCall } from '../../../../dev/callEncoding';
+import { ROUTES } from '../../../../navigation/routeNames';
+import { installFakeGamepads } from '../../../support/gamePage/fakeGamepads';
+import {
+  browseDrive,
+  openGameMenu,
+  openRoute,
+  press,
+  pressPlay,
+  resetToHome,
+  runSteps,
+  waitForControl,
+  waitForText,
+} from './steps';
+
+const GAME_PAGE_PATTERN = '**/game-page.html';
+
+const preparedPages = new WeakSet();
+
+const routeOnce = (pattern, handleRoute) => (page) =>
+  page.route(pattern, handleRoute, { times: 1 });
+
+/** The next call of an `appFiles` function gets `reply`, which is `{ result }` or `{ errorMessage }`. */
+export const replaceAppFilesReply = (functionName, reply) =>
+  routeOnce(`**/calls/appFiles/${functionName}`, (route) =>
+    route.fulfill({ body: encodeCall(reply), headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+
+export const stallGamePage = () => routeOnce(GAME_PAGE_PATTERN, () => {});
+
+export const failRomRead = () => routeOnce('**/*.sfc', (route) => route.abort());
+
+export const waitForRunningGame = () => (page) =>
+  page.waitForFunction(() => document.activeElement.matches('iframe'));
+
+const getGameFrame = (page) => page.frame({ url: GAME_PAGE_PATTERN });
+
+export const connectGamepad = (name) => async (page) => {
+  const gamepads = await installFakeGamepads(getGameFrame(page));
+  await gamepads.connect(0, name);
+};
+
+const waitForFrames = (frameCount) => (page) =>
+  getGameFrame(page).evaluate(async (count) => {
+    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
+  }, frameCount);
+
+export const importCore = (fileName) => [
+  openRoute(ROUTES.coreManager),
+  press('Add cores'),
+  browseDrive('Cores', fileName),
+];
+
+// The test program changes its in-game save each frame, so loading the slot makes an earlier save.
+const SNES_GAME_STEPS = [
+  importCore(/^snes9x-legacy/),
+  press('Done'),
+  resetToHome(),
+  openRoute(ROUTES.sources, { kind: 'games', isAdding: true }),
+  browseDrive('Games', 'SNES'),
+  waitForControl('media'),
+  press('Use this folder', /^Comet Courier/),
+  pressPlay(),
+  openGameMenu(),
+  press('Save to slot', 'Slot 1 · Empty'),
+  waitForText('Saved to slot 1'),
+  press('Resume'),
+  waitForFrames(30),
+  openGameMenu(),
+  press('Load slot', /^Slot 1/),
+  waitForText('Loaded slot 1'),
+  openGameMenu(),
+  press('Quit'),
+  waitForControl('Earlier saves'),
+  resetToHome(),
+];
+
+/** Adds the SNES core and games, and plays one, in the first scene of a page that needs them. */
+export const prepareSnesGame = () => async (page) => {
+  if (!preparedPages.has(page)) {
+    await runSteps(page, SNES_GAME_STEPS);
+    preparedPages.add(page);
+  }
+};
