@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Thumbnail from '../../../components/artwork/Thumbnail';
 import ListRow from '../../../components/controls/ListRow';
 import LocationPicker from '../../../components/locationPicker/LocationPicker';
+import { useTheme } from '../../../context/ThemeContext';
 import { useCoreActions } from '../../../queries/coreQueries';
 import { getFileExtension } from '../../../utils/filePaths';
 import InstalledFileMenu from './InstalledFileMenu';
@@ -12,6 +13,7 @@ const isBiosFileName = (name) => ['bin', 'rom'].includes(getFileExtension(name))
 
 const BiosRow = ({ bios }) => {
   const { t } = useTranslation();
+  const { isTv } = useTheme();
   const { importBios, removeBios } = useCoreActions();
   const [isPicking, setIsPicking] = useState(false);
   const [menuStep, setMenuStep] = useState(null);
@@ -23,7 +25,7 @@ const BiosRow = ({ bios }) => {
         leading={<Thumbnail motif="game" seed="BIOS" paletteSeed="ps1" />}
         detail={bios ? bios.name : t('cores.biosDetail')}
         value={bios ? t('cores.installed') : t('cores.biosOptional')}
-        trailingIcon={bios ? 'checkmark-circle' : 'add-circle-outline'}
+        trailingIcon={isTv && (bios ? 'checkmark-circle' : 'add-circle-outline')}
         onPress={() => (bios ? setMenuStep('options') : setIsPicking(true))}
       />
       <InstalledFileMenu

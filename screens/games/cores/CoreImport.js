@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import HiddenGamePage from '../../../components/games/HiddenGamePage';
 import ConfirmDialog from '../../../components/overlay/ConfirmDialog';
 import Dialog from '../../../components/overlay/Dialog';
 import ProgressBar from '../../../components/status/ProgressBar';
-import { useAdapters } from '../../../context/AdaptersContext';
 import { useGamePage } from '../../../hooks/useGamePage';
 import ImportReport from './ImportReport';
 import { useCoreImport } from './useCoreImport';
@@ -12,18 +11,13 @@ import { useCoreImport } from './useCoreImport';
 /** One import, from its progress to its report. A hidden game page extracts the archives. */
 const CoreImport = ({ entry, onClose }) => {
   const { t } = useTranslation();
-  const { GameView } = useAdapters();
-  const { client, viewProps } = useGamePage();
-  const { progress, report, trustCore, declineCore } = useCoreImport(entry, client);
+  const page = useGamePage();
+  const { progress, report, trustCore, declineCore } = useCoreImport(entry, page.client);
 
   if (!report || report.results.some(({ status }) => status === 'installing')) {
     return (
       <>
-        {!report && (
-          <View aria-hidden style={styles.hiddenPage}>
-            <GameView {...viewProps} style={StyleSheet.absoluteFill} />
-          </View>
-        )}
+        {!report && <HiddenGamePage page={page} />}
         <Dialog
           title={t('cores.importing')}
           message={
@@ -52,9 +46,5 @@ const CoreImport = ({ entry, onClose }) => {
     <ImportReport entryName={entry.name} report={report} onClose={onClose} />
   );
 };
-
-const styles = StyleSheet.create({
-  hiddenPage: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
-});
 
 export default CoreImport;

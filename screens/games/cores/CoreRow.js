@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Thumbnail from '../../../components/artwork/Thumbnail';
 import ListRow from '../../../components/controls/ListRow';
+import { useTheme } from '../../../context/ThemeContext';
 import { useCoreActions } from '../../../queries/coreQueries';
 import { isPublishedCore } from '../../../services/games/cores/publishedCores';
 import { getRecommendedCoreFileName } from '../../../services/games/page/cores';
@@ -11,6 +12,7 @@ import InstalledFileMenu from './InstalledFileMenu';
 
 const CoreRow = ({ system, core, isHighlighted, onAdd }) => {
   const { t } = useTranslation();
+  const { isTv } = useTheme();
   const styles = useStyles();
   const { removeCore } = useCoreActions();
   const [menuStep, setMenuStep] = useState(null);
@@ -19,14 +21,12 @@ const CoreRow = ({ system, core, isHighlighted, onAdd }) => {
     ? {
         detail: core.name,
         value: isPublishedCore(core) ? t('cores.installed') : t('cores.unverified'),
-        trailingIcon: 'checkmark-circle',
         onPress: () => setMenuStep('options'),
       }
     : {
         detail: t('cores.missingDetail', { fileName: getRecommendedCoreFileName(system.id) }),
         detailColor: isHighlighted ? 'warningText' : undefined,
         value: t('cores.missing'),
-        trailingIcon: 'add-circle-outline',
         onPress: onAdd,
       };
 
@@ -37,6 +37,8 @@ const CoreRow = ({ system, core, isHighlighted, onAdd }) => {
         detailLineCount={0}
         title={system.name}
         leading={<Thumbnail motif="game" seed={system.name} paletteSeed={system.id} />}
+        // A phone needs the width for the file name.
+        trailingIcon={isTv && (core ? 'checkmark-circle' : 'add-circle-outline')}
         isPreferred={isHighlighted}
         aria-selected={isHighlighted}
         style={isHighlighted && styles.highlighted}

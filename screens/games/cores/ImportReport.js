@@ -27,15 +27,13 @@ const ImportReport = ({ entryName, report: { results, skippedCount }, onClose })
         <View key={fileName} accessible style={styles.result}>
           <Icon
             name={status === 'added' ? 'checkmark-circle' : 'alert-circle'}
-            size={18}
+            size={22}
             color={status === 'added' ? 'accentText' : 'warningText'}
           />
           <View style={styles.texts}>
-            <ThemedText variant="metadata">
-              {joinDetails(core && getSystemName(core.system), fileName)}
-            </ThemedText>
+            <ThemedText>{joinDetails(core && getSystemName(core.system), fileName)}</ThemedText>
             {status !== 'added' && (
-              <ThemedText variant="caption" color="secondaryText">
+              <ThemedText variant="metadata" color="secondaryText">
                 {error ? getErrorText(error) : t('cores.declined')}
               </ThemedText>
             )}
@@ -43,7 +41,7 @@ const ImportReport = ({ entryName, report: { results, skippedCount }, onClose })
         </View>
       ))}
       {skippedCount > 0 && (
-        <ThemedText variant="caption" color="secondaryText">
+        <ThemedText variant="metadata" color="secondaryText">
           {t('cores.skipped', { count: skippedCount })}
         </ThemedText>
       )}

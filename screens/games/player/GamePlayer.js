@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import ThemedText from '../../../components/ThemedText';
 import TimerBadge from '../../../components/timers/TimerBadge';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -14,13 +12,13 @@ import { BRAND_COLORS } from '../../../styles/colors';
 import CapturePrompt from '../controllers/CapturePrompt';
 import { useControllers } from '../controllers/useControllers';
 import GameFailure from './GameFailure';
+import GameLoading from './GameLoading';
 import KeepAwake from './KeepAwake';
 import PauseMenu from './PauseMenu';
 import { useGameSession } from './useGameSession';
 
 /** While the game runs, the page is the only focusable view, so that it gets every key. */
 const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
-  const { t } = useTranslation();
   const { GameView } = useAdapters();
   const { isTv, isLandscape } = useTheme();
   const page = useGamePage();
@@ -59,14 +57,7 @@ const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
     <View style={styles.player}>
       <GameView {...page.viewProps} style={styles.page} />
       {!(isRunning && isPaused) && <KeepAwake />}
-      {!isRunning && (
-        <View role="progressbar" style={styles.loading}>
-          <ActivityIndicator size="large" color={BRAND_COLORS.coral} />
-          <ThemedText color="secondaryText">
-            {status === 'copying' ? t('gamePlayer.copying') : t('gamePlayer.starting')}
-          </ThemedText>
-        </View>
-      )}
+      {!isRunning && <GameLoading isCopying={status === 'copying'} />}
       <TimerBadge style={!isTv && isLandscape && styles.centredBadge} />
       {/* The window that opens last is on top, so the menu would cover the timer's alert. */}
       {isRunning && isPaused && !hasFinishedTimer && (
@@ -84,14 +75,6 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   // The touch gamepad's shoulder buttons take the corners.
   centredBadge: { right: 'auto', alignSelf: 'center', marginTop: 0 },
-  loading: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 16,
-    backgroundColor: BRAND_COLORS.black,
-  },
 });
 
 export default GamePlayer;

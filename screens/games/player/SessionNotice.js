@@ -7,7 +7,7 @@ import ThemedText from '../../../components/ThemedText';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { RADII } from '../../../styles/metrics';
 
-/** The session's latest message, for a sheet whose window would cover a toast. */
+/** The session's latest message, such as why the game paused. Unlike a toast, it stays. */
 const SessionNotice = ({ session }) => {
   const styles = useStyles();
   const notice = useStore(session.store, (state) => state.notice);

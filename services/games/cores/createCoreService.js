@@ -107,7 +107,8 @@ export const createCoreService = ({ adapters: { storage, appFiles }, database })
       if (signal.aborted) {
         break;
       }
-      onProgress({ fileName: file.name, fraction: results.length / selectedFiles.length });
+      // The current file counts as half done, so that the bar of a single file is not empty.
+      onProgress({ fileName: file.name, fraction: (results.length + 0.5) / selectedFiles.length });
       results.push({ fileName: file.name, ...(await importCore(file, client)) });
     }
     return { results, skippedCount: files.length - selectedFiles.length };

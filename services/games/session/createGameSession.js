@@ -25,7 +25,7 @@ const INITIAL_STATE = {
   error: null,
   isPaused: false,
   isPausedByBackKey: false,
-  // `{ text, isWarning }`. It shows in the pause menu, whose window covers a toast.
+  // `{ text, isWarning }`. It stays in the pause menu until the game resumes.
   notice: null,
   isFastForwarding: false,
   controllerSettings: { bindings: [], mappings: {} },
