@@ -104,23 +104,6 @@ export const countGamesBySystem = async (database) => {
   return Object.fromEntries(rows.map((row) => [row.system, row.gameCount]));
 };
 
-/**
- * Returns a game's `{ name, location, sizeBytes, discNumber }`, the launch file first. `name` is
- * relative to the launch file's directory. `discNumber` is null, except on the launchable file of
- * each disc in a set that has no .m3u.
- */
-export const listGameFiles = (database, id) =>
-  database.getAll(
-    `SELECT coalesce(value ->> 'name', source_files.name) AS name, source_files.location,
-       game_files.size_bytes AS sizeBytes, value ->> 'discNumber' AS discNumber
-     FROM games CROSS JOIN game_copies ON game_copies.file_id = ${BEST_COPY_ID}
-     LEFT JOIN json_each(game_copies.disc_files) AS disc_file
-     CROSS JOIN source_files ON source_files.id = coalesce(value ->> 'fileId', game_copies.file_id)
-     CROSS JOIN game_files ON game_files.file_id = source_files.id
-     WHERE games.id = ? ORDER BY disc_file.key`,
-    [id],
-  );
-
 export const recordGamePlayed = (database, id) =>
   database.writeStatement(['games'], 'UPDATE games SET last_played_at = ? WHERE id = ?', [
     Date.now(),

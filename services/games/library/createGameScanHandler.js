@@ -44,9 +44,6 @@ const prepareBatch = async (files, context) => {
 };
 
 const writeBatch = async (transaction, files, { source }) => {
-  if (files.length === 0) {
-    return;
-  }
   await markSourceChanged(transaction, source.id);
   await saveInspections(
     transaction,

@@ -166,6 +166,15 @@ test('the Controllers screen reports a fifth gamepad', async () => {
   expect(await screen.findByText('Up to four controllers')).toBeOnTheScreen();
 });
 
+test('the Controllers screen has no string outside a Text, which Android cannot show', async () => {
+  await openGame();
+  await openControllersScreen();
+
+  const children = screen.UNSAFE_root.findAllByType('View').flatMap((view) => view.children);
+
+  expect(children.filter((child) => typeof child === 'string')).toEqual([]);
+});
+
 test('a remapped button applies to the running game', async () => {
   const { game, gamepads } = await playWithGamepads('Red');
   await remapBottomButton(gamepads[0]);

@@ -27,7 +27,7 @@ test('a fresh installation shows every original game', async () => {
   expect(await screen.findAllByLabelText(/Original game$/)).toHaveLength(ORIGINAL_GAMES.length);
 });
 
-test('a tagged ROM shows its plain title and the uncropped image beside it (Lemuroid#36)', async () => {
+test('a tagged ROM shows its plain title and the uncropped image beside it', async () => {
   await openLibrary();
   const image = within(await findControl('Title · SNES · USA')).getByTestId('artwork-image');
 
