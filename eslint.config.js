@@ -2,6 +2,12 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const {
+  MISSING_GLOBALS,
+  MISSING_METHODS,
+  MISSING_STATIC_MEMBERS,
+} = require('./scripts/android/missingBuiltIns');
+
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
 
 // Each layer imports only from the layers after it.
@@ -37,6 +43,23 @@ const featureZones = FEATURES.map((feature) =>
   ),
 );
 const applicationPaths = [...LAYERS.flat(), 'webview', 'App.js'];
+
+// Expo's preset declares the browser's globals, which only the preview has.
+const BROWSER_GLOBALS = ['document', 'localStorage', 'location', 'navigator', 'window'];
+const HERMES_MESSAGE = 'Hermes on Android lacks this.';
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[...MISSING_GLOBALS, ...BROWSER_GLOBALS].map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+    ),
+  ],
+};
 
 module.exports = defineConfig([
   { ignores: ['android/', '**/dist/', '**/.expo/', 'assets/generated/', 'test-results/'] },
@@ -83,6 +106,14 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: [
+      ...[...LAYERS.flat(), 'device', 'locales'].map((directory) => `${directory}/**`),
+      'App.js',
+      'index.js',
+    ],
+    rules: hermesRules,
   },
   {
     files: ['components/focus/FocusableView.js'],
