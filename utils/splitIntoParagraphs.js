@@ -1,13 +1,13 @@
+// The end of a sentence, of a clause and of a word, in order of preference.
+const SEPARATORS = ['. ', '; ', ', ', ' '];
+
 const findSplitIndex = (text, maximumLength) => {
-  const sentenceEnd = text.lastIndexOf('. ', maximumLength - 1) + 1;
-  if (sentenceEnd > 0) {
-    return sentenceEnd;
-  }
-  const wordEnd = text.lastIndexOf(' ', maximumLength);
-  return wordEnd > 0 ? wordEnd : maximumLength;
+  const head = text.slice(0, maximumLength + 1);
+  const separator = SEPARATORS.find((candidate) => head.includes(candidate));
+  return separator ? head.lastIndexOf(separator) + separator.length - 1 : maximumLength;
 };
 
-/** Splits `text` at line breaks, then at sentences or words until no part exceeds `maximumLength`. */
+/** Splits `text` at line breaks, then at SEPARATORS until no part exceeds `maximumLength`. */
 export const splitIntoParagraphs = (text, maximumLength) =>
   text.split('\n').flatMap((line) => {
     const paragraphs = [];

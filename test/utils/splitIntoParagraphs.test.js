@@ -3,6 +3,7 @@ import { splitIntoParagraphs } from '../../utils/splitIntoParagraphs';
 test.each([
   ['at line breaks', 'One.\n\nTwo.', ['One.', 'Two.']],
   ['at the last sentence that fits', 'One. Two. Three four.', ['One. Two.', 'Three four.']],
+  ['a long sentence after a comma', 'one, two three', ['one,', 'two three']],
   ['a long sentence between words', 'alpha beta gamma', ['alpha beta', 'gamma']],
   [
     'text without spaces at the limit',
