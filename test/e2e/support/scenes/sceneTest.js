@@ -30,6 +30,15 @@ const openLibrary = async (page, registryKey) => {
   }
 };
 
+/** The page gets the resize event in the next frame, and has its new layout by the one after. */
+const resizeViewport = async (page, viewport) => {
+  await page.setViewportSize(viewport);
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+};
+
 /** Playwright's `test` with `openScene(scene, viewport)`, which returns a page showing that scene. */
 export const test = baseTest.extend({
   getInstallation: [
@@ -65,7 +74,7 @@ export const test = baseTest.extend({
       };
       page.on('pageerror', recordException);
       await toggleStep?.(page);
-      await page.setViewportSize(viewport);
+      await resizeViewport(page, viewport);
       await runSteps(page, [resetToHome(), ...steps]);
       return page;
     });
