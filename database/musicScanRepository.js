@@ -77,16 +77,27 @@ export const saveTags = (transaction, tracks) =>
     ],
   );
 
-/** Lists the present tracks that share a directory and an album title with one of `tracks`. */
-export const listAlbumCandidates = (transaction, tracks) =>
+/**
+ * Lists `tracks` and, for each directory and album title among them, the first `groupLimit` tracks
+ * that share both. Only present tracks are listed.
+ */
+export const listAlbumCandidates = (transaction, tracks, groupLimit) =>
   transaction.getAll(
-    `SELECT file_id AS fileId, directory_id AS directoryId, album_id AS albumId, artist, year,
+    `WITH batch AS (
+       SELECT value ->> 0 AS id, value ->> 1 AS directory, value ->> 2 AS album FROM json_each(?)
+     )
+     SELECT file_id AS fileId, directory_id AS directoryId, album_id AS albumId, artist, year,
        album_key AS albumKey, album_title AS albumTitle, album_artist AS albumArtist,
        track_number AS trackNumber, play_order AS playOrder
-     FROM tracks INDEXED BY tracks_by_directory WHERE is_present
-       AND (directory_id, album_key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))
-     ORDER BY play_order, file_id`,
-    [serializeRows(tracks, ['directoryId', 'albumKey'])],
+     FROM tracks NOT INDEXED WHERE is_present AND file_id IN (
+       SELECT id FROM batch UNION
+       SELECT file_id FROM (SELECT DISTINCT directory, album FROM batch) CROSS JOIN tracks
+       ON file_id IN (
+         SELECT file_id FROM tracks INDEXED BY tracks_by_directory
+         WHERE directory_id = directory AND album_key = album AND is_present LIMIT ?
+       )
+     ) ORDER BY play_order, file_id`,
+    [serializeRows(tracks, ['fileId', 'directoryId', 'albumKey']), groupLimit],
   );
 
 /** Saves `albums` from groupAlbums, and deletes each of `previousAlbumIds` that is left empty. */

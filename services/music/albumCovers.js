@@ -4,6 +4,7 @@ import {
   resetSavedCovers,
   saveCover,
 } from '../../database/albumCoverRepository';
+import { groupBy } from '../../utils/groupBy';
 import { hashText } from '../../utils/hashText';
 import { parseAlbumDirectory } from '../../utils/parseTrackPath';
 
@@ -34,8 +35,7 @@ const findCoverFile = async (database, { sourceId, directory }) => {
 };
 
 /** Returns `{ fileId }`, `{ path }`, or null when the cover has to wait. */
-const findCover = async ({ database, appFiles }, track, readCover) => {
-  const { namedFileId, onlyFileId } = await findCoverFile(database, track);
+const findCover = async ({ appFiles, readCover }, track, { namedFileId, onlyFileId }) => {
   if (namedFileId && !track.isDirectoryShared) {
     return { fileId: namedFileId };
   }
@@ -53,16 +53,26 @@ const findCover = async ({ database, appFiles }, track, readCover) => {
 };
 
 /**
- * Settles the cover of the album of `track`, a row of listPendingCovers, and returns whether it
- * could. `readCover(track)` gives the picture in its tags, null without one, or undefined when the
- * file cannot be read.
+ * Saves the cover of the album of each of `tracks`, which are rows of listPendingCovers.
+ * `context.readCover(track)` gives the picture in its tags, null without one, or undefined when the
+ * file cannot be read. The cover then stays pending.
  */
-export const updateCover = async (context, track, readCover) => {
-  const cover = await findCover(context, track, readCover);
-  if (cover) {
-    await saveCover(context.database, track.albumId, cover);
+export const updateCovers = async (context, tracks) => {
+  const { database, signal } = context;
+  // One directory can hold a thousand albums, and its images are listed once for all of them.
+  const getDirectoryKey = ({ sourceId, directory }) => `${sourceId}/${directory}`;
+  for (const directoryTracks of groupBy(tracks, getDirectoryKey)) {
+    const coverFile = await findCoverFile(database, directoryTracks[0]);
+    for (const track of directoryTracks) {
+      if (signal.aborted) {
+        return;
+      }
+      const cover = await findCover(context, track, coverFile);
+      if (cover) {
+        await saveCover(database, track.albumId, cover);
+      }
+    }
   }
-  return cover !== null;
 };
 
 /** Deletes the covers that were saved from tags. The next pass over the tags reads them again. */

@@ -6,6 +6,9 @@ const VARIOUS_ARTISTS_PATTERN = /^(various( artists)?|va|v\.a\.?)$/i;
 // A few guest tracks do not make an album a compilation.
 const MINIMUM_MAIN_ARTIST_SHARE = 0.75;
 
+/** More tracks with one title in one directory are a collection, such as 5,000 untagged files. */
+export const MAXIMUM_ALBUM_TRACK_COUNT = 200;
+
 const findLargestGroup = (groups) =>
   groups.reduce((largest, group) => (group.length > largest.length ? group : largest), []);
 
@@ -35,7 +38,7 @@ const findMainArtist = (tracks) => {
   return isMain ? getMainArtist(group[0]) : null;
 };
 
-const describeAlbum = (tracks, isSplit) => {
+const describeAlbum = (tracks, { isSplit = false, isCollection = false }) => {
   const [{ directoryId, albumKey, albumTitle }] = tracks;
   const taggedArtist = tracks.find((track) => track.albumArtist)?.albumArtist;
   const namedArtist = taggedArtist ?? findMainArtist(tracks);
@@ -44,6 +47,7 @@ const describeAlbum = (tracks, isSplit) => {
   const idParts = taggedArtist
     ? [getComparableTitle(taggedArtist), albumKey]
     : [directoryId, albumKey, isSplit ? getSortTitle(namedArtist) : ''];
+  const sharedArtist = isCollection && !taggedArtist ? null : artist;
   return {
     id: JSON.stringify(idParts),
     title: albumTitle,
@@ -51,15 +55,25 @@ const describeAlbum = (tracks, isSplit) => {
     artist,
     year: tracks.reduce((year, track) => Math.max(year, track.year ?? 0), 0) || null,
     tracks: tracks.map((track) => {
-      const listedArtist = artist ?? getMainArtist(track);
+      const listedArtist = sharedArtist ?? getMainArtist(track);
       return { fileId: track.fileId, listedArtist, listedArtistKey: getSortTitle(listedArtist) };
     }),
   };
 };
 
+/** Each track's album and artist follow from its own tags, so any part of a collection will do. */
+const describeCollection = (tracks) =>
+  groupBy(tracks, (track) => getComparableTitle(track.albumArtist ?? '')).map((part) =>
+    describeAlbum(part, { isCollection: true }),
+  );
+
+const describeAlbums = (tracks) => {
+  const parts = areSeparateAlbums(tracks) ? groupByArtist(tracks) : [tracks];
+  return parts.map((part) => describeAlbum(part, { isSplit: parts.length > 1 }));
+};
+
 /** Returns the albums that `tracks` form, each with its `tracks`. See docs/music.md. */
 export const groupAlbums = (tracks) =>
-  groupBy(tracks, (track) => `${track.directoryId}\n${track.albumKey}`).flatMap((group) => {
-    const parts = areSeparateAlbums(group) ? groupByArtist(group) : [group];
-    return parts.map((part) => describeAlbum(part, parts.length > 1));
-  });
+  groupBy(tracks, (track) => `${track.directoryId}\n${track.albumKey}`).flatMap((group) =>
+    group.length > MAXIMUM_ALBUM_TRACK_COUNT ? describeCollection(group) : describeAlbums(group),
+  );

@@ -1,4 +1,4 @@
-import { listPendingCovers } from '../../database/albumCoverRepository';
+import { listDirectoryPendingCovers, listPendingCovers } from '../../database/albumCoverRepository';
 import {
   countPendingTracks,
   listAlbumCandidates,
@@ -7,12 +7,14 @@ import {
   saveAlbums,
   saveTags,
 } from '../../database/musicScanRepository';
-import { checkCoverCache, updateCover } from './albumCovers';
+import { checkCoverCache, updateCovers } from './albumCovers';
 import { describeTaggedTrack } from './describeTrack';
-import { groupAlbums } from './groupAlbums';
+import { groupAlbums, MAXIMUM_ALBUM_TRACK_COUNT } from './groupAlbums';
 
 // Each batch is one transaction, and makes the open screen query again.
 const BATCH_TRACK_COUNT = 32;
+// Includes every track of an album that one batch turns into a collection.
+const GROUP_LIMIT = MAXIMUM_ALBUM_TRACK_COUNT + BATCH_TRACK_COUNT;
 
 // music-metadata is large, so it loads with the first file.
 const loadTagReader = () => require('./readTags');
@@ -23,7 +25,7 @@ const ignoreReadError = () => undefined;
 const saveTracks = (database, tracks) =>
   database.write(MUSIC_SCAN_TABLES, async (transaction) => {
     await saveTags(transaction, tracks);
-    const candidates = await listAlbumCandidates(transaction, tracks);
+    const candidates = await listAlbumCandidates(transaction, tracks, GROUP_LIMIT);
     const previousAlbumIds = [...new Set(candidates.map((track) => track.albumId))];
     await saveAlbums(transaction, groupAlbums(candidates), previousAlbumIds);
   });
@@ -46,6 +48,13 @@ const readBatch = async ({ database, storage, signal }, files) => {
   }
 };
 
+/** A directory that continues in `nextFiles` waits, since its albums may still change. */
+const listFinishedDirectoryIds = (files, nextFiles) => {
+  const directoryIds = new Set(files.map((file) => file.directoryId));
+  nextFiles.forEach((file) => directoryIds.delete(file.directoryId));
+  return [...directoryIds];
+};
+
 /**
  * Reads the pending tags and covers of reachable tracks, until `signal` aborts. A file that cannot
  * be read stays pending for the next call. Reports `onProgress({ readCount, totalCount })`.
@@ -54,28 +63,22 @@ export const readPendingTags = async (context, onProgress) => {
   const { database, storage, signal } = context;
   const readCover = (track) =>
     loadTagReader().readEmbeddedCover(storage, track).catch(ignoreReadError);
-
-  // An album whose cover stays pending is tried once in a call, not after every batch.
-  const deferredAlbumIds = new Set();
-  const updateCovers = async (afterFileId) => {
-    for (const track of await listPendingCovers(database, afterFileId)) {
-      const isSkipped = signal.aborted || deferredAlbumIds.has(track.albumId);
-      if (!isSkipped && !(await updateCover(context, track, readCover))) {
-        deferredAlbumIds.add(track.albumId);
-      }
-    }
-  };
+  const coverContext = { ...context, readCover };
 
   await checkCoverCache(context);
   let totalCount = await countPendingTracks(database, 0);
   let readCount = 0;
-  let lastFileId = 0;
+  let previousFiles = [];
   while (!signal.aborted) {
-    const files = await listPendingTracks(database, lastFileId, BATCH_TRACK_COUNT);
+    const afterFileId = previousFiles.at(-1)?.fileId ?? 0;
+    const files = await listPendingTracks(database, afterFileId, BATCH_TRACK_COUNT);
     if (files.length === 0) {
-      await updateCovers(Number.MAX_SAFE_INTEGER);
+      await updateCovers(coverContext, await listPendingCovers(database));
       return;
     }
+    const directoryIds = listFinishedDirectoryIds(previousFiles, files);
+    await updateCovers(coverContext, await listDirectoryPendingCovers(database, directoryIds));
+
     // A scan that is still running adds tracks.
     totalCount = Math.max(totalCount, readCount + files.length);
     if (readCount === 0) {
@@ -84,7 +87,6 @@ export const readPendingTags = async (context, onProgress) => {
     await readBatch(context, files);
     readCount += files.length;
     onProgress({ readCount, totalCount });
-    lastFileId = files.at(-1).fileId;
-    await updateCovers(lastFileId);
+    previousFiles = files;
   }
 };

@@ -4,7 +4,7 @@ import { buildAlbum, setUpMusicLibrary } from '../../support/setUpMusicLibrary';
 const COVER = Buffer.from('picture');
 
 const library = setUpMusicLibrary();
-const { getAlbums, readTags, scanAndRead } = library;
+const { getAlbums, readTags, scanAndRead, scanPaths } = library;
 
 const readCover = async () =>
   Buffer.from(await library.appFiles.readBytes((await getAlbums())[0].cover));
@@ -26,6 +26,27 @@ test.each([
 ])('an album takes the front cover from %s', async (_case, files) => {
   await scanAndRead(files);
   expect(await getCoverNames()).toEqual(['Folder.JPG']);
+});
+
+test('an album has its cover before the tags of later directories are read', async () => {
+  await scanPaths({ 'A/1.mp3': {}, 'A/cover.jpg': COVER });
+  await scanPaths(buildAlbum(80));
+  library.music.tagStore.subscribe(
+    ({ progress }) => progress?.readCount > 32 && library.music.stop(),
+  );
+
+  await readTags();
+
+  expect((await getCoverNames())[0]).toBe('cover.jpg');
+});
+
+test("a directory's images are listed once for all of its albums", async () => {
+  await scanPaths({ 'a.mp3': { album: 'A' }, 'b.mp3': { album: 'B' }, 'cover.jpg': COVER });
+  const getAll = jest.spyOn(library.database, 'getAll');
+
+  await readTags();
+
+  expect(getAll.mock.calls.filter(([sql]) => sql.includes("'companion'"))).toHaveLength(1);
 });
 
 test('an image that is added later becomes the cover', async () => {

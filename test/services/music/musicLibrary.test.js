@@ -187,6 +187,28 @@ describe('albums', () => {
   });
 });
 
+describe('a directory of 300 untagged tracks', () => {
+  beforeEach(() => {
+    const paths = Array.from({ length: 300 }, (_, index) => [
+      `Mix/${index < 280 ? 'Ann' : 'Bob'} - Song ${index}.mp3`,
+      {},
+    ]);
+    return scanAndRead(Object.fromEntries(paths));
+  });
+
+  test('is one album', async () => {
+    const albums = await describeAlbums();
+    expect(albums.map(([title, , titles]) => [title, titles.length])).toEqual([['Mix', 300]]);
+  });
+
+  test('lists each track under its own artist', async () => {
+    expect(await listArtists(library.database, ALL_ROWS)).toMatchObject([
+      { name: 'Ann', trackCount: 280 },
+      { name: 'Bob', trackCount: 20 },
+    ]);
+  });
+});
+
 describe('reading tags', () => {
   test('an unchanged rescan reads no file, not even a corrupt one', async () => {
     await scanAndRead({ ...buildAlbum(2, { cover: COVER }), 'B/1.ogg': Buffer.from('rubbish') });
