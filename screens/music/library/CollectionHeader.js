@@ -6,6 +6,7 @@ import ThemedText from '../../../components/ThemedText';
 import { useTheme } from '../../../context/ThemeContext';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { RADII } from '../../../styles/metrics';
+import HeroTitle from '../HeroTitle';
 import PlayButtons from './PlayButtons';
 
 /**
@@ -45,9 +46,7 @@ const CollectionHeader = ({
           style={[styles.artwork, isArtworkRound && styles.round, !isReachable && styles.dimmed]}
         />
         <View style={styles.texts}>
-          <ThemedText role="heading" variant="hero" numberOfLines={isLandscape ? 2 : 4}>
-            {title}
-          </ThemedText>
+          <HeroTitle title={title} />
           {Boolean(subtitle) && (
             <ThemedText variant="label" color="bodyText" numberOfLines={2}>
               {subtitle}

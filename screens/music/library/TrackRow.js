@@ -69,7 +69,7 @@ const TrackRow = ({ trackList, index, onOpenOptions }) => {
           {t('music.disc', { discNumber: getDiscNumber(track) })}
         </ThemedText>
       )}
-      <OptionsRow titleLineCount={1} {...(track ? getRowProps() : getLoadingRowProps())} />
+      <OptionsRow {...(track ? getRowProps() : getLoadingRowProps())} />
     </>
   );
 };

@@ -39,8 +39,9 @@ const NowPlayingLayout = ({ nowPlaying }) => {
   const background = (
     <LinearGradient
       colors={[applyOpacity(getTintColor(nowPlaying), 0.6), applyOpacity(colors.background, 0)]}
+      locations={[0, 0.62]}
       start={{ x: 0, y: 0 }}
-      end={isLandscape ? { x: 0.6, y: 0 } : { x: 0, y: 0.65 }}
+      end={isLandscape ? { x: 1, y: 0 } : { x: 0, y: 1 }}
       style={StyleSheet.absoluteFill}
     />
   );

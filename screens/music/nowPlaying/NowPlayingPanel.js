@@ -13,6 +13,7 @@ import { ROUTES } from '../../../navigation/routeNames';
 import { usePlayback } from '../../../queries/audioQueries';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { joinDetails } from '../../../utils/joinDetails';
+import HeroTitle from '../HeroTitle';
 import SleepTimerButton from './SleepTimerButton';
 import TrackSeekBar from './TrackSeekBar';
 import TransportControls from './TransportControls';
@@ -42,9 +43,7 @@ const NowPlayingPanel = ({ nowPlaying: { track, station, title, detail }, style 
             {overline}
           </ThemedText>
         )}
-        <ThemedText role="heading" variant="hero" numberOfLines={2}>
-          {title}
-        </ThemedText>
+        <HeroTitle title={title} />
         <ThemedText color="bodyText" numberOfLines={1}>
           {station ? formatStationDetails(station) : joinDetails(track.artist, track.album)}
         </ThemedText>

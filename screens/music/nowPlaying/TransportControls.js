@@ -84,7 +84,7 @@ const useStyles = createStylesHook(({ isTv, isLandscape }) => {
       gap: isTv ? 14 : 0,
       marginHorizontal: -10,
     },
-    stationRow: { justifyContent: isTv ? 'flex-start' : 'space-evenly' },
+    stationRow: { justifyContent: isTv ? 'flex-start' : 'space-evenly', marginVertical: 10 },
     playPause: { width: playPauseSize, height: playPauseSize },
     skip: { width: skipSize, height: skipSize },
   };

@@ -19,6 +19,7 @@ import { formatGenreName } from '../../../services/radio/selectGenres';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import CountrySheet from './CountrySheet';
 import StationList from './StationList';
+import StationListSkeleton from './StationListSkeleton';
 
 const SEARCH_DELAY_MS = 400;
 const MAXIMUM_SEARCH_LENGTH = 100;
@@ -73,7 +74,11 @@ const StationListScreen = ({ route }) => {
         </View>
       )}
       {isConnected || stationsQuery.data ? (
-        <QueryView query={stationsQuery} emptyStatus={!stationsQuery.hasNextPage && emptyStatus}>
+        <QueryView
+          query={stationsQuery}
+          emptyStatus={!stationsQuery.hasNextPage && emptyStatus}
+          skeleton={<StationListSkeleton />}
+        >
           {() => (
             <StationList
               // Another filter starts at the top.

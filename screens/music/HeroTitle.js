@@ -1,0 +1,23 @@
+import ThemedText from '../../components/ThemedText';
+import { useTheme } from '../../context/ThemeContext';
+
+// Classical works and stations have long names, which often differ only at the end.
+const LONG_TITLE_LENGTH = 40;
+
+/** The name beside a cover. A long one is set smaller, so that more of it shows. */
+const HeroTitle = ({ title }) => {
+  const { isTv, isLandscape } = useTheme();
+  const longVariant = isTv ? 'title' : 'heading';
+
+  return (
+    <ThemedText
+      role="heading"
+      variant={title.length > LONG_TITLE_LENGTH ? longVariant : 'hero'}
+      numberOfLines={isLandscape && !isTv ? 2 : 3}
+    >
+      {title}
+    </ThemedText>
+  );
+};
+
+export default HeroTitle;
