@@ -9,19 +9,28 @@ const SummaryText = ({ picture, title, message }) => {
   return (
     <View style={styles.summary}>
       {picture}
-      <ThemedText role="heading" variant="title" aria-live="polite" style={styles.text}>
-        {title}
-      </ThemedText>
-      <ThemedText color="secondaryText" style={styles.text}>
-        {message}
-      </ThemedText>
+      <View style={styles.texts}>
+        <ThemedText role="heading" variant="title" aria-live="polite" style={styles.text}>
+          {title}
+        </ThemedText>
+        <ThemedText color="secondaryText" style={styles.text}>
+          {message}
+        </ThemedText>
+      </View>
     </View>
   );
 };
 
-const useStyles = createStylesHook(({ isTv }) => ({
-  summary: { gap: 6, alignItems: isTv ? 'flex-start' : 'center' },
-  text: { textAlign: isTv ? 'left' : 'center' },
-}));
+const useStyles = createStylesHook(({ isLandscape, isTv }) => {
+  // On a phone in landscape, a picture above the text would push every row off the screen.
+  const isSideBySide = isLandscape && !isTv;
+  return {
+    summary: isSideBySide
+      ? { flexDirection: 'row', alignItems: 'center', gap: 20 }
+      : { alignItems: isTv ? 'flex-start' : 'center', gap: 6 },
+    texts: { flexShrink: 1, gap: 6 },
+    text: { textAlign: isTv || isSideBySide ? 'left' : 'center' },
+  };
+});
 
 export default SummaryText;

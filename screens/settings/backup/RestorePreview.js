@@ -93,8 +93,8 @@ const RestorePreview = ({ preview, onConfirm, onClose }) => {
 const useStyles = createStylesHook(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   banner: { marginTop: 12 },
-  actions: { flexDirection: 'row', gap: 10, marginTop: 12 },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 12 },
+  action: { flexGrow: 1 },
 }));
 
 export default RestorePreview;

@@ -26,7 +26,7 @@ const KeyTestResult = ({ error }) => {
     <View role="alert" accessible aria-live="polite" style={styles.result}>
       <Icon
         name={error ? 'alert-circle' : 'checkmark-circle'}
-        color={error ? 'warningText' : 'text'}
+        color={error ? 'warningText' : 'successText'}
       />
       <View style={styles.texts}>
         <ThemedText variant="button" color={error ? 'warningText' : 'text'}>

@@ -8,6 +8,7 @@ import ThemedText from '../../../components/ThemedText';
 import { useTheme } from '../../../context/ThemeContext';
 import { useBackKey } from '../../../hooks/useBackKey';
 import { useGamePage } from '../../../hooks/useGamePage';
+import { useWindowPadding } from '../../../hooks/usePagePadding';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import GamepadDiagram from './GamepadDiagram';
 import { useGamepadTest } from './useGamepadTest';
@@ -19,6 +20,7 @@ import { useGamepadTest } from './useGamepadTest';
 const GamepadTest = ({ onFinish }) => {
   const { t } = useTranslation();
   const { isLandscape, isTv, toDp, window } = useTheme();
+  const padding = useWindowPadding();
   const styles = useStyles();
   const page = useGamePage();
   const { gamepads, seenControls, remainingSec, finish } = useGamepadTest(page, onFinish);
@@ -29,7 +31,14 @@ const GamepadTest = ({ onFinish }) => {
     <FocusScope>
       <HiddenGamePage page={page} />
       <View style={styles.cover}>
-        <ScrollView focusable={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          focusable={false}
+          contentContainerStyle={[
+            styles.content,
+            padding.horizontal,
+            { paddingTop: padding.top, paddingBottom: padding.bottom },
+          ]}
+        >
           <GamepadDiagram
             seenControls={seenControls}
             width={toDp(window.width * (isLandscape ? 0.4 : 0.8))}
@@ -72,7 +81,6 @@ const useStyles = createStylesHook(({ colors, isLandscape }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 32,
-    padding: 24,
   },
   texts: { flexShrink: 1, alignItems: 'center', gap: 14, maxWidth: 360 },
   text: { textAlign: 'center' },

@@ -144,6 +144,7 @@ export const SETTINGS_SCENES = [
     privacy: [openRoute(ROUTES.privacy), waitForText('What Snug contacts')],
     about: [openRoute(ROUTES.about), waitForControl(/^Open-source/)],
     licences: [openRoute(ROUTES.licences), waitForControl(/figtree/)],
+    'licences-text': [openRoute(ROUTES.licences), press(/figtree/), waitForText(/^MIT License/)],
   }),
   ...listScenes(OFFLINE, {
     'keys-offline': [openRoute(ROUTES.keys), waitForText('Connect to test a key')],
