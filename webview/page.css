@@ -28,7 +28,7 @@ body:not(.started) > div {
   visibility: hidden;
 }
 
-#picture {
+#viewport {
   position: fixed;
   background: #000;
 }
@@ -210,15 +210,24 @@ body:not(.started) > div {
   transform: scale(0.95);
 }
 
+body.has-controls[data-system='original'] {
+  background: var(--navy);
+}
+
 @media (orientation: portrait) {
   body.has-controls {
     background: var(--navy);
   }
 }
 
-/* In landscape the controls can lie over the picture. */
 @media (orientation: landscape) {
-  .control {
+  /* The controls can overlap the viewport of a core. */
+  body:not([data-system='original']) .control {
     opacity: 0.78;
+  }
+
+  .has-controls[data-system='original'] #viewport {
+    border-radius: 12px;
+    overflow: hidden;
   }
 }

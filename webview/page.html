@@ -11,7 +11,7 @@
     <!-- inline:style -->
   </head>
   <body>
-    <div id="picture"></div>
+    <div id="viewport"></div>
     <div id="touch-controls"></div>
     <!-- inline:versionCheck -->
     <!-- inline:archiveWorker -->

@@ -36,7 +36,7 @@ const loadOriginalRuntime = async (parameters) => {
 export const startGameSession = async (parameters) => {
   const { game, labels, batterySaveUri, stateUri, gamepadMonitor, emitEvent } = parameters;
   const traits = describeGame(game);
-  const container = document.getElementById('picture');
+  const container = document.getElementById('viewport');
   const surface = createGameSurface({ container, traits, labels });
   const requestedSpeeds = { fastForward: false, rewind: false };
   let options = { ...DEFAULT_OPTIONS, ...parameters.options };
@@ -58,7 +58,7 @@ export const startGameSession = async (parameters) => {
         });
 
   const batterySaveWatcher = createBatterySaveWatcher({
-    initialBytes: game.kind === 'core' ? runtime.initialBatterySave : runtime.readBatterySave(),
+    initialBytes: runtime.initialBatterySave,
     readBatterySave: runtime.readBatterySave,
     reportChange: (bytes) => emitEvent('batterySaveChanged', { bytes }),
   });
@@ -128,6 +128,7 @@ export const startGameSession = async (parameters) => {
   surface.show({
     onControls: (controls) => input.updateSource('touch', 0, controls),
     onPress: () => emitEvent('hapticFeedback'),
+    onTap: runtime.handleTap,
   });
 
   return {

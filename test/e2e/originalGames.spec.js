@@ -83,8 +83,37 @@ test('stars won with a remote in Tuck In are there after a restart', async ({
   expect((await readState(nextPlayer)).records).toEqual({ stars1: 3, bestScore: 3 });
 });
 
+test.describe('on a phone', () => {
+  test.use({ viewport: { width: 390, height: 844 }, hasTouch: true });
+
+  test('a tap and two swipes on the game solve the first level of Tuck In', async ({
+    player,
+    context,
+  }) => {
+    await startGame(player, 'tuck-in', { options: { hasTouchControls: true } });
+    const box = await player.page.locator('#viewport').boundingBox();
+    const start = { x: box.x + box.width / 4, y: box.y + box.height / 4 };
+    const session = await context.newCDPSession(player.page);
+    const sendTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await player.page.touchscreen.tap(start.x, start.y);
+    await waitForState(player, { scene: 'play' });
+
+    for (const end of [
+      { ...start, y: start.y + 80 },
+      { ...start, x: start.x + 80 },
+    ]) {
+      await sendTouch('touchStart', [start]);
+      await sendTouch('touchMove', [end]);
+      await sendTouch('touchEnd', []);
+    }
+
+    await waitForState(player, { scene: 'solved', starCount: 3 });
+  });
+});
+
 for (const gameId of Object.keys(STRINGS_BY_GAME_ID)) {
-  test(`a state of ${gameId} restores the same picture in a new page`, async ({
+  test(`a state of ${gameId} restores the same thumbnail in a new page`, async ({
     player,
     openPlayer,
     library,

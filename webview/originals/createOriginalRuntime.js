@@ -1,3 +1,4 @@
+import { SCREEN_HEIGHT, SCREEN_WIDTH } from './engine/constants';
 import { createFrameClock } from './engine/createFrameClock';
 import { createSession } from './engine/createSession';
 import { createSynthesizer } from './engine/createSynthesizer';
@@ -36,7 +37,10 @@ export const createOriginalRuntime = async ({ gameId, container, strings, batter
   setPaused(false);
 
   return {
+    initialBatterySave: session.readBatterySave(),
     setInput: session.setInput,
+    /** `x` and `y` are fractions of the size of `container`. */
+    handleTap: ({ x, y }) => session.setTap({ x: x * SCREEN_WIDTH, y: y * SCREEN_HEIGHT }),
     setPaused,
     setMuted: synthesizer.setMuted,
     saveState: async () => session.saveState(),

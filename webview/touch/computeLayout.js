@@ -6,14 +6,16 @@ const LANDSCAPE = { width: 600, height: 384 };
 // On a tablet, larger controls would be out of a thumb's reach.
 const MAX_SCALE = 1.2;
 
-const THUMB_AREA_WIDTH = 170;
+// In landscape, the widths beside an original game that its D-pad and its button occupy.
+const ORIGINAL_GUTTERS = { left: 174, right: 134 };
+const NO_GUTTERS = { left: 0, right: 0 };
 const PAD_SIZE = 148;
 const SMALL_PAD_SIZE = 104;
 const HOTKEY_SIZE = 44;
 const SHOULDER = { width: 72, height: 44 };
 const SYSTEM_BUTTON = { width: 66, height: 40 };
 
-// [control, x, y, size], from the centre of the right thumb's area.
+// [control, x, y, size], from the centre of the face buttons' area.
 const DIAMOND = [
   ['x', 0, -54, 60],
   ['a', 54, 0, 60],
@@ -43,7 +45,7 @@ const FACE_BUTTONS = {
     ['rightStickLeft', -14, -34, 44],
   ],
   ps1: DIAMOND,
-  original: [['a', 0, 0, 96]],
+  original: [['a', 22, 0, 96]],
 };
 // From the edge of the screen inwards.
 const SHOULDER_BUTTONS = {
@@ -60,27 +62,27 @@ const ANCHORS = {
     menu: [195, 30],
     fastForward: [255, 30],
     shoulderY: 90,
-    thumbY: 214,
+    mainRowY: 214,
     smallPad: [66, 352],
     select: [158, 352],
     start: [232, 352],
-    loneStart: [195, 352],
+    startWithoutSelect: [195, 352],
   },
   landscape: {
     menu: [38, 92],
     rewind: [-92, 92],
     fastForward: [-38, 92],
     shoulderY: 36,
-    thumbY: 220,
+    mainRowY: 220,
     smallPad: [222, 322],
     select: [90, 348],
     start: [-90, 348],
-    loneStart: [-90, 348],
+    startWithoutSelect: [-90, 348],
   },
 };
 
 const listControls = ({ system, hasStick, canRewind, canFastForward }, anchors) => {
-  const create = (type, name, [x, y], size) => ({
+  const createControl = (type, name, [x, y], size) => ({
     type,
     name,
     x,
@@ -88,37 +90,47 @@ const listControls = ({ system, hasStick, canRewind, canFastForward }, anchors) 
     label: SYSTEM_BUTTON_LABELS[system][name],
     ...(typeof size === 'number' ? { width: size, height: size } : size),
   });
-  const { thumbY, shoulderY, smallPad } = anchors;
+  const { mainRowY, shoulderY, smallPad } = anchors;
   const { left = [], right = [] } = SHOULDER_BUTTONS[system] ?? {};
   const getShoulderX = (index) => 16 + SHOULDER.width / 2 + index * (SHOULDER.width + 8);
   const hasSelect = SYSTEMS_WITH_SELECT.includes(system);
-  const leftThumb = [92, thumbY];
+  const leftCenter = [92, mainRowY];
 
   return [
-    hasStick && create('stick', 'leftStick', leftThumb, PAD_SIZE),
-    create('pad', 'pad', hasStick ? smallPad : leftThumb, hasStick ? SMALL_PAD_SIZE : PAD_SIZE),
+    hasStick && createControl('stick', 'leftStick', leftCenter, PAD_SIZE),
+    createControl(
+      'pad',
+      'pad',
+      hasStick ? smallPad : leftCenter,
+      hasStick ? SMALL_PAD_SIZE : PAD_SIZE,
+    ),
     hasStick &&
       system === 'ps1' &&
-      create('stick', 'rightStick', [-smallPad[0], smallPad[1]], SMALL_PAD_SIZE),
+      createControl('stick', 'rightStick', [-smallPad[0], smallPad[1]], SMALL_PAD_SIZE),
     ...FACE_BUTTONS[system].map(([name, x, y, size]) =>
-      create('face', name, [x - 100, thumbY + y], size),
+      createControl('face', name, [x - 100, mainRowY + y], size),
     ),
     ...left.map((name, index) =>
-      create('shoulder', name, [getShoulderX(index), shoulderY], SHOULDER),
+      createControl('shoulder', name, [getShoulderX(index), shoulderY], SHOULDER),
     ),
     ...right.map((name, index) =>
-      create('shoulder', name, [-getShoulderX(index), shoulderY], SHOULDER),
+      createControl('shoulder', name, [-getShoulderX(index), shoulderY], SHOULDER),
     ),
-    hasSelect && create('system', 'select', anchors.select, SYSTEM_BUTTON),
+    hasSelect && createControl('system', 'select', anchors.select, SYSTEM_BUTTON),
     system !== 'original' &&
-      create('system', 'start', hasSelect ? anchors.start : anchors.loneStart, SYSTEM_BUTTON),
-    canRewind && create('hotkey', 'rewind', anchors.rewind, HOTKEY_SIZE),
-    create('hotkey', 'menu', anchors.menu, HOTKEY_SIZE),
-    canFastForward && create('hotkey', 'fastForward', anchors.fastForward, HOTKEY_SIZE),
+      createControl(
+        'system',
+        'start',
+        hasSelect ? anchors.start : anchors.startWithoutSelect,
+        SYSTEM_BUTTON,
+      ),
+    canRewind && createControl('hotkey', 'rewind', anchors.rewind, HOTKEY_SIZE),
+    createControl('hotkey', 'menu', anchors.menu, HOTKEY_SIZE),
+    canFastForward && createControl('hotkey', 'fastForward', anchors.fastForward, HOTKEY_SIZE),
   ].filter(Boolean);
 };
 
-const fitPicture = (area, aspectRatio) => {
+const fitViewport = (area, aspectRatio) => {
   const width = Math.min(area.width, area.height * aspectRatio);
   return {
     x: area.left + area.width / 2,
@@ -128,11 +140,11 @@ const fitPicture = (area, aspectRatio) => {
   };
 };
 
-/** Returns the boxes of the picture and the touch controls, each with `x` and `y` at its centre. */
+/** Returns the boxes of the viewport and the touch controls, each with `x` and `y` at its centre. */
 export const computeLayout = ({ width, height, insets, traits, hasControls }) => {
   const aspectRatio = traits.system === 'original' ? 16 / 9 : 4 / 3;
   if (!hasControls) {
-    return { picture: fitPicture({ left: 0, top: 0, width, height }, aspectRatio), controls: [] };
+    return { viewport: fitViewport({ left: 0, top: 0, width, height }, aspectRatio), controls: [] };
   }
 
   const safeArea = {
@@ -144,7 +156,7 @@ export const computeLayout = ({ width, height, insets, traits, hasControls }) =>
   const isPortrait = height > width;
   const design = isPortrait ? PORTRAIT : LANDSCAPE;
   const scale = Math.min(MAX_SCALE, safeArea.width / design.width, safeArea.height / design.height);
-  const pictureAreaHeight = safeArea.height - design.height * scale;
+  const viewportAreaHeight = safeArea.height - design.height * scale;
   // In portrait the controls keep their designed width, centred. In landscape they go to the edges.
   const margin = isPortrait ? (safeArea.width - design.width * scale) / 2 : 0;
   const leftEdge = safeArea.left + margin;
@@ -154,14 +166,18 @@ export const computeLayout = ({ width, height, insets, traits, hasControls }) =>
   const controls = listControls(traits, anchors).map((control) => ({
     ...control,
     x: (control.x < 0 ? rightEdge : leftEdge) + control.x * scale,
-    y: safeArea.top + pictureAreaHeight + control.y * scale,
+    y: safeArea.top + viewportAreaHeight + control.y * scale,
     width: control.width * scale,
     height: control.height * scale,
   }));
-  // A 4:3 picture leaves the sides free. A wide one shrinks, or thumbs would cover its edges.
-  const gutter = traits.system === 'original' ? THUMB_AREA_WIDTH * scale : 0;
-  const pictureArea = isPortrait
-    ? { ...safeArea, height: pictureAreaHeight }
-    : { ...safeArea, left: safeArea.left + gutter, width: safeArea.width - 2 * gutter };
-  return { picture: fitPicture(pictureArea, aspectRatio), controls, scale };
+  // A 4:3 viewport leaves the sides free. A 16:9 one shrinks, or the controls would cover its edges.
+  const gutters = traits.system === 'original' ? ORIGINAL_GUTTERS : NO_GUTTERS;
+  const viewportArea = isPortrait
+    ? { ...safeArea, height: viewportAreaHeight }
+    : {
+        ...safeArea,
+        left: safeArea.left + gutters.left * scale,
+        width: safeArea.width - (gutters.left + gutters.right) * scale,
+      };
+  return { viewport: fitViewport(viewportArea, aspectRatio), controls, scale };
 };

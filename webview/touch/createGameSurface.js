@@ -1,6 +1,6 @@
 import { computeLayout } from './computeLayout';
 import { createControlElement } from './createControlElement';
-import { findControls, readTouch } from './readTouch';
+import { findControls, getViewportPoint, readSwipe, readTouch } from './readTouch';
 
 const BASE_FONT_SIZE_PX = 16;
 
@@ -12,13 +12,14 @@ const positionElement = (element, { x, y, width, height }) =>
     height: `${Math.round(height)}px`,
   });
 
-/** Lays out the picture, `container`, and the touch gamepad, and tracks the fingers on it. */
+/** Lays out the game's viewport, `container`, and the touch gamepad, and tracks touches on both. */
 export const createGameSurface = ({ container, traits, labels }) => {
   const layer = document.getElementById('touch-controls');
   const touches = new Map();
   let options = null;
   let listener = null;
   let isHiddenByHardware = false;
+  let viewport = null;
   let controls = [];
   let views = [];
   let heldValues = {};
@@ -35,7 +36,7 @@ export const createGameSurface = ({ container, traits, labels }) => {
     if (hasNewPress) listener.onPress();
   };
 
-  const render = () => {
+  const renderLayout = () => {
     const layout = computeLayout({
       width: window.innerWidth,
       height: window.innerHeight,
@@ -43,8 +44,8 @@ export const createGameSurface = ({ container, traits, labels }) => {
       traits,
       hasControls: options.hasTouchControls && !isHiddenByHardware,
     });
-    positionElement(container, layout.picture);
-    controls = layout.controls;
+    ({ viewport, controls } = layout);
+    positionElement(container, viewport);
     views = controls.map((control) => createControlElement(control, labels));
     views.forEach(({ element }, index) => positionElement(element, controls[index]));
     layer.textContent = '';
@@ -58,13 +59,21 @@ export const createGameSurface = ({ container, traits, labels }) => {
   const setHiddenByHardware = (isHidden) => {
     if (isHiddenByHardware === isHidden || !options.hasTouchControls) return;
     isHiddenByHardware = isHidden;
-    render();
+    renderLayout();
   };
 
   const handlePointerMove = ({ pointerId, clientX, clientY }) => {
     const touch = touches.get(pointerId);
     if (!touch) return;
-    touch.values = readTouch(controls, touch.origin, { x: clientX, y: clientY });
+    const point = { x: clientX, y: clientY };
+    if (touch.swipeAnchor) {
+      // A swipe holds its direction until the touch turns or ends.
+      const direction = readSwipe(touch.swipeAnchor, point);
+      if (!direction) return;
+      Object.assign(touch, { swipeAnchor: point, tapPoint: null, values: { [direction]: 1 } });
+    } else {
+      touch.values = readTouch(controls, touch.origin, point);
+    }
     reportTouches();
   };
 
@@ -73,28 +82,35 @@ export const createGameSurface = ({ container, traits, labels }) => {
       setHiddenByHardware(false);
       return;
     }
-    const [origin] = findControls(controls, { x: event.clientX, y: event.clientY });
-    touches.set(event.pointerId, { origin, values: {} });
+    const point = { x: event.clientX, y: event.clientY };
+    const [origin] = findControls(controls, point);
+    const tapPoint = listener.onTap && !origin ? getViewportPoint(viewport, point) : null;
+    touches.set(event.pointerId, { origin, tapPoint, swipeAnchor: tapPoint && point, values: {} });
     layer.setPointerCapture(event.pointerId);
     handlePointerMove(event);
   };
 
-  const handlePointerUp = ({ pointerId }) => {
+  const handlePointerUp = ({ type, pointerId }) => {
+    const tapPoint = touches.get(pointerId)?.tapPoint;
+    if (tapPoint && type === 'pointerup') listener.onTap(tapPoint);
     touches.delete(pointerId);
     reportTouches();
   };
 
   document.body.dataset.system = traits.system;
-  window.addEventListener('resize', render);
+  window.addEventListener('resize', renderLayout);
 
   return {
     setOptions: (nextOptions) => {
       options = nextOptions;
-      render();
+      renderLayout();
     },
     /** Hides the touch controls until the screen is next touched. */
     hideTouchControls: () => setHiddenByHardware(true),
-    /** Reveals the game, and starts calling `onControls(controls)` and `onPress()`. */
+    /**
+     * Reveals the game, and starts calling `onControls(controls)` and `onPress()`. With an
+     * `onTap(point)`, the viewport takes taps, and its swipes act as the D-pad.
+     */
     show: (nextListener) => {
       listener = nextListener;
       layer.addEventListener('pointerdown', handlePointerDown);

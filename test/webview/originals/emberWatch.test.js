@@ -6,12 +6,20 @@ import {
 } from '../../../webview/originals/emberWatch/enemies';
 import { FIRE } from '../../../webview/originals/emberWatch/field';
 import { getAbilities } from '../../../webview/originals/emberWatch/foxes';
+import { UPGRADE_CARD_BOXES } from '../../../webview/originals/emberWatch/layout';
 import { SPAWN_END_FRAME } from '../../../webview/originals/emberWatch/rules';
 import { ENEMY_TYPES, WAVES } from '../../../webview/originals/emberWatch/waves';
 import { getSum } from '../../../webview/originals/engine/math';
 import { RESULT_LOCK_FRAMES } from '../../../webview/originals/engine/scenes';
 import { createEmberBot, EMBER_SKILLS } from './support/bots';
-import { pressButtons, startGame, stepFrames, stepUntilScene, tapButton } from './support/sessions';
+import {
+  pressButtons,
+  startGame,
+  stepFrames,
+  stepUntilScene,
+  tapButton,
+  tapScreen,
+} from './support/sessions';
 
 let session;
 let state;
@@ -124,6 +132,14 @@ test('the upgrade chosen between waves improves the foxes', () => {
   stepFrames(session, RESULT_LOCK_FRAMES);
   pressButtons(session, ['right', 'action']);
   expect(getAbilities(state).throwRange).toBeGreaterThan(throwRange);
+});
+
+test('a tap on an upgrade card chooses that upgrade', () => {
+  clearWave();
+  state.offers = ['rate', 'speed', 'range'];
+  stepFrames(session, RESULT_LOCK_FRAMES);
+  tapScreen(session, UPGRADE_CARD_BOXES[0]);
+  expect(state.upgrades).toEqual(['rate']);
 });
 
 test('a log is offered when the fire is low', () => {

@@ -1,3 +1,4 @@
+import { createSession } from '../../../webview/originals/engine/createSession';
 import {
   BASKETS,
   CELLS,
@@ -8,10 +9,18 @@ import {
 } from '../../../webview/originals/quiltQuarrel/board';
 import { FRAMES_PER_CELL, STUN_FRAMES } from '../../../webview/originals/quiltQuarrel/cats';
 import { SKILLS } from '../../../webview/originals/quiltQuarrel/computerPlayer';
+import { SKILL_SELECTOR } from '../../../webview/originals/quiltQuarrel/layout';
 import { quiltQuarrel } from '../../../webview/originals/quiltQuarrel/quiltQuarrel';
 import { getTotals } from '../../../webview/originals/quiltQuarrel/rules';
 import { createQuiltBot } from './support/bots';
-import { pressButtons, startGame, stepFrames, stepUntilScene, tapButton } from './support/sessions';
+import {
+  pressButtons,
+  startGame,
+  stepFrames,
+  stepUntilScene,
+  tapButton,
+  tapScreen,
+} from './support/sessions';
 
 const runCat = (session, direction, cellCount) => {
   tapButton(session, direction);
@@ -148,4 +157,13 @@ describe('with one player', () => {
     const [humanTotal, ...rivalTotals] = getTotals(session.getState());
     expect(humanTotal).toBeGreaterThan(Math.max(...rivalTotals));
   });
+});
+
+test.each([
+  ['the right of the skill selector raises the skill', 80, { skillIndex: 1, joinedPorts: [] }],
+  ['the prompt joins port 1', -300, { skillIndex: 0, joinedPorts: [0] }],
+])('on the title screen, a tap on %s', (_, offsetX, expected) => {
+  const session = createSession({ game: quiltQuarrel, seed: 1 });
+  tapScreen(session, { x: SKILL_SELECTOR.x + offsetX, y: SKILL_SELECTOR.y });
+  expect(session.getState()).toMatchObject(expected);
 });

@@ -1,6 +1,7 @@
 import { getSum } from '../../../webview/originals/engine/math';
 import { findSolution } from '../../../webview/originals/tuckIn/findSolution';
 import { getInitialPieces, isSolved, rollPieces } from '../../../webview/originals/tuckIn/garden';
+import { LEVEL_CARD_BOXES, MENU_ITEM_BOXES } from '../../../webview/originals/tuckIn/layout';
 import LEVELS from '../../../webview/originals/tuckIn/levels.json';
 import {
   getStars,
@@ -8,7 +9,7 @@ import {
   rateSolution,
 } from '../../../webview/originals/tuckIn/progress';
 import { tuckIn } from '../../../webview/originals/tuckIn/tuckIn';
-import { pressButtons, startGame, stepFrames } from './support/sessions';
+import { pressButtons, startGame, stepFrames, tapScreen } from './support/sessions';
 
 const rollInTurn = (rows, directions) =>
   directions.reduce(
@@ -146,5 +147,41 @@ describe('with the D-pad and OK alone', () => {
   test('any port may roll', () => {
     pressButtons(session, ['right'], 3);
     expect(state.history).toHaveLength(1);
+  });
+});
+
+describe('with taps', () => {
+  const [undoBox, , , levelsBox] = MENU_ITEM_BOXES;
+  let session;
+  beforeEach(() => {
+    session = startGame(tuckIn);
+  });
+
+  test('a tap on Undo takes back one roll', () => {
+    pressButtons(session, ['right']);
+    stepFrames(session, 40);
+    tapScreen(session, undoBox);
+    expect(session.getState().pieces).toEqual(getInitialPieces(LEVELS[0].rows));
+  });
+
+  test('a tap on the board does not open the menu', () => {
+    tapScreen(session, { x: 350, y: 250 });
+    expect(session.getState().menuIndex).toBeNull();
+  });
+
+  test.each([
+    ['an unlocked level starts it', 2, { scene: 'play', levelIndex: 2 }],
+    ['a locked level changes nothing', 3, { scene: 'levels', levelIndex: 0 }],
+  ])('a tap on %s', (_, levelIndex, expected) => {
+    tapScreen(session, levelsBox);
+    tapScreen(session, LEVEL_CARD_BOXES[levelIndex]);
+    expect(session.getState()).toMatchObject(expected);
+  });
+
+  test('a tap made while paused is discarded', () => {
+    session.setTap(levelsBox);
+    session.discardPresses();
+    session.stepFrame();
+    expect(session.getState().scene).toBe('play');
   });
 });

@@ -54,15 +54,25 @@ describe.each(Object.keys(SYSTEM_BUTTON_LABELS))('%s', (system) => {
     expect(overlappingControls).toEqual([]);
   });
 
-  test('keeps the controls below the picture in portrait', () => {
-    const { picture, controls } = getLayouts(system)[0];
+  test('keeps the controls below the viewport in portrait', () => {
+    const { viewport, controls } = getLayouts(system)[0];
 
     const controlsTop = Math.min(...controls.map(({ y, height }) => y - height / 2));
-    expect(controlsTop).toBeGreaterThan(picture.y + picture.height / 2);
+    expect(controlsTop).toBeGreaterThan(viewport.y + viewport.height / 2);
   });
 });
 
-test('the picture fills the height of a TV', () => {
+test('no control covers an original game in landscape', () => {
+  const coveringControls = getLayouts('original')
+    .filter(({ width, height }) => width > height)
+    .flatMap(({ controls, viewport }) =>
+      controls.filter(({ x, width }) => Math.abs(x - viewport.x) < (width + viewport.width) / 2),
+    );
+
+  expect(coveringControls).toEqual([]);
+});
+
+test('the viewport fills the height of a TV', () => {
   const layout = computeLayout({
     width: 960,
     height: 540,
@@ -70,5 +80,5 @@ test('the picture fills the height of a TV', () => {
     hasControls: false,
   });
 
-  expect(layout).toEqual({ picture: { x: 480, y: 270, width: 720, height: 540 }, controls: [] });
+  expect(layout).toEqual({ viewport: { x: 480, y: 270, width: 720, height: 540 }, controls: [] });
 });

@@ -1,5 +1,6 @@
 import { COLORS } from '../graphics/colors';
 import { FIRE } from './field';
+import { readTap } from './layout';
 import { createState, SCENE_UPDATERS } from './rules';
 import { SCENE_RENDERERS } from './scenes';
 
@@ -8,6 +9,7 @@ const ABOVE_FIRE = { x: FIRE.x, y: FIRE.y - 30 };
 export const emberWatch = {
   id: 'ember-watch',
   createState,
+  readTap,
   sceneUpdaters: SCENE_UPDATERS,
   sceneRenderers: SCENE_RENDERERS,
   effects: {

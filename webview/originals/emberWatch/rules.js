@@ -82,9 +82,10 @@ const offerUpgrades = (state) => {
   setScene(state, 'upgrade');
 };
 
-const isWaveCleared = (state) =>
-  state.sceneFrame >= SPAWN_END_FRAME &&
-  [state.enemies, state.pendingPacks, state.embers].every((list) => list.length === 0);
+const isEveryEnemyDefeated = (state) =>
+  state.sceneFrame >= SPAWN_END_FRAME && state.enemies.length + state.pendingPacks.length === 0;
+
+const isWaveCleared = (state) => isEveryEnemyDefeated(state) && state.embers.length === 0;
 
 const updatePlay = (state, inputs) => {
   updateLobby(state, inputs);
@@ -96,10 +97,7 @@ const updatePlay = (state, inputs) => {
   updateEnemies(state);
   changeFireStrength(state, -BURN_PER_FRAME);
 
-  if (
-    state.sceneFrame >= SPAWN_END_FRAME &&
-    state.enemies.length + state.pendingPacks.length === 0
-  ) {
+  if (isEveryEnemyDefeated(state)) {
     state.embers.forEach((ember) => Object.assign(ember, { isCollected: true }));
   }
   if (state.fireStrength === 0) {
@@ -112,6 +110,7 @@ const updatePlay = (state, inputs) => {
 };
 
 const updateUpgrade = (state, inputs) => {
+  state.offerIndex = inputs[0].targetIndex ?? state.offerIndex;
   const step = getHorizontalStep(inputs);
   if (step !== 0) {
     state.offerIndex = clamp(state.offerIndex + step, 0, state.offers.length - 1);

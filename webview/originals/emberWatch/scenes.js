@@ -27,8 +27,9 @@ import { drawText, formatText } from '../graphics/text';
 import { drawClearing, drawField, getGlowLevel } from './drawField';
 import { getMultiplier } from './enemies';
 import { MAXIMUM_FIRE_STRENGTH } from './field';
+import { UPGRADE_CARD_BOXES } from './layout';
 import { findKing, INTRO_FRAMES } from './rules';
-import { drawCampfire, drawFox, drawKeyArt, drawLogs } from './sprites';
+import { drawCampfire, drawFox, drawKeyArt, drawLogs, drawPine, ENEMY_SPRITES } from './sprites';
 import { WAVES } from './waves';
 
 const UPGRADE_ICON_RENDERERS = {
@@ -108,7 +109,7 @@ const drawUpgrade = (view, state) => {
   state.offers.forEach((name, index) => {
     const isFocused = index === state.offerIndex;
     const scale = easeOutBack((state.sceneFrame - index * 6) / 20) * (isFocused ? 1.06 : 1);
-    drawTransformed(context, { x: CENTER_X + (index - 1) * 284, y: 300, scale }, () => {
+    drawTransformed(context, { ...UPGRADE_CARD_BOXES[index], scale }, () => {
       fillRoundedRectangle(
         context,
         -128,
@@ -140,13 +141,35 @@ const drawUpgrade = (view, state) => {
   drawContinuePrompt(view, state);
 };
 
+const DEFEAT_ENEMIES = [
+  { type: 'snowman', x: 150 },
+  { type: 'hare', x: 810 },
+];
+
+const drawEndingBackground = (context, isVictory) => {
+  const palette = isVictory ? PALETTES.sunset : PALETTES.winter;
+  const [, , , foreground] = palette;
+  drawLandscape(context, { palette, moon: isVictory && { x: 790, y: 255, radius: 70 } });
+  [
+    { x: 20, scale: 2.8 },
+    { x: 84, scale: 2 },
+    { x: 880, scale: 1.9 },
+    { x: 944, scale: 2.6 },
+  ].forEach((pine) => drawPine(context, { ...pine, y: 436, color: foreground }));
+};
+
 const drawEnding = (view, state) => {
   const { context, strings, drawBackground } = view;
   const { isVictory, frame } = state;
-  const dawn = { palette: PALETTES.sunset, moon: { x: 770, y: 320, radius: 80 } };
   drawBackground(`ending ${isVictory}`, (background) =>
-    drawLandscape(background, isVictory ? dawn : { palette: PALETTES.winter }),
+    drawEndingBackground(background, isVictory),
   );
+  if (!isVictory) {
+    DEFEAT_ENEMIES.forEach(({ type, x }) => {
+      const y = 380 - Math.abs(Math.sin(frame / 12 + x)) * 10;
+      view.drawSprite(ENEMY_SPRITES[type], { type, scale: 1.8 }, { x, y });
+    });
+  }
   drawHeading(context, isVictory ? strings.victory : strings.defeat, {
     ageFrames: state.sceneFrame,
   });

@@ -21,6 +21,7 @@ export const createSession = ({ game, seed, batterySave }) => {
   const batteryHeader = { kind: 'battery save', gameId: game.id, version: BATTERY_SAVE_VERSION };
   const { records, isWritable } = readRecords(batteryHeader, batterySave);
   const inputBuffer = createInputBuffer();
+  let tapPoint = null;
   let state = {
     frame: 0,
     scene: 'title',
@@ -34,15 +35,31 @@ export const createSession = ({ game, seed, batterySave }) => {
     ...game.createState(),
   };
 
+  const takeInputs = () => {
+    const inputs = inputBuffer.takeInputs();
+    if (tapPoint) Object.assign(inputs[0], game.readTap(state, tapPoint));
+    tapPoint = null;
+    return inputs;
+  };
+
+  const discardPresses = () => {
+    inputBuffer.discardPresses();
+    tapPoint = null;
+  };
+
   return {
     getState: () => state,
     setInput: inputBuffer.setInput,
-    discardPresses: inputBuffer.discardPresses,
+    /** `game.readTap` turns `point`, in logical pixels, into port 1's input for the next frame. */
+    setTap: (point) => {
+      tapPoint = point;
+    },
+    discardPresses,
     /** Simulates one frame and returns the names of the sounds that it starts. */
     stepFrame: () => {
       state.frame += 1;
       state.sceneFrame += 1;
-      game.sceneUpdaters[state.scene](state, inputBuffer.takeInputs());
+      game.sceneUpdaters[state.scene](state, takeInputs());
       return updateEffects(state, game.effects);
     },
     saveState: () => encodeSaveData(stateHeader, state),
@@ -52,7 +69,7 @@ export const createSession = ({ game, seed, batterySave }) => {
         raiseRecord(loadedState, name, value),
       );
       state = loadedState;
-      inputBuffer.discardPresses();
+      discardPresses();
     },
     readBatterySave: () =>
       isWritable && Object.keys(state.records).length > 0

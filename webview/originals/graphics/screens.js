@@ -3,7 +3,7 @@ import { easeOutBack } from '../engine/math';
 import { RESULT_LOCK_FRAMES } from '../engine/scenes';
 import { COLORS, PLAYER_COLORS } from './colors';
 import { drawLandscape } from './drawLandscape';
-import { drawTransformed, fillCircle, fillRoundedRectangle, fillStar } from './shapes';
+import { drawTransformed, fillCircle, fillRoundedRectangle, fillStar, strokeLine } from './shapes';
 import { drawText, formatText } from './text';
 
 export const CENTER_X = SCREEN_WIDTH / 2;
@@ -23,14 +23,23 @@ const drawInstructions = (context, strings) => {
     color: COLORS.night,
     maximumWidth: 30,
   });
-  [strings.goal, strings.directionHelp, strings.actionHelp].forEach((text, index) =>
-    drawText(context, text, {
-      x: x + 36,
-      y: 171 + index * 50,
-      size: 23,
-      align: 'left',
-      maximumWidth: 510,
-    }),
+  fillCircle(context, x, 320, 18, COLORS.cream);
+  strokeLine(
+    context,
+    [x + 9, 320, x - 8, 320, x - 1, 313, x - 8, 320, x - 1, 327],
+    3.5,
+    COLORS.night,
+  );
+  [strings.goal, strings.directionHelp, strings.actionHelp, strings.backHelp].forEach(
+    (text, index) =>
+      drawText(context, text, {
+        x: x + 36,
+        y: 171 + index * 50,
+        size: 23,
+        align: 'left',
+        maximumWidth: 510,
+        hasShadow: true,
+      }),
   );
 };
 
@@ -61,7 +70,11 @@ export const drawTitleScreen = ({ context, strings, drawBackground }, state, pal
 };
 
 /** Draws a pill that is cream when focused, like the app's buttons. */
-export const drawButton = (context, text, { x, y, width, isFocused = true, scale = 1 }) =>
+export const drawButton = (
+  context,
+  text,
+  { x, y, width, paddingX = 16, isFocused = true, scale = 1 },
+) =>
   drawTransformed(context, { x, y, scale }, () => {
     fillRoundedRectangle(
       context,
@@ -73,7 +86,7 @@ export const drawButton = (context, text, { x, y, width, isFocused = true, scale
       isFocused ? COLORS.cream : COLORS.navy,
     );
     const color = isFocused ? COLORS.night : COLORS.cream;
-    drawText(context, text, { x: 0, y: 1, color, maximumWidth: width - 32 });
+    drawText(context, text, { x: 0, y: 1, color, maximumWidth: width - 2 * paddingX });
   });
 
 export const drawPrompt = (context, text, { frame, x = CENTER_X, y = 484 }) =>
@@ -109,7 +122,7 @@ export const drawLobby = ({ context, strings }, state, { drawCharacter, vacantLa
   drawPrompt(context, prompt, { frame: state.frame, x: MARGIN_X + 160, y: 396 });
 };
 
-/** Draws a heading that springs in over the first frames of `ageFrames`. */
+/** Draws a heading that scales up while `ageFrames` is small. */
 export const drawHeading = (context, text, { ageFrames, y = 80, size = 52 }) =>
   drawTransformed(context, { x: CENTER_X, y, scale: easeOutBack(ageFrames / 18) }, () =>
     drawText(context, text, { x: 0, y: 0, size, maximumWidth: 820, hasShadow: true }),

@@ -4,12 +4,13 @@ import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
 import { getIdleMood } from '../graphics/drawEyes';
 import { drawPlayerBadge } from '../graphics/drawPlayerBadge';
 import { fillRectangle, fillRoundedRectangle, fillStar } from '../graphics/shapes';
-import { BASKETS, CELLS, COLUMN_COUNT, ROW_COUNT } from './board';
+import { BASKETS, CELLS, COLUMN_COUNT, getStepDistance, ROW_COUNT } from './board';
 import { DASH_COOLDOWN_FRAMES, FRAMES_PER_CELL } from './cats';
 import {
   BASKET_SPRITE,
   BUTTON_SPRITE,
   CAT_SPRITE,
+  drawChevron,
   FABRIC_COLOR,
   PATCH_SIZE,
   TILE_SPRITE,
@@ -77,6 +78,15 @@ const drawThread = (context, cat) => {
   fillSegments(7, PLAYER_COLORS[cat.port]);
 };
 
+/** Shows a player whose cat waits in its basket that a direction starts it. */
+const drawDirectionHint = (context, cat, frame) => {
+  const { x, y } = getCatPosition(cat);
+  const distance = 58 + Math.sin(frame / 8) * 3;
+  Object.entries(DIRECTION_VECTORS).forEach(([direction, vector]) =>
+    drawChevron(context, { x: x + vector.x * distance, y: y + vector.y * distance, direction }),
+  );
+};
+
 const drawPlayer = (view, state, cat) => {
   const { x, y } = getCatPosition(cat);
   const { frame } = state;
@@ -95,6 +105,8 @@ const drawPlayer = (view, state, cat) => {
   if (state.joinedPorts.includes(cat.port)) {
     const charge = 1 - cat.cooldownFrames / DASH_COOLDOWN_FRAMES;
     drawPlayerBadge(view, { x, y: y - 33, port: cat.port, charge });
+    const isWaiting = !cat.direction && getStepDistance(cat, BASKETS[cat.port]) === 0;
+    if (isWaiting && !isStunned) drawDirectionHint(view.context, cat, frame);
   }
 };
 

@@ -1,6 +1,7 @@
 import { COLORS, PLAYER_COLORS } from '../graphics/colors';
 import { CELLS } from './board';
 import { getScreenPosition } from './drawQuilt';
+import { readTap } from './layout';
 import { createState, SCENE_UPDATERS } from './rules';
 import { SCENE_RENDERERS } from './scenes';
 
@@ -10,6 +11,7 @@ const MINIMUM_LABELLED_COUNT = 5;
 export const quiltQuarrel = {
   id: 'quilt-quarrel',
   createState,
+  readTap,
   sceneUpdaters: SCENE_UPDATERS,
   sceneRenderers: SCENE_RENDERERS,
   effects: {

@@ -13,13 +13,14 @@ import {
   drawLobby,
   drawTitleScreen,
 } from '../graphics/screens';
-import { fillPolygon, fillRoundedRectangle } from '../graphics/shapes';
+import { fillRoundedRectangle } from '../graphics/shapes';
 import { drawText, formatText } from '../graphics/text';
 import { countPatches } from './board';
 import { SKILLS } from './computerPlayer';
 import { drawFabric, drawQuilt } from './drawQuilt';
+import { SKILL_SELECTOR } from './layout';
 import { COUNTDOWN_FRAMES, getTotals, ROUND_FRAMES, ROUNDS, WARNING_FRAMES } from './rules';
-import { drawCat, drawKeyArt } from './sprites';
+import { drawCat, drawChevron, drawKeyArt } from './sprites';
 
 // By port, so that each score is on the same side as that port's basket.
 const SCORE_POSITIONS_X = [84, 808, 648, 244];
@@ -32,20 +33,22 @@ const getPlayerName = (strings, state, port) =>
 const formatRound = (strings, state) =>
   formatText(strings.round, { number: state.roundIndex + 1, count: ROUNDS.length });
 
+const drawSkillSelector = ({ context, strings }, { skillIndex }) => {
+  const { x, y, width } = SKILL_SELECTOR;
+  const text = strings[SKILLS[skillIndex].name];
+  drawButton(context, text, { x, y, width, paddingX: 38, isFocused: false });
+  Object.entries({ left: -1, right: 1 }).forEach(([direction, step]) => {
+    const opacity = SKILLS[skillIndex + step] ? 1 : 0.25;
+    drawChevron(context, { x: x + step * (width / 2 - 22), y, direction, opacity });
+  });
+};
+
 const drawTitle = (view, state) => {
   const { context, strings } = view;
   drawTitleScreen(view, state, PALETTES.dusk);
   drawKeyArt(context, { x: 770, y: 250, frame: state.frame });
   drawLobby(view, state, { drawCharacter: drawCat, vacantLabel: strings.computer });
-  drawButton(context, strings[SKILLS[state.skillIndex].name], {
-    x: 516,
-    y: 396,
-    width: 210,
-    isFocused: false,
-  });
-  if (state.skillIndex > 0) fillPolygon(context, [392, 396, 404, 386, 404, 406], COLORS.cream);
-  if (state.skillIndex < SKILLS.length - 1)
-    fillPolygon(context, [640, 396, 628, 386, 628, 406], COLORS.cream);
+  drawSkillSelector(view, state);
 };
 
 const drawMatch = (view, state, remainingFrames) => {

@@ -1,3 +1,4 @@
+import { DIRECTION_VECTORS } from '../engine/constants';
 import { FULL_TURN } from '../engine/math';
 import { COLORS, PLAYER_COLORS } from '../graphics/colors';
 import { drawEyes } from '../graphics/drawEyes';
@@ -65,6 +66,13 @@ export const drawCat = (context, { color, mood, frame, gaze = { x: 0, y: 0 }, ..
     });
     drawEyes(context, { y: -1.5, spacing: 8.5, mood, frame });
   });
+
+export const drawChevron = (context, { direction, ...transform }) => {
+  const { x, y } = DIRECTION_VECTORS[direction];
+  drawTransformed(context, { ...transform, rotation: Math.atan2(y, x) }, () =>
+    strokeLine(context, [-4, -8, 4, 0, -4, 8], 4.5, COLORS.cream),
+  );
+};
 
 export const CAT_SPRITE = { draw: drawCat, width: 51, height: 51 };
 

@@ -19,8 +19,8 @@ import {
   SLEEPER_SPRITE,
 } from './sprites';
 
-export const GARDEN_CENTER = { x: 356, y: 252 };
-const GARDEN_SIZE = { width: 580, height: 408 };
+export const GARDEN_CENTER = { x: 356, y: 246 };
+const GARDEN_SIZE = { width: 580, height: 396 };
 const SPRITE_SIZE = 64;
 const MAXIMUM_CELL_SIZE = 92;
 // A rolling piece turns in steps, each of which is one cached bitmap.

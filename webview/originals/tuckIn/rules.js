@@ -1,5 +1,5 @@
 import { DIRECTION_VECTORS } from '../engine/constants';
-import { emitEvent, setScene, isResultDismissed } from '../engine/scenes';
+import { emitEvent, isResultDismissed, setScene } from '../engine/scenes';
 import { findSolution } from './findSolution';
 import { getInitialPieces, isAsleep, isSolved, rollPieces } from './garden';
 import LEVELS from './levels.json';
@@ -22,7 +22,7 @@ export const createState = () => ({ levelIndex: 0 });
 /** Returns the frame of a roll in which the piece that follows `path` stops. */
 export const getStopFrame = (path) => CURL_FRAMES + (path.length - 1) * FRAMES_PER_CELL;
 
-// Any port may play, so a family can pass the turn without passing the remote.
+// Input from any port counts, so that several players can take turns.
 const getPress = (inputs) =>
   inputs.map((input) => (input.isActionPressed ? 'action' : input.pressedDirection)).find(Boolean);
 
@@ -98,15 +98,21 @@ const updateRoll = (state) => {
   if (isSolved(rows, pieces)) finishLevel(state);
 };
 
+const applyMenuItem = (state, index) => {
+  state.menuIndex = null;
+  MENU_ITEMS[index].apply(state);
+  emitEvent(state, 'confirm');
+};
+
 const updateMenu = (state, press) => {
   if (press === 'up' || press === 'down') {
     state.menuIndex =
       (state.menuIndex + DIRECTION_VECTORS[press].y + MENU_ITEMS.length) % MENU_ITEMS.length;
     emitEvent(state, 'select');
-  } else if (press === 'action' || press === 'left') {
-    const item = MENU_ITEMS[state.menuIndex];
+  } else if (press === 'action') {
+    applyMenuItem(state, state.menuIndex);
+  } else if (press === 'left') {
     state.menuIndex = null;
-    if (press === 'action') item.apply(state);
     emitEvent(state, 'confirm');
   }
 };
@@ -120,7 +126,10 @@ const updatePlay = (state, inputs) => {
     return;
   }
   const press = state.queuedPresses.shift();
-  if (state.menuIndex !== null) {
+  const { targetIndex } = inputs[0];
+  if (targetIndex !== undefined) {
+    applyMenuItem(state, targetIndex);
+  } else if (state.menuIndex !== null) {
     updateMenu(state, press);
   } else if (press === 'action') {
     state.menuIndex = 0;
@@ -132,9 +141,12 @@ const updatePlay = (state, inputs) => {
 
 const updateLevels = (state, inputs) => {
   const press = getPress(inputs);
-  if (press === 'action') {
-    emitEvent(state, 'confirm');
-    startLevel(state, state.levelIndex);
+  const { targetIndex } = inputs[0];
+  if (press === 'action' || targetIndex !== undefined) {
+    const levelIndex = targetIndex ?? state.levelIndex;
+    const isAvailable = isUnlocked(state, levelIndex);
+    if (isAvailable) startLevel(state, levelIndex);
+    emitEvent(state, isAvailable ? 'confirm' : 'refuse');
   } else if (press) {
     const { x, y } = DIRECTION_VECTORS[press];
     const levelIndex = state.levelIndex + x + y * LEVELS_PER_CHAPTER;

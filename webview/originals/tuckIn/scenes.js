@@ -17,13 +17,13 @@ import {
 import { drawTransformed, fillRoundedRectangle, fillStar, strokeArc } from '../graphics/shapes';
 import { drawText, formatText } from '../graphics/text';
 import { drawGarden, drawPieces, GARDEN_CENTER, getCellTransform } from './drawGarden';
-import { HEDGEHOGS, isAsleep } from './garden';
+import { HEDGEHOGS, rollPieces } from './garden';
+import { LEVEL_CARD_BOXES, MENU_ITEM_BOXES, PANEL } from './layout';
 import LEVELS from './levels.json';
-import { getStars, isUnlocked, LEVELS_PER_CHAPTER, MAXIMUM_STARS } from './progress';
+import { getStars, isUnlocked, MAXIMUM_STARS } from './progress';
 import { MENU_ITEMS } from './rules';
 import { drawArrow, drawBed, drawKeyArt, drawSleeper, drawSnore } from './sprites';
 
-const PANEL = { left: 706, center: 798, right: 890 };
 const EMPTY_STAR_COLOR = '#4F6773';
 
 const formatStarTotal = (strings, state) =>
@@ -32,7 +32,7 @@ const formatStarTotal = (strings, state) =>
     total: LEVELS.length * MAXIMUM_STARS,
   });
 
-/** Draws three stars, of which `count` spring in one after another over `ageFrames`. */
+/** Draws three stars, of which `count` scale up one after another over `ageFrames`. */
 const drawStars = (
   context,
   { x, y, radius, count, color = COLORS.amber, ageFrames = Infinity },
@@ -45,11 +45,10 @@ const drawStars = (
   }
 };
 
-const drawMenu = (context, strings, focusedIndex) =>
-  MENU_ITEMS.forEach(({ name }, index) =>
+const drawMenu = (context, strings, items, focusedIndex) =>
+  items.forEach(({ name }, index) =>
     drawButton(context, strings[name], {
-      x: PANEL.center,
-      y: 216 + index * 54,
+      ...MENU_ITEM_BOXES[index],
       width: 196,
       isFocused: index === focusedIndex,
     }),
@@ -71,15 +70,26 @@ const drawPanel = (context, strings, { levelIndex, scene }) => {
     maximumWidth: 130,
   });
   drawStars(context, { x: PANEL.left + 35, y: 156, radius: 11, count: MAXIMUM_STARS });
-  drawText(context, String(LEVELS[levelIndex].minimumMoveCount), {
-    x: PANEL.right,
-    y: 156,
-    size: 26,
-    align: 'right',
-  });
+  drawText(
+    context,
+    formatText(strings.targetMoves, { count: LEVELS[levelIndex].minimumMoveCount }),
+    {
+      x: PANEL.right,
+      y: 156,
+      color: COLORS.amber,
+      align: 'right',
+    },
+  );
   if (scene !== 'play') return;
-  drawTransformed(context, { opacity: 0.6 }, () => drawMenu(context, strings, null));
-  drawText(context, strings.menuHelp, { x: PANEL.center, y: 498, size: 20, maximumWidth: 228 });
+  // While the menu is closed, the help text replaces its last item, Resume.
+  const items = MENU_ITEMS.slice(0, -1);
+  drawMenu(context, strings, items, null);
+  drawText(context, strings.menuHelp, {
+    ...MENU_ITEM_BOXES[items.length],
+    size: 20,
+    color: COLORS.grey,
+    maximumWidth: 180,
+  });
 };
 
 const drawLevel = (view, state) => {
@@ -100,9 +110,10 @@ const getMessage = (strings, { hint, levelIndex }) => {
 const drawHint = (context, { levelIndex, pieces, hint, frame }) => {
   const { rows } = LEVELS[levelIndex];
   const vector = DIRECTION_VECTORS[hint];
-  const offset = 0.55 + Math.sin(frame / 8) * 0.08;
+  const offset = 0.85 + Math.sin(frame / 8) * 0.08;
+  const { paths } = rollPieces(rows, pieces, hint);
   pieces
-    .filter((piece) => !isAsleep(rows, piece))
+    .filter((_, index) => paths[index].length > 1)
     .forEach(({ x, y }) => {
       const position = getCellTransform(rows, {
         x: x + vector.x * offset,
@@ -115,7 +126,7 @@ const drawHint = (context, { levelIndex, pieces, hint, frame }) => {
 const drawPlay = (view, state) => {
   const { context, strings } = view;
   drawLevel(view, state);
-  if (state.menuIndex !== null) drawMenu(context, strings, state.menuIndex);
+  if (state.menuIndex !== null) drawMenu(context, strings, MENU_ITEMS, state.menuIndex);
   const message = getMessage(strings, state);
   if (message)
     drawText(context, message, {
@@ -143,13 +154,12 @@ const drawSolved = (view, state) => {
     ageFrames: state.sceneFrame - 12,
   });
   if (state.sceneFrame >= RESULT_LOCK_FRAMES) {
-    drawPrompt(context, strings.continue, { frame: state.frame, x: GARDEN_CENTER.x, y: 492 });
+    drawPrompt(context, strings.continue, { frame: state.frame, x: GARDEN_CENTER.x, y: 494 });
   }
 };
 
 const drawLevelCard = (context, state, index, isFocused) => {
-  const x = CENTER_X + ((index % LEVELS_PER_CHAPTER) - (LEVELS_PER_CHAPTER - 1) / 2) * 108;
-  const y = 146 + Math.floor(index / LEVELS_PER_CHAPTER) * 82;
+  const { x, y } = LEVEL_CARD_BOXES[index];
   drawTransformed(context, { x, y, scale: isFocused ? 1.1 : 1 }, () => {
     fillRoundedRectangle(context, -48, -35, 96, 70, 14, isFocused ? COLORS.cream : COLORS.scrim);
     if (isUnlocked(state, index)) {

@@ -1,11 +1,13 @@
 import { COLORS, PALETTES } from '../graphics/colors';
 import { getCellTransform } from './drawGarden';
+import { readTap } from './layout';
 import { createState, SCENE_UPDATERS } from './rules';
 import { SCENE_RENDERERS } from './scenes';
 
 export const tuckIn = {
   id: 'tuck-in',
   createState,
+  readTap,
   sceneUpdaters: SCENE_UPDATERS,
   sceneRenderers: SCENE_RENDERERS,
   effects: {

@@ -19,6 +19,12 @@ export const pressButtons = (session, controls, port = 0) =>
     session.stepFrame();
   });
 
+/** Taps the screen at `point`, in logical pixels, and runs one frame. */
+export const tapScreen = (session, point) => {
+  session.setTap(point);
+  session.stepFrame();
+};
+
 const MAXIMUM_FRAME_COUNT = 60 * 60 * 30;
 
 /** Runs frames, with the input of `playFrame(session)`, until the game reaches `scene`. */
