@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { FIXTURE_PATH, storeUserData, VIDEO_FILES } from '../support/setUpBackup';
 import { setUpApp } from '../support/setUpApp';
@@ -92,7 +92,7 @@ describe('cancelling a backup', () => {
   test('the dialog then closes without a message', async () => {
     const releaseDrive = await cancelBlockedBackup();
     releaseDrive();
-    await waitFor(() => expect(screen.queryByText('Saving your backup')).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByText('Saving your backup'));
     expect(queryControl('Close')).toBeNull();
   });
 });
