@@ -19,37 +19,62 @@ const StatusView = ({ illustration, title, message, actions = [] }) => {
   return (
     <ScrollView
       focusable={false}
-      contentContainerStyle={[styles.content, { paddingBottom: padding.bottom }]}
+      contentContainerStyle={[
+        styles.content,
+        !isTv && padding.horizontal,
+        { paddingBottom: padding.bottom },
+      ]}
     >
-      <Illustration name={illustration} size={toDp(isLandscape && !isTv ? 96 : 160)} />
-      <ThemedText role="heading" variant="subtitle" style={styles.text}>
-        {title}
-      </ThemedText>
-      {Boolean(message) && (
-        <ThemedText color="secondaryText" style={styles.text}>
-          {message}
+      <Illustration name={illustration} size={toDp(isLandscape && !isTv ? 112 : 160)} />
+      <View style={styles.body}>
+        <ThemedText role="heading" variant="subtitle" style={styles.text}>
+          {title}
         </ThemedText>
-      )}
-      <View style={styles.actions}>
-        {actions.map((action, index) => (
-          <PillButton
-            key={action.label}
-            variant={index === 0 ? 'primary' : 'secondary'}
-            isPreferred={index === 0}
-            style={styles.action}
-            {...action}
-          />
-        ))}
+        {Boolean(message) && (
+          <ThemedText color="secondaryText" style={styles.text}>
+            {message}
+          </ThemedText>
+        )}
+        <View style={styles.actions}>
+          {actions.map((action, index) => (
+            <PillButton
+              key={action.label}
+              variant={index === 0 ? 'primary' : 'secondary'}
+              isPreferred={index === 0}
+              style={styles.action}
+              {...action}
+            />
+          ))}
+        </View>
       </View>
     </ScrollView>
   );
 };
 
-const useStyles = createStylesHook(({ isLandscape }) => ({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, padding: 20 },
-  text: { maxWidth: 420, textAlign: 'center' },
-  actions: { flexDirection: isLandscape ? 'row' : 'column', gap: 10, marginTop: 12 },
-  action: { paddingHorizontal: 24 },
-}));
+const useStyles = createStylesHook(({ isLandscape, isTv }) => {
+  // On a phone in landscape, a picture above the text would push the actions off the screen.
+  const isSideBySide = isLandscape && !isTv;
+  return {
+    content: {
+      flexGrow: 1,
+      flexDirection: isSideBySide ? 'row' : 'column',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: isSideBySide ? 24 : 6,
+      padding: isSideBySide ? 12 : 20,
+    },
+    body: isSideBySide
+      ? { flexShrink: 1, alignItems: 'flex-start', gap: 6, maxWidth: 560 }
+      : { alignSelf: 'stretch', alignItems: 'center', gap: 6 },
+    text: { maxWidth: 420, textAlign: isSideBySide ? 'left' : 'center' },
+    actions: {
+      flexDirection: isLandscape ? 'row' : 'column',
+      flexWrap: isSideBySide ? 'wrap' : 'nowrap',
+      gap: 10,
+      marginTop: 12,
+    },
+    action: { paddingHorizontal: 24 },
+  };
+});
 
 export default StatusView;
