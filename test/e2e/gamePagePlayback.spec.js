@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
 import translations from '../../locales/en.json';
-import { pollUntil, test } from '../support/gamePage/fixtures';
+import { getBackgroundColor, pollUntil, test } from '../support/gamePage/fixtures';
 import { LABELS } from '../support/gamePage/openGamePage';
 
 const countColors = async (page) => {
@@ -23,6 +23,19 @@ test('stops the game while paused', async ({ player }) => {
 
   await player.client.resume();
   expect(await player.countGameFrames()).toBeGreaterThan(0);
+});
+
+test('keeps the frame of a paused game when the window is resized', async ({ player }) => {
+  const readColor = async () => getBackgroundColor(await player.page.screenshot());
+  await player.play('fceumm');
+  await player.waitForFrame(8);
+  await player.client.pause();
+  const expectedColor = await readColor();
+
+  await player.page.setViewportSize({ width: 400, height: 300 });
+  await player.countGameFrames();
+
+  await pollUntil(readColor).toEqual(expectedColor);
 });
 
 test('sends a changed battery save without being asked', async ({ player }) => {

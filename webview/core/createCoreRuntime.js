@@ -73,6 +73,11 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
   const getSavePath = core.cwrap('save_file_path', 'string', []);
   const thumbnailSource = createThumbnailSource(canvas, mainLoopGate);
 
+  // A resize clears the canvas, which only a tick draws again.
+  new ResizeObserver(() => {
+    if (mainLoopGate.isPaused()) thumbnailSource.refresh();
+  }).observe(container);
+
   const applyVolume = () => {
     const gainNode = core.AL.currentCtx?.gain;
     if (gainNode) gainNode.gain.value = isMuted || mainLoopGate.isPaused() ? 0 : 1;
