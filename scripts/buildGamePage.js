@@ -7,7 +7,7 @@ const WEBVIEW_VERSIONS = require('../services/games/page/webViewVersions.json');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const GAME_PAGE_PATH = path.join(ROOT_DIRECTORY, 'assets/generated/game-page.html');
-// Android 10's own WebView. Cores need a later one, but the page must run to say so.
+// Android 10's own WebView. Cores need a later one, but the original games do not.
 const TARGET = `chrome${WEBVIEW_VERSIONS.page}`;
 // The WebView of Android 7, the oldest that Snug installs on.
 const VERSION_CHECK_TARGET = 'chrome51';

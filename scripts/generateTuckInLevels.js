@@ -1,6 +1,6 @@
-// Searches for Tuck In levels that fit the curve below, and writes levels.json.
+// Searches for Tuck In levels that fit LEVEL_PARAMETERS, and writes levels.json.
 // Run: npx tsx scripts/generateTuckInLevels.js
-// Players' stars are stored by level number, so once released, only append to CURVE.
+// Players' stars are stored by level number, so once released, only append to LEVEL_PARAMETERS.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -11,9 +11,9 @@ import { getInitialPieces, GRASS, HEDGE } from '../webview/originals/tuckIn/gard
 const OUTPUT_PATH = path.join(__dirname, '../webview/originals/tuckIn/levels.json');
 const MUTATIONS_PER_ATTEMPT = 400;
 
-// Columns, rows, the tiles to lay on the grass, the length of the shortest solution, and a tip.
+// Columns, rows, the tiles other than grass, the length of the shortest solution, and a tip.
 // Each chapter of eight opens with a short level that teaches its new element.
-const CURVE = [
+const LEVEL_PARAMETERS = [
   [4, 3, 'aA#', 2, 'rollTip'],
   [5, 4, 'aA##', 4, 'rollTip'],
   [5, 5, 'aA####', 6],
@@ -63,7 +63,7 @@ const CURVE = [
 const splitIntoRows = (tiles, columnCount) =>
   tiles.join('').match(new RegExp(`.{${columnCount}}`, 'g'));
 
-const countMoves = (tiles, columnCount) => {
+const getMinimumMoveCount = (tiles, columnCount) => {
   const rows = splitIntoRows(tiles, columnCount);
   return findSolution(rows, getInitialPieces(rows))?.length ?? 0;
 };
@@ -78,26 +78,29 @@ const swapTiles = (source, tiles) => {
 };
 
 /** Whether each mud patch, pumpkin and arrow is needed: without it there is no equal solution. */
-const isEveryElementNeeded = (tiles, columnCount, moveCount) =>
+const isEveryElementRequired = (tiles, columnCount, moveCount) =>
   tiles.every((tile, index) => {
     if (tile === GRASS || tile === HEDGE || /[a-c]/i.test(tile)) return true;
-    const reducedCount = countMoves(Object.assign([...tiles], { [index]: GRASS }), columnCount);
+    const reducedCount = getMinimumMoveCount(
+      Object.assign([...tiles], { [index]: GRASS }),
+      columnCount,
+    );
     return reducedCount === 0 || reducedCount > moveCount;
   });
 
-/** Whether the hedges leave every other cell joined to the rest of the garden. */
+/** Whether the hedges leave all other cells connected. */
 const isConnected = (tiles, columnCount) => {
   const openIndexes = [...tiles.keys()].filter((index) => tiles[index] !== HEDGE);
-  const reached = new Set([openIndexes[0]]);
-  const getGap = (first, second) =>
+  const visitedIndexes = new Set([openIndexes[0]]);
+  const getStepDistance = (first, second) =>
     Math.abs((first % columnCount) - (second % columnCount)) +
     Math.abs(Math.floor(first / columnCount) - Math.floor(second / columnCount));
-  reached.forEach((index) =>
+  visitedIndexes.forEach((index) =>
     openIndexes
-      .filter((other) => getGap(index, other) === 1)
-      .forEach((other) => reached.add(other)),
+      .filter((other) => getStepDistance(index, other) === 1)
+      .forEach((other) => visitedIndexes.add(other)),
   );
-  return reached.size === openIndexes.length;
+  return visitedIndexes.size === openIndexes.length;
 };
 
 const createLevel = ([columnCount, rowCount, elements, minimumMoveCount, tipName], levelIndex) => {
@@ -109,8 +112,13 @@ const createLevel = ([columnCount, rowCount, elements, minimumMoveCount, tipName
     for (let index = 0; index < MUTATIONS_PER_ATTEMPT; index += 1) {
       const candidate = swapTiles(source, tiles);
       if (!isConnected(candidate, columnCount)) continue;
-      const candidateError = Math.abs(countMoves(candidate, columnCount) - minimumMoveCount);
-      if (candidateError === 0 && isEveryElementNeeded(candidate, columnCount, minimumMoveCount)) {
+      const candidateError = Math.abs(
+        getMinimumMoveCount(candidate, columnCount) - minimumMoveCount,
+      );
+      if (
+        candidateError === 0 &&
+        isEveryElementRequired(candidate, columnCount, minimumMoveCount)
+      ) {
         return { rows: splitIntoRows(candidate, columnCount), minimumMoveCount, tipName };
       }
       if (candidateError <= error + 1) [tiles, error] = [candidate, candidateError];
@@ -118,4 +126,4 @@ const createLevel = ([columnCount, rowCount, elements, minimumMoveCount, tipName
   }
 };
 
-writeFileSync(OUTPUT_PATH, JSON.stringify(CURVE.map(createLevel)));
+writeFileSync(OUTPUT_PATH, JSON.stringify(LEVEL_PARAMETERS.map(createLevel)));

@@ -5,13 +5,13 @@ const BATTERY_CHECK_INTERVAL_MS = 5000;
 
 /**
  * Calls `reportChange(bytes)` whenever `readBatterySave()` differs from its previous value.
- * `flush()` checks at once, and resolves when every change so far has been reported, in order.
+ * `flushChanges()` checks at once, and resolves when every change so far is reported, in order.
  */
 export const createBatterySaveWatcher = ({ initialBytes, readBatterySave, reportChange }) => {
   let previousBytes = initialBytes;
   let lastReport = Promise.resolve();
 
-  const flush = () => {
+  const flushChanges = () => {
     const bytes = readBatterySave();
     if (bytes && !(previousBytes && Buffer.compare(bytes, previousBytes) === 0)) {
       previousBytes = bytes;
@@ -20,6 +20,6 @@ export const createBatterySaveWatcher = ({ initialBytes, readBatterySave, report
     return lastReport;
   };
 
-  setInterval(flush, BATTERY_CHECK_INTERVAL_MS);
-  return { flush };
+  setInterval(flushChanges, BATTERY_CHECK_INTERVAL_MS);
+  return { flushChanges };
 };

@@ -9,7 +9,7 @@ export const createCommandHandlers = (emitEvent) => {
   const gamepadMonitor = createGamepadMonitor(emitEvent);
   let sessionPromise = null;
 
-  const start = async (parameters) => {
+  const startGame = async (parameters) => {
     if (sessionPromise) throw new Error('start runs once for each page load');
     gamepadMonitor.start(parameters.portHints);
     sessionPromise = startGameSession({ ...parameters, gamepadMonitor, emitEvent });
@@ -27,7 +27,7 @@ export const createCommandHandlers = (emitEvent) => {
   return {
     probeCapabilities,
     extractCore,
-    start,
+    start: startGame,
     setOptions: forwardToSession('setOptions'),
     setInput: forwardToSession('setInput'),
     pause: forwardToSession('pause'),

@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
 
-/** Returns the picture on `canvas`. toBlob waits for idle time, which a hidden page may not get. */
+/** Returns `canvas` as PNG bytes. toBlob waits for idle time, which a hidden page may not get. */
 export const encodePng = (canvas) =>
   Buffer.from(canvas.toDataURL('image/png').split(',')[1], 'base64');

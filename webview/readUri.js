@@ -12,11 +12,11 @@ const openRequest = (uri, { range, isAsync = true }) => {
 const readUri = (uri, responseType, range) =>
   new Promise((resolve, reject) => {
     const request = openRequest(uri, { range });
-    const fail = () => reject(new Error(`Cannot read ${uri} (status ${request.status})`));
+    const rejectRead = () => reject(new Error(`Cannot read ${uri} (status ${request.status})`));
     request.responseType = responseType;
     // A file:// response has status 0.
-    request.onload = () => (request.status < 400 ? resolve(request.response) : fail());
-    request.onerror = fail;
+    request.onload = () => (request.status < 400 ? resolve(request.response) : rejectRead());
+    request.onerror = rejectRead;
     request.send();
   });
 

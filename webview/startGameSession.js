@@ -74,7 +74,7 @@ export const startGameSession = async (parameters) => {
     input.setEnabled(!isPaused);
     applySpeeds();
     await runtime.setPaused(isPaused);
-    if (isPaused) await batterySaveWatcher.flush();
+    if (isPaused) await batterySaveWatcher.flushChanges();
   };
 
   const input = createInputRouter({
@@ -147,7 +147,7 @@ export const startGameSession = async (parameters) => {
     saveState: async () => ({ bytes: await runtime.saveState().catch(rethrowAs('stateNotSaved')) }),
     loadState,
     captureThumbnail: async () => ({ bytes: await runtime.captureThumbnail() }),
-    flushBatterySave: batterySaveWatcher.flush,
+    flushBatterySave: batterySaveWatcher.flushChanges,
     setFastForward: ({ isEnabled }) => requestSpeed('fastForward', isEnabled),
     setRewind: ({ isEnabled }) => requestSpeed('rewind', isEnabled),
     swapDisc: ({ discIndex }) => {

@@ -37,8 +37,12 @@ const createNotes = (pitches, { startStep, stepCount }, velocity = 1) =>
 const arrangeMelody = ({ melody, stepsPerBar }) => {
   const meanPitch = melody.reduce((sum, note) => sum + note.pitch, 0) / melody.length;
   return melody.flatMap((note) => {
-    const swell = Math.abs(Math.sin((Math.PI * note.startStep) / (4 * stepsPerBar)));
-    return createNotes([note.pitch], note, 0.9 + 0.1 * swell + 0.008 * (note.pitch - meanPitch));
+    const phraseGain = Math.abs(Math.sin((Math.PI * note.startStep) / (4 * stepsPerBar)));
+    return createNotes(
+      [note.pitch],
+      note,
+      0.9 + 0.1 * phraseGain + 0.008 * (note.pitch - meanPitch),
+    );
   });
 };
 

@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { createRandom } from './signal';
 
 const STAR_COUNT = 26;
-const LAMPLIGHT_COLOUR = '#ffcf7d';
-const FOREGROUND_COLOUR = '#2b1230';
+const LIGHT_COLOR = '#ffcf7d';
+const FOREGROUND_COLOR = '#2b1230';
 
 const drawStars = () => {
   const getRandom = createRandom(2026);
@@ -15,11 +15,11 @@ const drawStars = () => {
 };
 
 const drawWindow = (x, y) => `
-  <rect x="${x}" y="${y}" width="44" height="48" rx="5" fill="${LAMPLIGHT_COLOUR}"/>
-  <path d="M${x + 22} ${y}v48M${x} ${y + 24}h44" stroke="${FOREGROUND_COLOUR}" stroke-width="4"/>`;
+  <rect x="${x}" y="${y}" width="44" height="48" rx="5" fill="${LIGHT_COLOR}"/>
+  <path d="M${x + 22} ${y}v48M${x} ${y + 24}h44" stroke="${FOREGROUND_COLOR}" stroke-width="4"/>`;
 
 const drawFir = (x, y, scale) => `
-  <path transform="translate(${x} ${y}) scale(${scale})" fill="${FOREGROUND_COLOUR}"
+  <path transform="translate(${x} ${y}) scale(${scale})" fill="${FOREGROUND_COLOR}"
     d="M0-130 24-80H13L36-36H21L46 8H-46L-21-36H-36L-13-80H-24Z"/>`;
 
 const drawCover = () => `
@@ -38,18 +38,18 @@ const drawCover = () => `
   <path d="M0 440 110 375 300 470 450 400 600 470 720 410V720H0Z" fill="#7c2450"/>
   <path d="M305 392c-26-30 26-42 4-70s14-44 26-56" fill="none" stroke="#ffc6be" stroke-width="11"
     stroke-linecap="round" opacity="0.55"/>
-  <g fill="${FOREGROUND_COLOUR}">
+  <g fill="${FOREGROUND_COLOR}">
     <path d="M0 590Q240 535 460 580T720 570V720H0Z"/>
     <path d="M130 600V496H106L240 388 290 428V406H320V452L374 496H350V600Z"/>
   </g>
   ${drawFir(58, 580, 1)}${drawFir(596, 596, 1.15)}${drawFir(668, 596, 0.85)}
   ${drawWindow(152, 508)}${drawWindow(284, 508)}
-  <g fill="${LAMPLIGHT_COLOUR}">
+  <g fill="${LIGHT_COLOR}">
     <circle cx="240" cy="456" r="14"/><path d="M219 584V529a21 21 0 0 1 42 0V584Z"/>
     <path d="M219 588H261L420 720H190Z" opacity="0.16"/>
     <circle cx="456" cy="492" r="40" opacity="0.2"/><path d="M443 478h26l-5 28h-16Z"/>
   </g>
-  <path d="M453 506h6v84h-6ZM438 479l18-15 18 15Z" fill="${FOREGROUND_COLOUR}"/>
+  <path d="M453 506h6v84h-6ZM438 479l18-15 18 15Z" fill="${FOREGROUND_COLOR}"/>
 </svg>`;
 
 export const writeCover = (outputPath, sizePx) =>

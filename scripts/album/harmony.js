@@ -3,7 +3,7 @@ import { getPitchClass } from './notation';
 // MIDI notes C3 to B4: above the bass and below most of the melody.
 const VOICING_RANGE = { min: 48, max: 71 };
 const INITIAL_VOICING = [53, 57, 60, 65];
-// Below G3, a second between two voices sounds muddy.
+// Below G3, a second between two voices is indistinct.
 const LOWEST_SECOND_PITCH = 55;
 // Pulls voicings back to the middle of the range over a long progression.
 const REGISTER_WEIGHT = 0.4;
@@ -56,11 +56,11 @@ export const findHarmonyPitch = (chord, pitch) =>
   [3, 4, 8, 9, 5].map((interval) => pitch - interval).find((lower) => isChordTone(chord, lower));
 
 /**
- * Returns the melody notes that are held for two steps or more against a chord that they clash
- * with: a non-chord tone a semitone from a chord tone. The ninth of a minor chord and the
+ * Returns the melody notes that are held for two steps or more against a chord that they are
+ * dissonant with: a non-chord tone a semitone from a chord tone. The ninth of a minor chord and the
  * thirteenth of a seventh chord are accepted tensions.
  */
-export const findClashes = ({ melody, chords }) =>
+export const findDissonances = ({ melody, chords }) =>
   melody.filter((note) =>
     chords.some((chord) => {
       const overlapStepCount =

@@ -4,23 +4,23 @@ import { applyHighPass, getPeak, toDecibels, toSampleCount } from './signal';
 const CLICK_CUTOFF_HZ = 18000;
 const EDGE_SEC = 0.02;
 
-const measureWorstChannel = (channels, getAmplitude) =>
+const measureLoudestChannel = (channels, getAmplitude) =>
   toDecibels(Math.max(...channels.map(getAmplitude)));
 
 export const measureClickDb = (channels) =>
-  measureWorstChannel(channels, (samples) =>
+  measureLoudestChannel(channels, (samples) =>
     getPeak(Array(3).fill(CLICK_CUTOFF_HZ).reduce(applyHighPass, samples)),
   );
 
 export const measureDcOffsetDb = (channels) =>
-  measureWorstChannel(channels, (samples) =>
+  measureLoudestChannel(channels, (samples) =>
     Math.abs(samples.reduce((sum, sample) => sum + sample) / samples.length),
   );
 
 /** Returns the peak level of the first and last EDGE_SEC of the audio. */
 export const measureEdgeDb = (channels) => {
   const count = toSampleCount(EDGE_SEC);
-  return measureWorstChannel(channels, (samples) =>
+  return measureLoudestChannel(channels, (samples) =>
     Math.max(getPeak(samples.subarray(0, count)), getPeak(samples.subarray(-count))),
   );
 };

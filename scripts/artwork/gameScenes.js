@@ -10,10 +10,10 @@ import {
   mapRange,
 } from './svg';
 
-const COIN = ['.###.', '##.##', '##.##', '##.##', '##.##', '.###.'];
-const CLOUD = ['...###.....', '..#####.##.', '.##########', '###########'];
-const HEART = ['.##.##.', '#######', '#######', '.#####.', '..###..', '...#...'];
-const CAT = [
+const COIN_BITMAP = ['.###.', '##.##', '##.##', '##.##', '##.##', '.###.'];
+const CLOUD_BITMAP = ['...###.....', '..#####.##.', '.##########', '###########'];
+const HEART_BITMAP = ['.##.##.', '#######', '#######', '.#####.', '..###..', '...#...'];
+const CAT_BITMAP = [
   '.....#...#',
   '.....##.##',
   '#....#####',
@@ -24,7 +24,7 @@ const CAT = [
   '.#######..',
   '##.#..#.#.',
 ];
-const ROCKET = [
+const ROCKET_BITMAP = [
   '.....#.....',
   '....###....',
   '...#####...',
@@ -36,9 +36,9 @@ const ROCKET = [
   '###.###.###',
   '##.......##',
 ];
-const FLAME = ['###', '###', '.#.'];
-const SAUCER = ['...###...', '..#####..', '#########', '#.#.#.#.#', '.#######.'];
-const MOON = [
+const FLAME_BITMAP = ['###', '###', '.#.'];
+const SAUCER_BITMAP = ['...###...', '..#####..', '#########', '#.#.#.#.#', '.#######.'];
+const MOON_BITMAP = [
   '...####...',
   '.########.',
   '.########.',
@@ -50,7 +50,7 @@ const MOON = [
   '.########.',
   '...####...',
 ];
-const CASTLE = [
+const CASTLE_BITMAP = [
   '.......##......',
   '.......###.....',
   '.......#.......',
@@ -77,10 +77,10 @@ const drawSprite = (rows, x, y, cellSize, fill) => {
   return drawTransformed(`translate(${x} ${y}) scale(${cellSize})`, drawPath(cells.join(''), fill));
 };
 
-const drawSteppedHills = (y, amplitude, crestX, fill) => {
+const drawSteppedHills = (y, amplitude, peakX, fill) => {
   const stepSize = 20;
   const steps = mapRange(40, (index) => {
-    const height = amplitude * Math.cos((index * 40 - crestX) / 110);
+    const height = amplitude * Math.cos((index * 40 - peakX) / 110);
     return `V${y - Math.round(height / stepSize) * stepSize}h40`;
   });
   return drawLand(`M0 ${y}${steps.join('')}`, fill);
@@ -96,14 +96,14 @@ const drawBrickGround = (tones, y) => [
 
 const drawPlatforms = (tones) => [
   drawSky(tones, 21),
-  drawSprite(CLOUD, 420, 160, 20, tones.background),
-  drawSprite(CLOUD, 1340, 240, 20, tones.glow),
+  drawSprite(CLOUD_BITMAP, 420, 160, 20, tones.background),
+  drawSprite(CLOUD_BITMAP, 1340, 240, 20, tones.glow),
   drawSteppedHills(420, 60, 760, tones.haze),
   drawSteppedHills(460, 20, 400, tones.midground),
   drawHalo(tones, 960, 220, 90),
-  drawSprite(CAT, 860, 120, 20, tones.highlight),
+  drawSprite(CAT_BITMAP, 860, 120, 20, tones.highlight),
   mapRange(3, (index) =>
-    drawSprite(COIN, 1100 + index * 80, 140 + index * 40, 10, tones.highlight),
+    drawSprite(COIN_BITMAP, 1100 + index * 80, 140 + index * 40, 10, tones.highlight),
   ),
   drawPath(
     'M780 380H960V420H930V440H810V420H780ZM1100 340H1340V380H1310V400H1130V380H1100Z',
@@ -120,10 +120,10 @@ const drawShooter = (tones) => [
     [1190, 70],
     [1400, 170],
     [540, 170],
-  ].map(([x, y]) => drawSprite(SAUCER, x, y, 12.5, tones.glow)),
+  ].map(([x, y]) => drawSprite(SAUCER_BITMAP, x, y, 12.5, tones.glow)),
   drawPath('M1052 50h16v40h-16ZM1052 115h16v40h-16Z', tones.highlight),
-  drawSprite(ROCKET, 950, 180, 20, tones.highlight),
-  drawSprite(FLAME, 1030, 380, 20, CREAM),
+  drawSprite(ROCKET_BITMAP, 950, 180, 20, tones.highlight),
+  drawSprite(FLAME_BITMAP, 1030, 380, 20, CREAM),
   drawSteppedHills(440, 40, 1400, tones.midground),
   drawSteppedHills(540, 40, 1200, tones.near),
   drawSteppedHills(620, 20, 800, tones.foreground),
@@ -151,13 +151,13 @@ const drawRace = (tones) => [
 ];
 
 const drawBricks = (tones) => {
-  const random = createRandom(24);
+  const getRandom = createRandom(24);
   const rowFills = [tones.highlight, tones.glow, tones.background];
   return [
     drawSky(tones, 24),
     rowFills.map((fill, row) =>
       mapRange(16, (column) =>
-        random(0, 1) < row * 0.3
+        getRandom(0, 1) < row * 0.3
           ? ''
           : drawRectangle(column * 100 + 15, 60 + row * 50, 90, 40, fill, 5),
       ),
@@ -176,16 +176,16 @@ const drawBricks = (tones) => {
 const drawCastle = (tones) => [
   drawSky(tones, 25),
   drawHalo(tones, 1190, 170, 100),
-  drawSprite(MOON, 1090, 70, 20, tones.highlight),
-  mapRange(3, (index) => drawSprite(HEART, 800 + index * 60, 80, 7.5, tones.highlight)),
-  drawSprite(CLOUD, 480, 220, 20, tones.background),
+  drawSprite(MOON_BITMAP, 1090, 70, 20, tones.highlight),
+  mapRange(3, (index) => drawSprite(HEART_BITMAP, 800 + index * 60, 80, 7.5, tones.highlight)),
+  drawSprite(CLOUD_BITMAP, 480, 220, 20, tones.background),
   drawSteppedHills(400, 60, 660, tones.haze),
   drawSteppedHills(460, 20, 1440, tones.midground),
   drawPath(
     'M1010 280h40v60h-40ZM1000 390h80v70h-80ZM895 330h30v40h-30ZM1135 330h30v40h-30Z',
     tones.highlight,
   ),
-  drawSprite(CASTLE, 880, 180, 20, tones.foreground),
+  drawSprite(CASTLE_BITMAP, 880, 180, 20, tones.foreground),
   drawSteppedHills(560, 20, 500, tones.near),
   drawLand(
     'M0 640H560V600H680V560H760V520H820V480H860V459H1200V480H1260V520H1340V560H1440V600H1600',

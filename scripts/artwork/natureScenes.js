@@ -61,11 +61,11 @@ export const drawWaves = (tones) => [
 ];
 
 const drawPineRow = (seed, y, height, fill) => {
-  const random = createRandom(seed);
+  const getRandom = createRandom(seed);
   const spacing = height * 0.42;
   return [
     mapRange(Math.ceil(1650 / spacing), (index) =>
-      drawPine(index * spacing + random(-9, 9), y + 18, height * random(0.7, 1.15), fill),
+      drawPine(index * spacing + getRandom(-9, 9), y + 18, height * getRandom(0.7, 1.15), fill),
     ),
     drawGround(y, fill),
   ];

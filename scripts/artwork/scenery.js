@@ -30,7 +30,7 @@ export const createTones = (palette) => ({
 });
 
 export const drawSky = (tones, seed) => {
-  const random = createRandom(seed);
+  const getRandom = createRandom(seed);
   return [
     defineGradient('sky', [
       tones.midground,
@@ -41,8 +41,8 @@ export const drawSky = (tones, seed) => {
     drawRectangle(0, 0, SCENE_WIDTH, TITLE_TOP - 5, 'url(#sky)'),
     mapRange(36, (index) =>
       drawTranslucent(
-        random(0.35, 0.85),
-        drawCircle(index * 45 + random(0, 40), random(16, 270), random(2, 4), CREAM),
+        getRandom(0.35, 0.85),
+        drawCircle(index * 45 + getRandom(0, 40), getRandom(16, 270), getRandom(2, 4), CREAM),
       ),
     ),
   ];
@@ -63,9 +63,9 @@ export const drawLand = (outline, fill) => drawPath(`${outline}V${SCENE_HEIGHT}H
 
 export const drawGround = (y, fill) => drawLand(`M0 ${y}H${SCENE_WIDTH}`, fill);
 
-export const drawWave = (y, amplitude, wavelength, crestX, fill) => {
+export const drawWave = (y, amplitude, wavelength, peakX, fill) => {
   const points = mapRange(SCENE_WIDTH / 8 + 1, (index) => {
-    const angle = ((index * 8 - crestX) / wavelength) * 2 * Math.PI;
+    const angle = ((index * 8 - peakX) / wavelength) * 2 * Math.PI;
     return `${index * 8} ${y - amplitude * Math.cos(angle)}`;
   });
   return drawLand(`M${points.join(' ')}`, fill);
@@ -93,20 +93,20 @@ export const drawPine = (x, y, height, fill) =>
 
 /** Draws a row of buildings with roofs from `top` to `bottom`, and lit windows in `windowFill`. */
 export const drawBuildings = (seed, top, bottom, fill, windowFill) => {
-  const random = createRandom(seed);
+  const getRandom = createRandom(seed);
   return mapRange(20, (index) => {
     const x = index * 84 - (seed % 4) * 20;
-    const y = random(top, bottom);
+    const y = getRandom(top, bottom);
     const windows = mapRange(9, (cell) => [
       x + 15 + (cell % 3) * 22,
       y + 18 + Math.floor(cell / 3) * 30,
     ])
       .filter(
         ([, windowY]) =>
-          windowFill && random(0, 1) < 0.36 && (top > TITLE_TOP || windowY < TITLE_TOP - 22),
+          windowFill && getRandom(0, 1) < 0.36 && (top > TITLE_TOP || windowY < TITLE_TOP - 22),
       )
       .map(([windowX, windowY]) => drawRectangle(windowX, windowY, 11, 15, windowFill, 2));
-    const rooftop = random(0, 1) < 0.4 ? drawRectangle(x + 20, y - 16, 44, 18, fill) : '';
+    const rooftop = getRandom(0, 1) < 0.4 ? drawRectangle(x + 20, y - 16, 44, 18, fill) : '';
     return [drawRectangle(x, y, 85, SCENE_HEIGHT - y, fill), rooftop, windows];
   });
 };

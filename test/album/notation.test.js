@@ -1,4 +1,4 @@
-import { findClashes } from '../../scripts/album/harmony';
+import { findDissonances } from '../../scripts/album/harmony';
 import { parseChord, parseSequence, parseTheme } from '../../scripts/album/notation';
 
 test('a rest delays the next note', () => {
@@ -17,7 +17,7 @@ test('a slash chord has its own bass note', () => {
   expect(parseChord('Bb/D')).toEqual({ pitchClasses: [10, 2, 5], bassPitchClass: 2 });
 });
 
-test('a held fourth clashes with a major chord', () => {
+test('a held fourth is dissonant with a major chord', () => {
   const theme = parseTheme({ chords: 'C', melody: 'F5:2 E5:2' }, 4);
-  expect(findClashes(theme).map((note) => note.symbol)).toEqual(['F5']);
+  expect(findDissonances(theme).map((note) => note.symbol)).toEqual(['F5']);
 });

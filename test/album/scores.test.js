@@ -1,6 +1,6 @@
 import { SCORES } from '../../scripts/album/album';
 import { getStepsPerBar } from '../../scripts/album/arrangement';
-import { addVoicings, findClashes } from '../../scripts/album/harmony';
+import { addVoicings, findDissonances } from '../../scripts/album/harmony';
 import { parsePitch, parseTheme } from '../../scripts/album/notation';
 import { performScore } from '../../scripts/album/performance';
 
@@ -22,8 +22,8 @@ describe.each(SCORES)('$title', (score) => {
     expect(durationSec).toBeLessThanOrEqual(180);
   });
 
-  test('holds no melody note that clashes with its chord', () => {
-    expect(parseThemes(score).flatMap(findClashes)).toEqual([]);
+  test('holds no melody note that is dissonant with its chord', () => {
+    expect(parseThemes(score).flatMap(findDissonances)).toEqual([]);
   });
 
   test('keeps the melody between C4 and E6', () => {

@@ -15,7 +15,7 @@ const test = gameTest.extend({
   gamepads: async ({ player }, provide) => provide(await installFakeGamepads(player.page)),
 });
 
-const connectAll = async (gamepads, names) => {
+const connectGamepads = async (gamepads, names) => {
   const connected = [];
   for (const [index, name] of names.entries()) connected.push(await gamepads.connect(index, name));
   return connected;
@@ -28,14 +28,14 @@ test.describe('with no game', () => {
   test.beforeEach(({ player }) => player.client.watchGamepads());
 
   test('binds four gamepads and reports a fifth', async ({ player, gamepads }) => {
-    await connectAll(gamepads, [...PAD_NAMES, 'Pad 5']);
+    await connectGamepads(gamepads, [...PAD_NAMES, 'Pad 5']);
 
     expect(await listDeviceNames(player)).toEqual(PAD_NAMES);
     expect(player.getEvents('tooManyGamepads')).toHaveLength(1);
   });
 
   test('reports a fifth gamepad whose buttons arrive as keys', async ({ player, gamepads }) => {
-    await connectAll(gamepads, PAD_NAMES);
+    await connectGamepads(gamepads, PAD_NAMES);
 
     await player.page.dispatchEvent('body', 'keydown', { key: 'Unidentified' });
 
@@ -43,13 +43,13 @@ test.describe('with no game', () => {
   });
 
   test('gives a remote that reports as a gamepad no port', async ({ player, gamepads }) => {
-    await connectAll(gamepads, ['Amazon Fire TV Remote', 'Pad 1']);
+    await connectGamepads(gamepads, ['Amazon Fire TV Remote', 'Pad 1']);
 
     expect(await listDeviceNames(player)).toEqual(['Pad 1', null, null, null]);
   });
 
   test('reassigns a port to the gamepad whose button is pressed', async ({ player, gamepads }) => {
-    const [, secondPad] = await connectAll(gamepads, ['Pad 1', 'Pad 2']);
+    const [, secondPad] = await connectGamepads(gamepads, ['Pad 1', 'Pad 2']);
 
     const reassignment = player.client.reassignPort({ port: 1 });
     await secondPad.press(BUTTON_INDEXES.bottom);
@@ -59,7 +59,7 @@ test.describe('with no game', () => {
   });
 
   test('captures a binding only from the gamepad of that port', async ({ player, gamepads }) => {
-    const [firstPad, secondPad] = await connectAll(gamepads, ['Pad 1', 'Pad 2']);
+    const [firstPad, secondPad] = await connectGamepads(gamepads, ['Pad 1', 'Pad 2']);
 
     const capture = player.client.captureBinding({ port: 2 });
     await firstPad.press(BUTTON_INDEXES.bottom);
@@ -78,7 +78,7 @@ test.describe('with no game', () => {
 });
 
 test('pauses when a gamepad disconnects', async ({ player, gamepads }) => {
-  await player.play('fceumm');
+  await player.runTestGame('fceumm');
   const pad = await gamepads.connect(0, 'Pad 1');
 
   await pad.disconnect();
@@ -88,8 +88,8 @@ test('pauses when a gamepad disconnects', async ({ player, gamepads }) => {
 });
 
 test('gives gamepad 2 port 2 again after a reconnection', async ({ player, gamepads }) => {
-  await player.play('fceumm');
-  for (const pad of await connectAll(gamepads, ['Pad 1', 'Pad 2'])) await pad.disconnect();
+  await player.runTestGame('fceumm');
+  for (const pad of await connectGamepads(gamepads, ['Pad 1', 'Pad 2'])) await pad.disconnect();
 
   const secondPad = await gamepads.connect(0, 'Pad 2');
   await player.client.resume();
@@ -99,7 +99,7 @@ test('gives gamepad 2 port 2 again after a reconnection', async ({ player, gamep
 });
 
 test('pauses and asks for the menu on Select+Start', async ({ player, gamepads }) => {
-  await player.play('fceumm');
+  await player.runTestGame('fceumm');
   const pad = await gamepads.connect(0, 'Pad 1');
 
   await pad.press(BUTTON_INDEXES.select, BUTTON_INDEXES.start);
@@ -110,7 +110,7 @@ test('pauses and asks for the menu on Select+Start', async ({ player, gamepads }
 
 test('follows a remapped button', async ({ player, gamepads }) => {
   const buttonMappings = { [getGamepadId('Pad 1')]: { a: { type: 'button', index: 0 } } };
-  await player.play('fceumm', { options: { buttonMappings } });
+  await player.runTestGame('fceumm', { options: { buttonMappings } });
 
   await (await gamepads.connect(0, 'Pad 1')).hold([0]);
 
@@ -118,7 +118,7 @@ test('follows a remapped button', async ({ player, gamepads }) => {
 });
 
 test('gives an N64 game the position of the stick', async ({ player, gamepads }) => {
-  await player.play('parallel_n64');
+  await player.runTestGame('parallel_n64');
   const pad = await gamepads.connect(0, 'Pad 1');
   const readStickX = async () => (await player.readStatus()).stickX;
 
@@ -131,7 +131,7 @@ test('gives an N64 game the position of the stick', async ({ player, gamepads })
 });
 
 test('drives port 1 with the D-pad and OK of a remote', async ({ player }) => {
-  await player.play('fceumm');
+  await player.runTestGame('fceumm');
 
   await player.page.keyboard.down('ArrowLeft');
   await player.page.keyboard.down('Enter');
@@ -143,7 +143,9 @@ test('drives port 1 with the D-pad and OK of a remote', async ({ player }) => {
 
 test.describe('on a phone', () => {
   test.use({ viewport: { width: 390, height: 844 }, hasTouch: true });
-  test.beforeEach(({ player }) => player.play('fceumm', { options: { hasTouchControls: true } }));
+  test.beforeEach(({ player }) =>
+    player.runTestGame('fceumm', { options: { hasTouchControls: true } }),
+  );
 
   const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 

@@ -5,7 +5,7 @@ import { getBackgroundColor, pollUntil, test } from '../support/gamePage/fixture
 import { TEST_GAMES } from '../support/roms';
 
 const DIRECTIONS = ['up', 'down', 'left', 'right'];
-// A loaded state runs one more tick, which draws its picture.
+// A loaded state runs one more tick, which draws its frame.
 const MAX_FRAMES_AFTER_LOAD = 3;
 
 for (const [coreName, { system }] of Object.entries(CORES)) {
@@ -14,7 +14,7 @@ for (const [coreName, { system }] of Object.entries(CORES)) {
       const requestUrls = [];
       player.page.on('request', (request) => requestUrls.push(request.url()));
 
-      await player.play(coreName);
+      await player.runTestGame(coreName);
       await player.waitForFrame(8);
       await player.client.pause();
 
@@ -28,7 +28,7 @@ for (const [coreName, { system }] of Object.entries(CORES)) {
     });
 
     test('gives the game the input of ports 1-4', async ({ player }) => {
-      await player.play(coreName, { game: { hasFourPlayerAdapter: true } });
+      await player.runTestGame(coreName, { game: { hasFourPlayerAdapter: true } });
 
       for (const [index, control] of DIRECTIONS.entries()) {
         await player.client.setInput({ port: index + 1, control, value: 1 });
@@ -38,7 +38,7 @@ for (const [coreName, { system }] of Object.entries(CORES)) {
     });
 
     test('restores the frame counter from a state while paused', async ({ player, library }) => {
-      await player.play(coreName);
+      await player.runTestGame(coreName);
       await player.waitForFrame(2 * MAX_FRAMES_AFTER_LOAD);
       await player.client.pause();
       const readFrameCount = async () => (await player.readStatus()).frameCount;
@@ -55,7 +55,7 @@ for (const [coreName, { system }] of Object.entries(CORES)) {
     });
 
     test('keeps a battery save over a reload', async ({ player, openPlayer, library }) => {
-      await player.play(coreName);
+      await player.runTestGame(coreName);
       const { bootCount } = await player.readStatus();
       const batterySaveUri = await library.storeBytes(player.getBatterySave());
       await player.page.close();

@@ -53,7 +53,7 @@ for (const [coreName, name] of [
   });
 }
 
-test('names a ROM whose drive has gone', async ({ player, library }) => {
+test('names a ROM whose drive is removed', async ({ player, library }) => {
   const files = await library.writeFiles(TEST_GAMES.nes.buildFiles('Gone'));
   await rm(fileURLToPath(files[0].uri));
 
@@ -80,14 +80,17 @@ test('does not start without a battery save that it was given', async ({ player,
   });
 });
 
-test('plays a zipped cartridge with an awkward name', async ({ player, library }) => {
+test('plays a zipped cartridge with special characters in its name', async ({
+  player,
+  library,
+}) => {
   const zip = zipSync({
     'README.md': strToU8('Notes'),
     'Game/Café #1 100% (USA) [!].MD': buildGenesisRom(),
   });
   const files = await library.writeFiles({ 'Café #1 100% (USA) [!].ZIP': zip });
 
-  await player.play('genesis_plus_gx', { files });
+  await player.runTestGame('genesis_plus_gx', { files });
 
   expect(await player.countGameFrames()).toBeGreaterThan(0);
 });
@@ -99,15 +102,15 @@ for (const [name, wrapDisc] of [
   test(`plays the disc ${name}`, async ({ player, library }) => {
     const files = await library.writeFiles({ [name]: wrapDisc(buildPs1Disc()) });
 
-    await player.play('pcsx_rearmed', { files });
+    await player.runTestGame('pcsx_rearmed', { files });
 
     expect(await player.countGameFrames()).toBeGreaterThan(0);
   });
 }
 
-test('names a disc whose drive goes during the game', async ({ player, library }) => {
+test('names a disc whose drive is removed during the game', async ({ player, library }) => {
   const files = await writeTwoDiscGame(library);
-  await player.play('pcsx_rearmed', { files });
+  await player.runTestGame('pcsx_rearmed', { files });
   await rm(fileURLToPath(files[2].uri));
 
   await player.client.swapDisc({ discIndex: 1 });
@@ -125,7 +128,7 @@ test('swaps the discs of a playlist saved on Windows', async ({ player, library 
     ...TEST_GAMES.ps1.buildFiles('Discs/Saga (Disc 2)'),
   });
 
-  expect(await player.play('pcsx_rearmed', { files })).toMatchObject({
+  expect(await player.runTestGame('pcsx_rearmed', { files })).toMatchObject({
     discCount: 2,
     discIndex: 0,
   });
@@ -134,12 +137,12 @@ test('swaps the discs of a playlist saved on Windows', async ({ player, library 
 
 test('continues on the disc that a state was saved on', async ({ player, openPlayer, library }) => {
   const files = await writeTwoDiscGame(library);
-  await player.play('pcsx_rearmed', { files });
+  await player.runTestGame('pcsx_rearmed', { files });
   await player.client.swapDisc({ discIndex: 1 });
   const stateUri = await library.storeBytes((await player.client.saveState()).bytes);
   await player.page.close();
 
-  const result = await (await openPlayer()).play('pcsx_rearmed', { files, stateUri });
+  const result = await (await openPlayer()).runTestGame('pcsx_rearmed', { files, stateUri });
 
   expect(result).toMatchObject({ discIndex: 1, isStateRejected: false });
 });
@@ -150,7 +153,7 @@ test('reads a disc image only in ranges', async ({ player }) => {
     if (request.url().endsWith('Test.bin')) ranges.push(request.headers().range);
   });
 
-  await player.play('pcsx_rearmed');
+  await player.runTestGame('pcsx_rearmed');
 
   expect(ranges).not.toEqual([]);
   expect(ranges).not.toContain(undefined);
@@ -159,7 +162,7 @@ test('reads a disc image only in ranges', async ({ player }) => {
 test('loads a small disc whole where ranges do not work', async ({ player }) => {
   await ignoreRangeHeaders(player.page);
 
-  await player.play('pcsx_rearmed');
+  await player.runTestGame('pcsx_rearmed');
 
   expect(await player.countGameFrames()).toBeGreaterThan(0);
 });

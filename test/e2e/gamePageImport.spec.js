@@ -70,7 +70,7 @@ const readArchive = () => readFile(getCoreArchivePath('fceumm'));
 const BAD_FILES = [
   ['an Android library', 'androidCore', () => strToU8('\x7fELF library')],
   ['a zipped Android library', 'androidCore', () => zipSync({ 'core.so': strToU8('library') })],
-  ['a download cut short', 'corruptArchive', async () => (await readArchive()).subarray(0, 9e5)],
+  ['a truncated download', 'corruptArchive', async () => (await readArchive()).subarray(0, 9e5)],
   ['damaged bytes', 'corruptArchive', async () => (await readArchive()).fill(0, 5e5, 5e5 + 64)],
   ['an empty file', 'corruptArchive', () => ''],
   ['a saved web page', 'notACore', () => '<!doctype html><title>Not found</title>'],

@@ -1,8 +1,8 @@
 import { createBatterySaveWatcher } from '../../webview/createBatterySaveWatcher';
 
-const PROMISED_DELAY_MS = 10_000;
+const MAX_DELAY_MS = 10_000;
 
-const watch = (initialBytes) => {
+const startWatcher = (initialBytes) => {
   const game = { bytes: initialBytes, reportChange: jest.fn() };
   createBatterySaveWatcher({
     initialBytes,
@@ -16,10 +16,10 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('a save made inside the game is reported once within 10 s', async () => {
-  const game = watch(Uint8Array.of(1));
+  const game = startWatcher(Uint8Array.of(1));
 
   game.bytes = Uint8Array.of(2);
-  await jest.advanceTimersByTimeAsync(PROMISED_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
 
   expect(game.reportChange.mock.calls).toEqual([[Uint8Array.of(2)]]);
 });
@@ -28,9 +28,9 @@ test.each([
   ['an unchanged save', Uint8Array.of(1)],
   ['a game without a battery', null],
 ])('%s is not reported', async (_, bytes) => {
-  const game = watch(bytes);
+  const game = startWatcher(bytes);
 
-  await jest.advanceTimersByTimeAsync(PROMISED_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
 
   expect(game.reportChange).not.toHaveBeenCalled();
 });

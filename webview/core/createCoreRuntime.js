@@ -26,21 +26,21 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
   let isMuted = false;
   let currentScaling = 'sharp';
 
-  const stop = (error) => {
+  const stopCore = (error) => {
     if (mainLoopGate.isStopped()) return;
     mainLoopGate.stop(error);
     if (hasStarted) onError(error);
   };
   const handleCrash = (reason) => {
     hasCrashed = true;
-    stop(new PageError('coreCrashed', String(reason)));
+    stopCore(new PageError('coreCrashed', String(reason)));
   };
   window.addEventListener('error', ({ message }) => {
     // Chromium reports a delayed resize notification as an error.
     if (!message.startsWith('ResizeObserver')) handleCrash(message);
   });
   canvas.addEventListener('webglcontextlost', () =>
-    stop(new PageError('coreCrashed', 'The WebGL context was lost')),
+    stopCore(new PageError('coreCrashed', 'The WebGL context was lost')),
   );
 
   const handleLogLine = (line) => {
@@ -52,7 +52,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
   const { core, fileSystem } = await bootCore({
     game,
     batterySave,
-    onReadError: stop,
+    onReadError: stopCore,
     moduleOptions: {
       canvas,
       parent: container,
@@ -64,7 +64,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
     },
   });
   if (loggedMessages.has(CONTENT_FAILURE_LOG)) {
-    stop(createInvalidRomError(game.files[0].name, CONTENT_FAILURE_LOG));
+    stopCore(createInvalidRomError(game.files[0].name, CONTENT_FAILURE_LOG));
   }
   mainLoopGate.throwIfStopped();
 
@@ -75,7 +75,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
 
   // A resize clears the canvas, which only a tick draws again.
   new ResizeObserver(() => {
-    if (mainLoopGate.isPaused()) thumbnailSource.refresh();
+    if (mainLoopGate.isPaused()) thumbnailSource.refreshCopy();
   }).observe(container);
 
   const applyVolume = () => {
@@ -125,7 +125,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
       swapDisc(previousDiscIndex);
       throw new Error(`${game.core.name} rejected the state`);
     }
-    await thumbnailSource.refresh();
+    await thumbnailSource.refreshCopy();
   };
 
   const initialBatterySave = readBatterySave();
@@ -138,7 +138,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
     readBatterySave,
     saveState,
     loadState,
-    captureThumbnail: thumbnailSource.capture,
+    captureThumbnail: thumbnailSource.capturePng,
     setInput: (portIndex, id, value) =>
       core._simulate_input(
         portIndex,
@@ -149,7 +149,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
       const isPausing = isPaused && !mainLoopGate.isPaused();
       mainLoopGate.setPaused(isPaused);
       applyVolume();
-      if (isPausing) await thumbnailSource.refresh();
+      if (isPausing) await thumbnailSource.refreshCopy();
     },
     setMuted: (shouldMute) => {
       isMuted = shouldMute;

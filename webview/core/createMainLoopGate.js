@@ -1,6 +1,6 @@
 /**
  * Pauses and steps a core through Emscripten's `preMainLoop` and `postMainLoop` hooks. Stepping is
- * needed because a core loads a state, and its picture can be copied, only during a tick.
+ * needed because a core loads a state, and its frame can be copied, only during a tick.
  */
 export const createMainLoopGate = () => {
   let isPaused = false;
@@ -26,7 +26,7 @@ export const createMainLoopGate = () => {
         if (failure) reject(failure);
         else steps.push({ isDone, resolve, reject });
       }),
-    /** Stops the core for good, and rejects current and later steps with `error`. */
+    /** Stops the core permanently, and rejects current and later steps with `error`. */
     stop: (error) => {
       failure = error;
       steps.forEach(({ reject }) => reject(error));

@@ -9,7 +9,7 @@ import {
 } from './readGamepad';
 
 // One toast for a burst of presses on a fifth gamepad.
-const TOO_MANY_INTERVAL_MS = 10_000;
+const LIMIT_REPORT_INTERVAL_MS = 10_000;
 
 const listGamepads = () =>
   Array.from(navigator.getGamepads?.() ?? []).filter((gamepad) => gamepad?.connected);
@@ -23,7 +23,7 @@ export const createGamepadMonitor = (emitEvent) => {
   let buttonMappings = {};
   let listener = null;
   let capture = null;
-  let lastTooManyMs = -Infinity;
+  let lastLimitReportMs = -Infinity;
 
   const listPorts = () => portTable.listPorts();
 
@@ -32,9 +32,9 @@ export const createGamepadMonitor = (emitEvent) => {
     emitEvent('portsChanged', { ports: listPorts() });
   };
 
-  const reportTooMany = () => {
-    if (Date.now() - lastTooManyMs < TOO_MANY_INTERVAL_MS) return;
-    lastTooManyMs = Date.now();
+  const reportGamepadLimit = () => {
+    if (Date.now() - lastLimitReportMs < LIMIT_REPORT_INTERVAL_MS) return;
+    lastLimitReportMs = Date.now();
     emitEvent('tooManyGamepads');
   };
 
@@ -50,7 +50,7 @@ export const createGamepadMonitor = (emitEvent) => {
     devices.set(getDeviceKey(device), device);
     if (device.isRemote) return;
     const portIndex = portTable.connect(device);
-    if (portIndex < 0) reportTooMany();
+    if (portIndex < 0) reportGamepadLimit();
     else emitPortEvent('gamepadConnected', portIndex, device);
   };
 
@@ -73,19 +73,22 @@ export const createGamepadMonitor = (emitEvent) => {
   // A capture ends on release. The app then takes the focus, and the WebView would miss the release.
   const updateCapture = (device, gamepad) => {
     const pressedBindings = listPressedBindings(gamepad);
-    const isIn = (bindings, binding) => bindings.some((other) => isSameBinding(other, binding));
+    const includesBinding = (bindings, binding) =>
+      bindings.some((other) => isSameBinding(other, binding));
     if (capture.press?.device === device) {
-      if (!isIn(pressedBindings, capture.press.binding)) {
+      if (!includesBinding(pressedBindings, capture.press.binding)) {
         finishCapture(capture.getResult(capture.press));
       }
     } else if (!capture.press) {
-      const binding = pressedBindings.find((other) => !isIn(device.pressedBindings, other));
-      if (binding && capture.accepts({ device, binding })) capture.press = { device, binding };
+      const binding = pressedBindings.find(
+        (other) => !includesBinding(device.pressedBindings, other),
+      );
+      if (binding && capture.isAccepted({ device, binding })) capture.press = { device, binding };
     }
     device.pressedBindings = pressedBindings;
   };
 
-  const poll = () => {
+  const pollGamepads = () => {
     const gamepads = listGamepads();
     const connectedKeys = gamepads.map(getDeviceKey);
     devices.forEach((device, key) => connectedKeys.includes(key) || removeDevice(device));
@@ -105,7 +108,7 @@ export const createGamepadMonitor = (emitEvent) => {
 
   const pollEveryFrame = () => {
     requestAnimationFrame(pollEveryFrame);
-    poll();
+    pollGamepads();
   };
 
   // A WebView with four slots never lists a fifth gamepad, whose buttons then arrive as keys.
@@ -114,17 +117,17 @@ export const createGamepadMonitor = (emitEvent) => {
     if (!isGamepadKey || devices.size < PORT_COUNT) return;
     // Otherwise Android turns the button into OK or Back.
     event.preventDefault();
-    reportTooMany();
+    reportGamepadLimit();
   };
 
-  const startCapture = ({ accepts, getResult }) => {
+  const startCapture = ({ isAccepted, getResult }) => {
     finishCapture(null);
     for (const gamepad of listGamepads()) {
       const device = devices.get(getDeviceKey(gamepad));
       if (device) device.pressedBindings = listPressedBindings(gamepad);
     }
     return new Promise((resolve) => {
-      capture = { accepts, getResult, resolve, press: null };
+      capture = { isAccepted, getResult, resolve, press: null };
     });
   };
 
@@ -148,7 +151,7 @@ export const createGamepadMonitor = (emitEvent) => {
     },
     reassignPort: (portIndex) =>
       startCapture({
-        accepts: ({ binding }) => binding.type === 'button',
+        isAccepted: ({ binding }) => binding.type === 'button',
         getResult: ({ device }) => {
           portTable.assign(device, portIndex);
           emitEvent('portsChanged', { ports: listPorts() });
@@ -157,7 +160,7 @@ export const createGamepadMonitor = (emitEvent) => {
       }),
     captureBinding: (portIndex) =>
       startCapture({
-        accepts: ({ device }) => portTable.findPortIndex(device) === portIndex,
+        isAccepted: ({ device }) => portTable.findPortIndex(device) === portIndex,
         getResult: ({ binding }) => binding,
       }),
     cancelCapture: () => finishCapture(null),

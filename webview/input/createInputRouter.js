@@ -61,7 +61,7 @@ export const createInputRouter = ({ traits, setInput, onHotkeysChange, onMenu })
     const signature = JSON.stringify([portIndex, controls]);
     if (previous?.signature === signature) return;
 
-    // What was pressed to work the menu stays out of the game until it is released.
+    // A control pressed while input was disabled is ignored until it is released.
     const names = Object.keys(controls);
     const ignoredNames = names.filter(
       (name) => !isEnabled || previous?.ignoredNames.includes(name),

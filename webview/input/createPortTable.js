@@ -35,7 +35,7 @@ export const createPortTable = (portHints) => {
       (entry) => !entry?.isConnected,
     );
 
-  /** Moves the gamepad that only stood in on port 1 to its own port. */
+  /** Moves the gamepad that has port 1 temporarily to its hinted port, or else a free one. */
   const vacateFirstPort = () => {
     const [entry] = entries;
     const hintedPortIndex = findHintedPort(entry.id);

@@ -32,9 +32,10 @@ export const isSameBinding = (first, second) =>
 
 /** Returns `[control, binding]` pairs: the user's `mapping`, and each default that it leaves free. */
 export const resolveBindings = (mapping = {}) => {
-  const isTaken = (binding) => Object.values(mapping).some((used) => isSameBinding(used, binding));
+  const isAssigned = (binding) =>
+    Object.values(mapping).some((used) => isSameBinding(used, binding));
   const defaults = Object.entries(DEFAULT_BINDINGS).filter(
-    ([control, binding]) => !mapping[control] && !isTaken(binding),
+    ([control, binding]) => !mapping[control] && !isAssigned(binding),
   );
   return [...defaults, ...Object.entries(mapping)];
 };

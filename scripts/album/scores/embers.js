@@ -1,4 +1,4 @@
-// A lullaby in 9/8. The motif sways down and back; the coda recalls the album's opening motif.
+// A lullaby in 9/8. The motif falls and returns; the coda quotes the album's opening motif.
 export const EMBERS = {
   id: 'embers',
   title: 'Embers',
@@ -11,16 +11,16 @@ export const EMBERS = {
   seed: 606,
   parts: {
     celesta: { instrument: 'celesta', levelDb: 0, pan: 0.15, reverbSend: 0.55 },
-    keys: { instrument: 'electricPiano', levelDb: 0, pan: -0.05, reverbSend: 0.5 },
-    second: { instrument: 'flute', levelDb: -10, pan: -0.2, reverbSend: 0.7 },
+    electricPiano: { instrument: 'electricPiano', levelDb: 0, pan: -0.05, reverbSend: 0.5 },
+    secondVoice: { instrument: 'flute', levelDb: -10, pan: -0.2, reverbSend: 0.7 },
     piano: { instrument: 'piano', levelDb: -4, pan: -0.35, reverbSend: 0.5, sustainSteps: 6 },
     pad: { instrument: 'pad', levelDb: -9, pan: 0.4, reverbSend: 0.8 },
     bass: { instrument: 'bass', levelDb: -4, pan: 0, reverbSend: 0.05 },
   },
   patterns: {
-    swaying: 'v1:2 v2 v3:3 v4:3 | v1:2 v3 v4:3 v2:3',
-    flowing: 'v1 v2 v3 v4 v3 v2 v1 v3 v4 | v1 v3 v2 v4 v2 v3 v1:2 v3',
-    breathing: 'root:6 fifth:3 | root:9',
+    slowArpeggio: 'v1:2 v2 v3:3 v4:3 | v1:2 v3 v4:3 v2:3',
+    arpeggio: 'v1 v2 v3 v4 v3 v2 v1 v3 v4 | v1 v3 v2 v4 v2 v3 v1:2 v3',
+    rootAndFifth: 'root:6 fifth:3 | root:9',
   },
   themes: {
     intro: { chords: 'Ebadd9 | Abmaj7', melody: 'r:6 Bb5:3 | G5:6 r:3' },
@@ -53,14 +53,17 @@ export const EMBERS = {
   },
   // prettier-ignore
   sections: [
-    { theme: 'intro', dynamic: 0.72, celesta: 'melody', piano: 'swaying', pad: 'heldChords' },
-    { theme: 'statement', dynamic: 0.82, celesta: 'melody', piano: 'swaying', bass: 'heldRoots' },
-    { theme: 'bridge', dynamic: 0.9, keys: 'melody', piano: 'flowing', pad: 'heldChords',
-      bass: 'breathing' },
-    { theme: 'development', dynamic: 0.8, keys: 'melody', pad: 'heldChords', bass: 'heldRoots' },
-    { theme: 'answer', dynamic: 0.96, celesta: 'melody', second: 'harmony', piano: 'flowing',
-      pad: 'heldChords', bass: 'breathing' },
-    { theme: 'coda', dynamic: 0.72, keys: 'melody', piano: 'swaying', bass: 'heldRoots' },
+    { theme: 'intro', dynamic: 0.72, celesta: 'melody', piano: 'slowArpeggio', pad: 'heldChords' },
+    { theme: 'statement', dynamic: 0.82, celesta: 'melody', piano: 'slowArpeggio',
+      bass: 'heldRoots' },
+    { theme: 'bridge', dynamic: 0.9, electricPiano: 'melody', piano: 'arpeggio', pad: 'heldChords',
+      bass: 'rootAndFifth' },
+    { theme: 'development', dynamic: 0.8, electricPiano: 'melody', pad: 'heldChords',
+      bass: 'heldRoots' },
+    { theme: 'answer', dynamic: 0.96, celesta: 'melody', secondVoice: 'harmony', piano: 'arpeggio',
+      pad: 'heldChords', bass: 'rootAndFifth' },
+    { theme: 'coda', dynamic: 0.72, electricPiano: 'melody', piano: 'slowArpeggio',
+      bass: 'heldRoots' },
     { theme: 'ending', dynamic: 0.62, celesta: 'melody', piano: 'heldChords', pad: 'heldChords',
       bass: 'heldRoots' },
   ],

@@ -1,4 +1,4 @@
-// A cheerful swing. The motif taps one note twice and skips upwards; the flute is the whistle.
+// A swing in 4/4. The motif repeats one note, then rises through the chord.
 export const KETTLE_ON = {
   id: 'kettle-on',
   title: 'Kettle On',
@@ -12,8 +12,8 @@ export const KETTLE_ON = {
   parts: {
     marimba: { instrument: 'marimba', levelDb: 0, pan: 0.15, reverbSend: 0.35 },
     flute: { instrument: 'flute', levelDb: -1, pan: -0.1, reverbSend: 0.4 },
-    second: { instrument: 'flute', levelDb: -10, pan: -0.35, reverbSend: 0.45 },
-    keys: { instrument: 'electricPiano', levelDb: -6, pan: -0.4, reverbSend: 0.3 },
+    secondVoice: { instrument: 'flute', levelDb: -10, pan: -0.35, reverbSend: 0.45 },
+    electricPiano: { instrument: 'electricPiano', levelDb: -6, pan: -0.4, reverbSend: 0.3 },
     guitar: { instrument: 'guitar', levelDb: -7, pan: 0.45, reverbSend: 0.2 },
     bass: { instrument: 'bass', levelDb: -2, pan: 0, reverbSend: 0.03 },
     kick: { instrument: 'kick', levelDb: -13, pan: 0, reverbSend: 0.03 },
@@ -28,7 +28,7 @@ export const KETTLE_ON = {
     walking: `root:2 third:2 fifth:2 approach:2 | root:2 fifth:2 third:2 approach:2 |
       root:2 octave:2 fifth:2 approach:2 | root:2 third:2 fifth:2 fifth third`,
     bassStops: 'root:2 r:5 fifth | root:2 r root r:2 fifth:2',
-    pulse: 'hit:4 ghost:4',
+    downbeats: 'hit:4 ghost:4',
     backbeat: `ghost:2 hit:2 ghost:2 hit:2 | ghost:2 hit:2 ghost:2 hit ghost |
       ghost:2 hit:2 ghost:2 hit:2 | ghost:2 hit ghost r hit ghost hit`,
     ride: 'ghost:2 hit ghost ghost:2 hit ghost',
@@ -60,7 +60,7 @@ export const KETTLE_ON = {
         G#5 E5:2 r:2 B4 D5 E5 | F#5 F#5 r D5 B4 D5 F#5 G5 | E5 E5 r C#5 A4 C#5 E5 F#5 |
         D5 D5 r B4 G4 B4 D5 E5 | C#5:2 A#4 F#4:3 r:2`,
     },
-    // The bass and the repeated note both rise by step until the whistle enters.
+    // The bass and the repeated note both rise by step until the flute enters.
     buildUp: {
       chords: 'Em7 | D/F# | G6 | G#m7b5 | D/A | Bm7 | E7 | A7',
       melody: `G4 G4 r B4 E5:2 D5 B4 | A4 A4 r D5 F#5:2 E5 D5 | B4 B4 r E5 G5:2 E5 D5 |
@@ -79,22 +79,25 @@ export const KETTLE_ON = {
       shaker: 'ride' },
     { theme: 'statement', dynamic: 0.86, marimba: 'melody', guitar: 'offbeats', bass: 'twoFeel',
       brush: 'backbeat' },
-    { theme: 'answer', dynamic: 0.9, marimba: 'melody', keys: 'syncopated', guitar: 'offbeats',
-      bass: 'twoFeel', kick: 'pulse', brush: 'backbeat' },
-    { theme: 'bridge', dynamic: 0.88, flute: 'melody', keys: 'syncopated', bass: 'walking',
+    { theme: 'answer', dynamic: 0.9, marimba: 'melody', electricPiano: 'syncopated',
+      guitar: 'offbeats', bass: 'twoFeel', kick: 'downbeats', brush: 'backbeat' },
+    { theme: 'bridge', dynamic: 0.88, flute: 'melody', electricPiano: 'syncopated', bass: 'walking',
       brush: 'backbeat', shaker: 'ride' },
-    { theme: 'answer', dynamic: 0.94, marimba: 'melody', keys: 'syncopated', guitar: 'offbeats',
-      bass: 'walking', kick: 'pulse', brush: 'backbeat', shaker: 'ride' },
-    { theme: 'development', dynamic: 0.82, marimba: 'melody', keys: 'stops', bass: 'bassStops',
-      shaker: 'ride' },
-    { theme: 'buildUp', dynamic: 0.92, marimba: 'melody', keys: 'heldChords', guitar: 'offbeats',
-      bass: 'twoFeel', kick: 'pulse', brush: 'backbeat' },
-    { theme: 'bridge', dynamic: 0.96, flute: 'melody', second: 'harmony', keys: 'syncopated',
-      guitar: 'offbeats', bass: 'walking', kick: 'pulse', brush: 'backbeat', shaker: 'ride' },
-    { theme: 'answer', dynamic: 1, marimba: 'melody', second: 'harmony', keys: 'syncopated',
-      guitar: 'offbeats', bass: 'walking', kick: 'pulse', brush: 'backbeat', shaker: 'ride' },
-    { theme: 'coda', dynamic: 0.9, marimba: 'melody', keys: 'heldChords', bass: 'heldRoots' },
-    { theme: 'ending', dynamic: 0.85, marimba: 'melody', keys: 'heldChords', guitar: 'heldChords',
+    { theme: 'answer', dynamic: 0.94, marimba: 'melody', electricPiano: 'syncopated',
+      guitar: 'offbeats', bass: 'walking', kick: 'downbeats', brush: 'backbeat', shaker: 'ride' },
+    { theme: 'development', dynamic: 0.82, marimba: 'melody', electricPiano: 'stops',
+      bass: 'bassStops', shaker: 'ride' },
+    { theme: 'buildUp', dynamic: 0.92, marimba: 'melody', electricPiano: 'heldChords',
+      guitar: 'offbeats', bass: 'twoFeel', kick: 'downbeats', brush: 'backbeat' },
+    { theme: 'bridge', dynamic: 0.96, flute: 'melody', secondVoice: 'harmony',
+      electricPiano: 'syncopated', guitar: 'offbeats', bass: 'walking', kick: 'downbeats',
+      brush: 'backbeat', shaker: 'ride' },
+    { theme: 'answer', dynamic: 1, marimba: 'melody', secondVoice: 'harmony',
+      electricPiano: 'syncopated', guitar: 'offbeats', bass: 'walking', kick: 'downbeats',
+      brush: 'backbeat', shaker: 'ride' },
+    { theme: 'coda', dynamic: 0.9, marimba: 'melody', electricPiano: 'heldChords',
       bass: 'heldRoots' },
+    { theme: 'ending', dynamic: 0.85, marimba: 'melody', electricPiano: 'heldChords',
+      guitar: 'heldChords', bass: 'heldRoots' },
   ],
 };

@@ -1,4 +1,4 @@
-// A relaxed stroll. The motif climbs four notes to the major seventh, and the answer steps down.
+// A light swing in 4/4. The motif rises four notes to the major seventh, and the answer descends.
 export const LAMPLIGHT_WALK = {
   id: 'lamplight-walk',
   title: 'Lamplight Walk',
@@ -11,8 +11,8 @@ export const LAMPLIGHT_WALK = {
   seed: 101,
   parts: {
     lead: { instrument: 'electricPiano', levelDb: 0, pan: 0.05, reverbSend: 0.4 },
-    vibes: { instrument: 'vibraphone', levelDb: -1, pan: 0.2, reverbSend: 0.45 },
-    second: { instrument: 'vibraphone', levelDb: -8, pan: 0.45, reverbSend: 0.5 },
+    vibraphone: { instrument: 'vibraphone', levelDb: -1, pan: 0.2, reverbSend: 0.45 },
+    secondVoice: { instrument: 'vibraphone', levelDb: -8, pan: 0.45, reverbSend: 0.5 },
     guitar: { instrument: 'guitar', levelDb: -4, pan: -0.4, reverbSend: 0.3, sustainSteps: 4 },
     pad: { instrument: 'pad', levelDb: -11, pan: 0.35, reverbSend: 0.7 },
     bass: { instrument: 'bass', levelDb: -2, pan: 0, reverbSend: 0.03 },
@@ -24,8 +24,8 @@ export const LAMPLIGHT_WALK = {
     picked: 'v1 v3 v2 v4 v1 v3 v4 v2 | v1 v2 v3 v4 v1 v4 v3:2',
     strummed: 'chord:3 upper chord:2 v3 v4 | chord:3 upper chord:4',
     twoFeel: 'root:3 root fifth:4 | root:3 fifth root:3 r',
-    moving: 'root:3 root fifth:2 third approach | root:3 fifth root:2 fifth:2',
-    pulse: 'hit:3 ghost hit:4 | hit:4 hit:3 ghost',
+    walking: 'root:3 root fifth:2 third approach | root:3 fifth root:2 fifth:2',
+    downbeats: 'hit:3 ghost hit:4 | hit:4 hit:3 ghost',
     backbeat:
       'r:2 hit:4 hit:2 | r:2 hit:4 hit ghost | r:2 hit:4 hit:2 | r:2 hit ghost r ghost hit ghost',
     eighths: 'hit ghost hit ghost hit ghost hit hit',
@@ -64,17 +64,17 @@ export const LAMPLIGHT_WALK = {
   },
   // prettier-ignore
   sections: [
-    { theme: 'intro', dynamic: 0.72, vibes: 'melody', guitar: 'picked', pad: 'heldChords' },
+    { theme: 'intro', dynamic: 0.72, vibraphone: 'melody', guitar: 'picked', pad: 'heldChords' },
     { theme: 'statement', dynamic: 0.82, lead: 'melody', guitar: 'picked', bass: 'twoFeel' },
     { theme: 'answer', dynamic: 0.9, lead: 'melody', guitar: 'picked', bass: 'twoFeel',
-      kick: 'pulse', brush: 'backbeat' },
+      kick: 'downbeats', brush: 'backbeat' },
     { theme: 'bridge', dynamic: 0.94, lead: 'melody', guitar: 'strummed', pad: 'heldChords',
-      bass: 'moving', kick: 'pulse', brush: 'backbeat', shaker: 'eighths' },
-    { theme: 'development', dynamic: 0.82, vibes: 'melody', guitar: 'picked', pad: 'heldChords',
-      bass: 'heldRoots', shaker: 'eighths' },
-    { theme: 'answer', dynamic: 1, lead: 'melody', second: 'harmony', guitar: 'strummed',
-      pad: 'heldChords', bass: 'moving', kick: 'pulse', brush: 'backbeat', shaker: 'eighths' },
-    { theme: 'coda', dynamic: 0.78, lead: 'melody', second: 'harmony', guitar: 'picked',
+      bass: 'walking', kick: 'downbeats', brush: 'backbeat', shaker: 'eighths' },
+    { theme: 'development', dynamic: 0.82, vibraphone: 'melody', guitar: 'picked',
+      pad: 'heldChords', bass: 'heldRoots', shaker: 'eighths' },
+    { theme: 'answer', dynamic: 1, lead: 'melody', secondVoice: 'harmony', guitar: 'strummed',
+      pad: 'heldChords', bass: 'walking', kick: 'downbeats', brush: 'backbeat', shaker: 'eighths' },
+    { theme: 'coda', dynamic: 0.78, lead: 'melody', secondVoice: 'harmony', guitar: 'picked',
       bass: 'heldRoots' },
     { theme: 'ending', dynamic: 0.7, lead: 'melody', guitar: 'heldChords', pad: 'heldChords',
       bass: 'heldRoots' },

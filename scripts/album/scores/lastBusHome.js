@@ -1,4 +1,4 @@
-// A rolling folk tune in 6/8. The motif rocks up a sixth; the last verse moves up a whole tone.
+// A folk tune in 6/8. The motif rises a sixth; the last verse modulates up a whole tone.
 export const LAST_BUS_HOME = {
   id: 'last-bus-home',
   title: 'Last Bus Home',
@@ -12,7 +12,7 @@ export const LAST_BUS_HOME = {
   parts: {
     flute: { instrument: 'flute', levelDb: 0, pan: 0.1, reverbSend: 0.45 },
     piano: { instrument: 'piano', levelDb: 0, pan: 0.2, reverbSend: 0.4 },
-    second: { instrument: 'piano', levelDb: -7, pan: 0.4, reverbSend: 0.4 },
+    secondVoice: { instrument: 'piano', levelDb: -7, pan: 0.4, reverbSend: 0.4 },
     guitar: { instrument: 'guitar', levelDb: -3, pan: -0.35, reverbSend: 0.3, sustainSteps: 3 },
     pad: { instrument: 'pad', levelDb: -11, pan: 0.4, reverbSend: 0.7 },
     bass: { instrument: 'bass', levelDb: -2, pan: 0, reverbSend: 0.03 },
@@ -23,9 +23,9 @@ export const LAST_BUS_HOME = {
   patterns: {
     picked: 'v1 v2 v3 v4 v3 v2 | v1 v3 v4 v2 v4 v3',
     strummed: 'chord:3 chord:2 v1 | chord:3 upper:3',
-    rocking: 'root:3 fifth:3 | root:5 fifth',
-    driving: 'root:2 root fifth:2 octave | root:3 fifth:2 third',
-    pulse: 'hit:5 ghost | hit:6',
+    rootAndFifth: 'root:3 fifth:3 | root:5 fifth',
+    dottedOctaves: 'root:2 root fifth:2 octave | root:3 fifth:2 third',
+    downbeats: 'hit:5 ghost | hit:6',
     backbeat: 'r:3 hit:3 | r:3 hit:2 ghost | r:3 hit:3 | r:2 ghost hit ghost ghost',
     eighths: 'hit ghost ghost hit ghost hit',
   },
@@ -75,17 +75,18 @@ export const LAST_BUS_HOME = {
   sections: [
     { theme: 'intro', dynamic: 0.76, piano: 'melody', guitar: 'picked' },
     { theme: 'statement', dynamic: 0.8, flute: 'melody', guitar: 'picked', bass: 'heldRoots' },
-    { theme: 'answer', dynamic: 0.86, flute: 'melody', guitar: 'picked', bass: 'rocking',
+    { theme: 'answer', dynamic: 0.86, flute: 'melody', guitar: 'picked', bass: 'rootAndFifth',
       shaker: 'eighths' },
     { theme: 'bridge', dynamic: 0.92, flute: 'melody', guitar: 'strummed', pad: 'heldChords',
-      bass: 'rocking', kick: 'pulse', brush: 'backbeat' },
-    { theme: 'statement', dynamic: 0.9, piano: 'melody', second: 'harmony', guitar: 'strummed',
-      bass: 'driving', kick: 'pulse', brush: 'backbeat', shaker: 'eighths' },
+      bass: 'rootAndFifth', kick: 'downbeats', brush: 'backbeat' },
+    { theme: 'statement', dynamic: 0.9, piano: 'melody', secondVoice: 'harmony', guitar: 'strummed',
+      bass: 'dottedOctaves', kick: 'downbeats', brush: 'backbeat', shaker: 'eighths' },
     { theme: 'development', dynamic: 0.8, piano: 'melody', pad: 'heldChords', bass: 'heldRoots' },
     { theme: 'modulation', dynamic: 0.88, flute: 'melody', guitar: 'picked', pad: 'heldChords',
-      bass: 'rocking', kick: 'pulse', shaker: 'eighths' },
-    { theme: 'finalVerse', dynamic: 1, flute: 'melody', second: 'harmony', guitar: 'strummed',
-      pad: 'heldChords', bass: 'driving', kick: 'pulse', brush: 'backbeat', shaker: 'eighths' },
+      bass: 'rootAndFifth', kick: 'downbeats', shaker: 'eighths' },
+    { theme: 'finalVerse', dynamic: 1, flute: 'melody', secondVoice: 'harmony', guitar: 'strummed',
+      pad: 'heldChords', bass: 'dottedOctaves', kick: 'downbeats', brush: 'backbeat',
+      shaker: 'eighths' },
     { theme: 'coda', dynamic: 0.78, flute: 'melody', guitar: 'picked', bass: 'heldRoots' },
     { theme: 'ending', dynamic: 0.7, piano: 'melody', guitar: 'heldChords', pad: 'heldChords',
       bass: 'heldRoots' },

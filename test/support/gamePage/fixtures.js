@@ -6,7 +6,7 @@ import { parseRomStatus, TEST_GAMES } from '../roms';
 import { createGameLibrary } from './createGameLibrary';
 import { getGamePageLaunchOptions, LABELS, openGamePage } from './openGamePage';
 
-// Software rendering is slow, so the window is as small as a console's picture.
+// Software rendering is slow, so the window is as small as a console's frame.
 const VIEWPORT = { width: 320, height: 240 };
 
 export const pollUntil = (read) => expect.poll(read, { intervals: [50] });
@@ -56,7 +56,7 @@ const createPlayer = async (page, library) => {
     waitForFrame,
     startCore,
     /** Starts a test game and waits until it runs its main loop. */
-    play: async (coreName, parameters) => {
+    runTestGame: async (coreName, parameters) => {
       const result = await startCore(coreName, parameters);
       await waitForFrame(2);
       return result;

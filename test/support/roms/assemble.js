@@ -1,11 +1,11 @@
 /** Marks the address of the next instruction. */
-export const label = (name) => ({ labelName: name });
+export const defineLabel = (name) => ({ labelName: name });
 
 /**
  * Returns a program's bytes and label addresses. `items` is a nested array of bytes, labels, and
  * functions `(address, getLabelAddress) => bytes` for instructions that refer to a label.
  */
-export const assemble = (origin, items) => {
+export const assembleProgram = (origin, items) => {
   const labels = {};
   const runPass = (getLabelAddress) => {
     const bytes = [];
@@ -33,5 +33,5 @@ export const toLittleEndian = (value, byteCount) => toBigEndian(value, byteCount
 
 export const toAscii = (text) => [...text].map((character) => character.charCodeAt(0));
 
-export const repeat = (count, createItems) =>
+export const mapRange = (count, createItems) =>
   Array.from({ length: count }, (_, index) => createItems(index));

@@ -1,31 +1,31 @@
-import { assemble, label, repeat, toAscii, toBigEndian } from './assemble';
+import { assembleProgram, defineLabel, mapRange, toAscii, toBigEndian } from './assemble';
 import { STATUS, STATUS_MARKER } from './romStatus';
 
-const word = (value) => toBigEndian(value, 2);
-const long = (value) => toBigEndian(value, 4);
-const branch = (opcode) => (name) => (address, getLabelAddress) => [
-  ...word(opcode),
-  ...word(getLabelAddress(name) - address - 2),
+const encodeWord = (value) => toBigEndian(value, 2);
+const encodeLong = (value) => toBigEndian(value, 4);
+const defineBranch = (opcode) => (name) => (address, getLabelAddress) => [
+  ...encodeWord(opcode),
+  ...encodeWord(getLabelAddress(name) - address - 2),
 ];
 
 // The 68000 instructions that the program needs, with absolute addresses and register d0.
 const cpu = {
-  storeByte: (address, value) => [word(0x13fc), word(value), long(address)],
-  storeWord: (address, value) => [word(0x33fc), word(value), long(address)],
-  storeLong: (address, value) => [word(0x23fc), long(value), long(address)],
-  copyByte: (source, target) => [word(0x13f9), long(source), long(target)],
-  incrementByte: (address) => [word(0x5239), long(address)],
-  incrementWord: (address) => [word(0x5279), long(address)],
-  testBit: (address, bit) => [word(0x0839), word(bit), long(address)],
-  loadD0Byte: (address) => [word(0x1039), long(address)],
-  storeD0Byte: (address) => [word(0x13c0), long(address)],
-  storeD0Word: (address) => [word(0x33c0), long(address)],
-  andD0: (value) => [word(0x0240), word(value)],
-  xorD0: (value) => [word(0x0a40), word(value)],
-  shiftD0Left: (count) => word(0xe148 | (count << 9)),
-  bra: branch(0x6000),
-  bne: branch(0x6600),
-  beq: branch(0x6700),
+  storeByte: (address, value) => [encodeWord(0x13fc), encodeWord(value), encodeLong(address)],
+  storeWord: (address, value) => [encodeWord(0x33fc), encodeWord(value), encodeLong(address)],
+  storeLong: (address, value) => [encodeWord(0x23fc), encodeLong(value), encodeLong(address)],
+  copyByte: (source, target) => [encodeWord(0x13f9), encodeLong(source), encodeLong(target)],
+  incrementByte: (address) => [encodeWord(0x5239), encodeLong(address)],
+  incrementWord: (address) => [encodeWord(0x5279), encodeLong(address)],
+  testBit: (address, bit) => [encodeWord(0x0839), encodeWord(bit), encodeLong(address)],
+  loadD0Byte: (address) => [encodeWord(0x1039), encodeLong(address)],
+  storeD0Byte: (address) => [encodeWord(0x13c0), encodeLong(address)],
+  storeD0Word: (address) => [encodeWord(0x33c0), encodeLong(address)],
+  andD0: (value) => [encodeWord(0x0240), encodeWord(value)],
+  xorD0: (value) => [encodeWord(0x0a40), encodeWord(value)],
+  shiftD0Left: (count) => encodeWord(0xe148 | (count << 9)),
+  bra: defineBranch(0x6000),
+  bne: defineBranch(0x6600),
+  beq: defineBranch(0x6700),
 };
 
 const PORT_A_DATA = 0xa10003;
@@ -52,7 +52,7 @@ const readPad = (portIndex) => [
 ];
 
 const PROGRAM = [
-  repeat(STATUS.marker, (offset) => cpu.storeByte(WORK_RAM + offset, 0)),
+  mapRange(STATUS.marker, (offset) => cpu.storeByte(WORK_RAM + offset, 0)),
   STATUS_MARKER.map((byte, index) => cpu.storeByte(WORK_RAM + STATUS.marker + index, byte)),
   cpu.copyByte(SAVE_RAM + STATUS.bootCount, WORK_RAM + STATUS.bootCount),
   cpu.incrementByte(WORK_RAM + STATUS.bootCount),
@@ -61,10 +61,10 @@ const PROGRAM = [
   cpu.storeByte(PORT_A_CONTROL, 0x40),
   cpu.storeByte(PORT_B_CONTROL, 0x7f),
 
-  label('frame'),
+  defineLabel('frame'),
   cpu.testBit(VDP_CONTROL + 1, VERTICAL_BLANK_BIT),
   cpu.bne('frame'),
-  label('waitForBlank'),
+  defineLabel('waitForBlank'),
   cpu.testBit(VDP_CONTROL + 1, VERTICAL_BLANK_BIT),
   cpu.beq('waitForBlank'),
 
@@ -76,7 +76,7 @@ const PROGRAM = [
   cpu.storeD0Word(VDP_DATA),
 
   cpu.incrementWord(WORK_RAM + STATUS.frameCount),
-  repeat(STATUS.size, (offset) => cpu.copyByte(WORK_RAM + offset, SAVE_RAM + offset)),
+  mapRange(STATUS.size, (offset) => cpu.copyByte(WORK_RAM + offset, SAVE_RAM + offset)),
   cpu.bra('frame'),
 ];
 
@@ -84,11 +84,14 @@ const PROGRAM = [
 export const buildGenesisRom = () => {
   const rom = new Uint8Array(ROM_SIZE);
   const initialStackPointer = 0xfffe00;
-  rom.set([...long(initialStackPointer), ...long(PROGRAM_ORIGIN)]);
+  rom.set([...encodeLong(initialStackPointer), ...encodeLong(PROGRAM_ORIGIN)]);
   rom.set(toAscii('SEGA GENESIS'.padEnd(0x20) + 'SNUG TEST'.padEnd(0x70) + 'J'), 0x100);
-  rom.set(long(ROM_SIZE - 1), 0x1a4);
-  rom.set([...toAscii('RA'), 0xe0, 0x20, ...long(SAVE_RAM), ...long(SAVE_RAM + 0xffff)], 0x1b0);
+  rom.set(encodeLong(ROM_SIZE - 1), 0x1a4);
+  rom.set(
+    [...toAscii('RA'), 0xe0, 0x20, ...encodeLong(SAVE_RAM), ...encodeLong(SAVE_RAM + 0xffff)],
+    0x1b0,
+  );
   rom.set(toAscii('U'), 0x1f0);
-  rom.set(assemble(PROGRAM_ORIGIN, PROGRAM).bytes, PROGRAM_ORIGIN);
+  rom.set(assembleProgram(PROGRAM_ORIGIN, PROGRAM).bytes, PROGRAM_ORIGIN);
   return rom;
 };

@@ -1,4 +1,4 @@
-import { assemble, label, repeat, toAscii, toBigEndian } from './assemble';
+import { assembleProgram, defineLabel, mapRange, toAscii, toBigEndian } from './assemble';
 import { createMips, REGISTERS } from './mips';
 import { STATUS } from './romStatus';
 
@@ -47,7 +47,7 @@ const VIDEO_MODE = [
 
 // Commands for the PIF chip, which talks to the pads (channels 0-3) and the EEPROM (channel 4).
 const END_OF_COMMANDS = 0xfe000000;
-const READ_PADS = [...repeat(4, () => [0xff010401, 0xffffffff]).flat(), END_OF_COMMANDS];
+const READ_PADS = [...mapRange(4, () => [0xff010401, 0xffffffff]).flat(), END_OF_COMMANDS];
 const READ_EEPROM = [0, 0x02080400, 0, 0, END_OF_COMMANDS];
 const getEepromWrite = (block) => [0, 0x0a010500 | block, 0, 0, 0xfffe0000];
 const EEPROM_DATA = COMMAND_BLOCK + 8;
@@ -64,7 +64,7 @@ const transferCommands = (name, directionRegister) => [
 
 const saveStatusBlock = (block) => [
   writeCommands(getEepromWrite(block)),
-  repeat(2, (index) => [
+  mapRange(2, (index) => [
     cpu.loadWord(t0, STATUS_BLOCK + block * 8 + index * 4),
     cpu.storeWord(t0, EEPROM_DATA + index * 4),
   ]),
@@ -77,18 +77,18 @@ const PROGRAM = [
   cpu.call('runCommands'),
   cpu.initializeStatus(STATUS_BLOCK, EEPROM_DATA + STATUS.bootCount),
 
-  label('frame'),
+  defineLabel('frame'),
   cpu.waitForBits('waitForBlank', INTERRUPT_STATUS, VIDEO_INTERRUPT),
   cpu.storeWord(zero, VIDEO_CURRENT_LINE),
 
   writeCommands(READ_PADS),
   cpu.call('runCommands'),
-  repeat(4, (index) =>
+  mapRange(4, (index) =>
     cpu.copyByte(COMMAND_BLOCK + index * 8 + 4, STATUS_BLOCK + STATUS.pads + index),
   ),
   cpu.copyByte(COMMAND_BLOCK + 6, STATUS_BLOCK + STATUS.stickX),
   cpu.countFrame(STATUS_BLOCK),
-  repeat(2, saveStatusBlock),
+  mapRange(2, saveStatusBlock),
 
   // The background colour follows port 1.
   cpu.loadByte(t0, STATUS_BLOCK + STATUS.pads),
@@ -98,13 +98,13 @@ const PROGRAM = [
   cpu.or(t0, t0, t1),
   cpu.li(t1, FRAME_BUFFER),
   cpu.li(t2, FRAME_BUFFER + FRAME_BUFFER_SIZE),
-  label('fill'),
-  repeat(8, (index) => cpu.sw(t0, t1, index * 4)),
+  defineLabel('fill'),
+  mapRange(8, (index) => cpu.sw(t0, t1, index * 4)),
   cpu.addiu(t1, t1, 32),
   cpu.bne(t1, t2, 'fill'),
   cpu.jump('frame'),
 
-  label('runCommands'),
+  defineLabel('runCommands'),
   cpu.setWord(COMMAND_BLOCK + 60, 1),
   transferCommands('waitForWrite', SERIAL_WRITE),
   transferCommands('waitForRead', SERIAL_READ),
@@ -118,6 +118,6 @@ export const buildN64Rom = () => {
   rom.set([0x80371240, 0x0f, 0x80000400].flatMap((value) => toBigEndian(value, 4)));
   rom.set(toAscii('SNUG TEST'.padEnd(20)), 0x20);
   rom.set(toAscii('NSGE'), 0x3b);
-  rom.set(assemble(PROGRAM_ORIGIN, PROGRAM).bytes, PROGRAM_OFFSET);
+  rom.set(assembleProgram(PROGRAM_ORIGIN, PROGRAM).bytes, PROGRAM_OFFSET);
   return rom;
 };

@@ -1,5 +1,5 @@
-import { assemble, label, repeat, toAscii, toLittleEndian } from './assemble';
-import { countFrame, cpu, initializeStatus, readSerialPad, store } from './mos6502';
+import { assembleProgram, defineLabel, mapRange, toAscii, toLittleEndian } from './assemble';
+import { countFrame, cpu, initializeStatus, readSerialPad, storeValue } from './mos6502';
 import { STATUS } from './romStatus';
 
 const PPU_STATUS = 0x2002;
@@ -13,13 +13,13 @@ const PROGRAM_SIZE = 0x4000;
 const GRAPHICS_SIZE = 0x2000;
 const SKY_BLUE = 0x21;
 
-const setPpuAddress = (highByte) => [store(PPU_ADDRESS, highByte), store(PPU_ADDRESS, 0)];
+const setPpuAddress = (highByte) => [storeValue(PPU_ADDRESS, highByte), storeValue(PPU_ADDRESS, 0)];
 
 const PROGRAM = [
   cpu.sei(),
   initializeStatus(cpu.lda(SAVE_RAM + STATUS.bootCount)),
 
-  label('frame'),
+  defineLabel('frame'),
   cpu.lda(PPU_STATUS),
   cpu.bpl('frame'),
 
@@ -32,12 +32,12 @@ const PROGRAM = [
   setPpuAddress(0),
 
   // A Four Score sends pads 3 and 4 after pads 1 and 2.
-  store(PAD_1, 1),
-  store(PAD_1, 0),
+  storeValue(PAD_1, 1),
+  storeValue(PAD_1, 0),
   [PAD_1, PAD_2, PAD_1, PAD_2].map(readSerialPad),
 
   countFrame(),
-  repeat(STATUS.size, (offset) => [cpu.lda(offset), cpu.sta(SAVE_RAM + offset)]),
+  mapRange(STATUS.size, (offset) => [cpu.lda(offset), cpu.sta(SAVE_RAM + offset)]),
   cpu.jmp('frame'),
 ];
 
@@ -46,7 +46,7 @@ export const buildNesRom = () => {
   const header = [...toAscii('NES\x1a'), 1, 1, 0x02, ...Array(9).fill(0)];
   const rom = new Uint8Array(header.length + PROGRAM_SIZE + GRAPHICS_SIZE);
   rom.set(header);
-  rom.set(assemble(PROGRAM_ORIGIN, PROGRAM).bytes, header.length);
+  rom.set(assembleProgram(PROGRAM_ORIGIN, PROGRAM).bytes, header.length);
   const resetVectorOffset = header.length + PROGRAM_SIZE - 4;
   rom.set(toLittleEndian(PROGRAM_ORIGIN, 2), resetVectorOffset);
   return rom;

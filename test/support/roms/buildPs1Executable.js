@@ -1,4 +1,4 @@
-import { assemble, label, repeat, toAscii, toLittleEndian } from './assemble';
+import { assembleProgram, defineLabel, mapRange, toAscii, toLittleEndian } from './assemble';
 import { createMips, REGISTERS } from './mips';
 import { STATUS } from './romStatus';
 
@@ -31,7 +31,7 @@ const MULTITAP_ID = 0x80;
 const writeRequest = (address, bytes) =>
   bytes.map((byte, index) => (byte ? cpu.setByte(address + index, byte) : []));
 
-const exchange = (request, byteCount) => [
+const exchangeBytes = (request, byteCount) => [
   cpu.li(a0, request),
   cpu.li(a2, request + byteCount),
   cpu.call('exchange'),
@@ -51,23 +51,23 @@ const PROGRAM = [
   cpu.setHalf(SERIAL_MODE, 0x0d),
   cpu.setHalf(SERIAL_BAUD, 0x88),
   // The third byte asks a multitap for all four pads, which answer in eight bytes each.
-  writeRequest(PAD_REQUEST, [1, 0x42, 1, ...repeat(4, () => [0x42, ...Array(7).fill(0)]).flat()]),
+  writeRequest(PAD_REQUEST, [1, 0x42, 1, ...mapRange(4, () => [0x42, ...Array(7).fill(0)]).flat()]),
   writeRequest(CARD_READ_REQUEST, [0x81, 0x52, 0, 0, 0, CARD_SECTOR]),
   writeRequest(CARD_WRITE_REQUEST, [0x81, 0x57, 0, 0, 0, CARD_SECTOR]),
-  exchange(CARD_READ_REQUEST, 140),
+  exchangeBytes(CARD_READ_REQUEST, 140),
   cpu.initializeStatus(STATUS_BLOCK, REPLY + CARD_READ_DATA_OFFSET + STATUS.bootCount),
 
-  label('frame'),
+  defineLabel('frame'),
   cpu.waitForBits('waitForBlank', INTERRUPT_STATUS, 1),
   cpu.storeWord(zero, INTERRUPT_STATUS),
 
-  exchange(PAD_REQUEST, 35),
+  exchangeBytes(PAD_REQUEST, 35),
   storePad(3, 0),
   cpu.loadByte(t0, REPLY + 1),
   cpu.ori(t1, zero, MULTITAP_ID),
   cpu.bne(t0, t1, 'padsRead'),
-  repeat(4, (index) => storePad(5 + index * 8, index)),
-  label('padsRead'),
+  mapRange(4, (index) => storePad(5 + index * 8, index)),
+  defineLabel('padsRead'),
 
   // The background colour follows port 1.
   cpu.loadByte(t0, STATUS_BLOCK + STATUS.pads),
@@ -80,21 +80,21 @@ const PROGRAM = [
   [0x02ffffff, (88 << 16) | 128, (64 << 16) | 64].map((value) => cpu.setWord(GPU_DRAW, value)),
 
   cpu.countFrame(STATUS_BLOCK),
-  repeat(STATUS.size, (offset) =>
+  mapRange(STATUS.size, (offset) =>
     cpu.copyByte(STATUS_BLOCK + offset, CARD_WRITE_REQUEST + CARD_WRITE_DATA_OFFSET + offset),
   ),
-  exchange(CARD_WRITE_REQUEST, 138),
+  exchangeBytes(CARD_WRITE_REQUEST, 138),
   cpu.jump('frame'),
 
   // Sends the bytes from a0 up to a2 to the first slot, and stores each answer in REPLY.
-  label('exchange'),
+  defineLabel('exchange'),
   cpu.setHalf(SERIAL_CONTROL, 0x1003),
   cpu.li(a1, REPLY),
-  label('nextByte'),
+  defineLabel('nextByte'),
   cpu.lbu(t0, a0, 0),
   cpu.storeByte(t0, SERIAL_DATA),
   cpu.ori(t1, zero, 100),
-  label('delay'),
+  defineLabel('delay'),
   cpu.addiu(t1, t1, -1),
   cpu.bne(t1, zero, 'delay'),
   cpu.loadByte(t0, SERIAL_DATA),
@@ -108,7 +108,7 @@ const PROGRAM = [
 
 /** Returns a PS-X EXE that saves to the memory card. */
 export const buildPs1Executable = () => {
-  const { bytes } = assemble(PROGRAM_ORIGIN, PROGRAM);
+  const { bytes } = assembleProgram(PROGRAM_ORIGIN, PROGRAM);
   const programSize = Math.ceil(bytes.length / HEADER_SIZE) * HEADER_SIZE;
   const executable = new Uint8Array(HEADER_SIZE + programSize);
   executable.set(toAscii('PS-X EXE'));

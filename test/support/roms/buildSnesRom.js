@@ -1,5 +1,5 @@
-import { assemble, label, repeat, toAscii, toLittleEndian } from './assemble';
-import { countFrame, cpu, initializeStatus, readSerialPad, store } from './mos6502';
+import { assembleProgram, defineLabel, mapRange, toAscii, toLittleEndian } from './assemble';
+import { countFrame, cpu, initializeStatus, readSerialPad, storeValue } from './mos6502';
 import { STATUS } from './romStatus';
 
 const BRIGHTNESS = 0x2100;
@@ -21,42 +21,42 @@ const RESET_VECTOR_OFFSET = 0x7ffc;
 const PROGRAM = [
   cpu.sei(),
   initializeStatus(cpu.ldaLong(SAVE_RAM + STATUS.bootCount)),
-  store(BRIGHTNESS, 0x0f),
-  store(AUTO_READ_ENABLE, 1),
+  storeValue(BRIGHTNESS, 0x0f),
+  storeValue(AUTO_READ_ENABLE, 1),
 
-  label('frame'),
-  store(MULTITAP_SELECT, 0x80),
-  label('waitForPicture'),
+  defineLabel('frame'),
+  storeValue(MULTITAP_SELECT, 0x80),
+  defineLabel('waitForPicture'),
   cpu.lda(VIDEO_STATUS),
   cpu.bmi('waitForPicture'),
-  label('waitForBlank'),
+  defineLabel('waitForBlank'),
   cpu.lda(VIDEO_STATUS),
   cpu.bpl('waitForBlank'),
-  label('waitForAutoRead'),
+  defineLabel('waitForAutoRead'),
   cpu.lda(VIDEO_STATUS),
   cpu.andImmediate(1),
   cpu.bne('waitForAutoRead'),
 
   AUTO_READ_PADS.map((register, index) => [cpu.lda(register), cpu.sta(STATUS.pads + index)]),
-  store(MULTITAP_SELECT, 0),
+  storeValue(MULTITAP_SELECT, 0),
   readSerialPad(SERIAL_PORT_2, 3),
 
   // The background colour follows port 1.
-  store(PALETTE_ADDRESS, 0),
+  storeValue(PALETTE_ADDRESS, 0),
   cpu.lda(STATUS.pads),
   cpu.eorImmediate(0x10),
   cpu.sta(PALETTE_DATA),
-  store(PALETTE_DATA, 0x5d),
+  storeValue(PALETTE_DATA, 0x5d),
 
   countFrame(),
-  repeat(STATUS.size, (offset) => [cpu.lda(offset), cpu.staLong(SAVE_RAM + offset)]),
+  mapRange(STATUS.size, (offset) => [cpu.lda(offset), cpu.staLong(SAVE_RAM + offset)]),
   cpu.jmp('frame'),
 ];
 
 /** Returns a LoROM image with 8 KB of battery RAM. */
 export const buildSnesRom = () => {
   const rom = new Uint8Array(ROM_SIZE);
-  rom.set(assemble(PROGRAM_ORIGIN, PROGRAM).bytes);
+  rom.set(assembleProgram(PROGRAM_ORIGIN, PROGRAM).bytes);
   // Title, LoROM, ROM with RAM and battery, 128 KB, 8 KB, North America.
   rom.set([...toAscii('SNUG TEST'.padEnd(21)), 0x20, 0x02, 0x07, 0x03, 0x01], HEADER_OFFSET);
   rom.set(toLittleEndian(PROGRAM_ORIGIN, 2), RESET_VECTOR_OFFSET);

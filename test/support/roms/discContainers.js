@@ -1,6 +1,6 @@
 import { deflateSync } from 'fflate';
 
-import { repeat, toAscii, toBigEndian, toLittleEndian } from './assemble';
+import { mapRange, toAscii, toBigEndian, toLittleEndian } from './assemble';
 import { getSectorAddress, SECTOR_SIZE } from './buildPs1Disc';
 
 const CHD_HEADER_SIZE = 124;
@@ -41,7 +41,7 @@ export const buildChd = (disc) => {
     [...toAscii('CHT2'), ...toWord(track.length), ...toLongWord(0), ...track],
     CHD_METADATA_OFFSET,
   );
-  chd.set(repeat(hunkCount, (index) => toWord(index + 1)).flat(), CHD_MAP_OFFSET);
+  chd.set(mapRange(hunkCount, (index) => toWord(index + 1)).flat(), CHD_MAP_OFFSET);
   for (let sector = 0; sector < sectorCount; sector += 1) {
     const bytes = disc.subarray(sector * SECTOR_SIZE, (sector + 1) * SECTOR_SIZE);
     chd.set(bytes, CHD_HUNK_SIZE + sector * CHD_FRAME_SIZE);
@@ -51,7 +51,7 @@ export const buildChd = (disc) => {
 
 /** Wraps a .bin image in a one-track PBP. */
 export const buildPbp = (disc) => {
-  const blocks = repeat(Math.ceil(disc.length / PBP_BLOCK_SIZE), (index) => {
+  const blocks = mapRange(Math.ceil(disc.length / PBP_BLOCK_SIZE), (index) => {
     const block = new Uint8Array(PBP_BLOCK_SIZE);
     block.set(disc.subarray(index * PBP_BLOCK_SIZE, (index + 1) * PBP_BLOCK_SIZE));
     return deflateSync(block);

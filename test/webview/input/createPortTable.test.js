@@ -2,7 +2,7 @@ import { createPortTable, getDeviceName } from '../../../webview/input/createPor
 
 const listIds = (table) => table.listPorts().map(({ deviceId }) => deviceId);
 
-const connectAll = (ids, portHints = []) => {
+const connectGamepads = (ids, portHints = []) => {
   const table = createPortTable(portHints);
   ids.forEach((id, index) => table.connect({ id, index }));
   return table;
@@ -14,43 +14,43 @@ const HINTS = [
 ];
 
 test('a fifth gamepad gets no port', () => {
-  expect(connectAll(['a', 'b', 'c', 'd']).connect({ id: 'e', index: 4 })).toBe(-1);
+  expect(connectGamepads(['a', 'b', 'c', 'd']).connect({ id: 'e', index: 4 })).toBe(-1);
 });
 
 test('identical gamepads return to their own ports', () => {
-  const table = connectAll(['same', 'same']);
+  const table = connectGamepads(['same', 'same']);
   [0, 1].forEach(table.disconnect);
 
   expect(table.connect({ id: 'same', index: 1 })).toBe(1);
 });
 
 test('a new gamepad leaves the port of a disconnected one free', () => {
-  const table = connectAll(['a', 'b']);
+  const table = connectGamepads(['a', 'b']);
   table.disconnect(1);
 
   expect(table.connect({ id: 'c', index: 1 })).toBe(2);
 });
 
 test('a new gamepad replaces a disconnected one when no port is unused', () => {
-  const table = connectAll(['a', 'b', 'c', 'd']);
+  const table = connectGamepads(['a', 'b', 'c', 'd']);
   table.disconnect(2);
 
   expect(table.connect({ id: 'e', index: 2 })).toBe(2);
 });
 
 test('a lone gamepad has port 1 whatever its hint', () => {
-  expect(listIds(connectAll(['blue'], HINTS))).toEqual(['blue', null, null, null]);
+  expect(listIds(connectGamepads(['blue'], HINTS))).toEqual(['blue', null, null, null]);
 });
 
 test.each([
   ['red', 'blue'],
   ['blue', 'red'],
 ])('hinted ports hold when %s connects before %s', (...ids) => {
-  expect(listIds(connectAll(ids, HINTS))).toEqual(['red', null, 'blue', null]);
+  expect(listIds(connectGamepads(ids, HINTS))).toEqual(['red', null, 'blue', null]);
 });
 
 test('a port chosen in this session outranks a hint', () => {
-  const table = connectAll(['blue'], HINTS);
+  const table = connectGamepads(['blue'], HINTS);
   table.assign({ id: 'blue', index: 0 }, 0);
 
   table.connect({ id: 'red', index: 1 });

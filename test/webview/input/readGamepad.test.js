@@ -6,7 +6,8 @@ const createGamepad = ({ name = 'Pad', pressedIndexes = [], axes = [0, 0, 0, 0] 
   axes,
 });
 
-const read = (state, mapping) => readControls(createGamepad(state), resolveBindings(mapping));
+const readGamepad = (state, mapping) =>
+  readControls(createGamepad(state), resolveBindings(mapping));
 
 test.each([
   ['Xiaomi RC', true],
@@ -21,22 +22,22 @@ test.each([
 });
 
 test('the bottom and right buttons are B and A, as on a SNES pad', () => {
-  expect([read({ pressedIndexes: [0] }), read({ pressedIndexes: [1] })]).toEqual([
+  expect([readGamepad({ pressedIndexes: [0] }), readGamepad({ pressedIndexes: [1] })]).toEqual([
     { b: 1 },
     { a: 1 },
   ]);
 });
 
 test('a drifting stick reads as centred', () => {
-  expect(read({ axes: [0.1, -0.1, 0, 0] })).toEqual({});
+  expect(readGamepad({ axes: [0.1, -0.1, 0, 0] })).toEqual({});
 });
 
 test('each stick reports its direction', () => {
-  expect(read({ axes: [0, -1, 1, 0] })).toEqual({ leftStickUp: 1, rightStickRight: 1 });
+  expect(readGamepad({ axes: [0, -1, 1, 0] })).toEqual({ leftStickUp: 1, rightStickRight: 1 });
 });
 
 test('a remapped button loses its default control', () => {
-  expect(read({ pressedIndexes: [0] }, { start: { type: 'button', index: 0 } })).toEqual({
+  expect(readGamepad({ pressedIndexes: [0] }, { start: { type: 'button', index: 0 } })).toEqual({
     start: 1,
   });
 });
@@ -44,5 +45,5 @@ test('a remapped button loses its default control', () => {
 test('a D-pad that reports as an axis can be remapped', () => {
   const mapping = { up: { type: 'axis', index: 5, direction: -1 } };
 
-  expect(read({ axes: [0, 0, 0, 0, 0, -1] }, mapping)).toEqual({ up: 1 });
+  expect(readGamepad({ axes: [0, 0, 0, 0, 0, -1] }, mapping)).toEqual({ up: 1 });
 });

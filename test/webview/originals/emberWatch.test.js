@@ -117,12 +117,12 @@ test('a flare hits every enemy around the fox', () => {
   expect(enemies.map(({ health }) => health)).toEqual([5, 5]);
 });
 
-test('a flare thaws a frozen friend', () => {
+test('a flare thaws a frozen teammate', () => {
   startWithPlayers(2);
-  const [friend, rescuer] = state.foxes;
-  Object.assign(friend, { x: rescuer.x, y: rescuer.y + 60, frozenFrames: 100 });
+  const [teammate, rescuer] = state.foxes;
+  Object.assign(teammate, { x: rescuer.x, y: rescuer.y + 60, frozenFrames: 100 });
   pressButtons(session, ['action'], rescuer.port);
-  expect(friend.frozenFrames).toBe(0);
+  expect(teammate.frozenFrames).toBe(0);
 });
 
 test('the upgrade chosen between waves improves the foxes', () => {

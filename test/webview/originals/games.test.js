@@ -14,7 +14,7 @@ const BOT_FACTORIES = {
 };
 const SCRIPTED_CONTROLS = ['right', 'down', 'action', 'action', 'left', 'up', 'down', 'right'];
 
-const translate = (key) => key.split('.').reduce((node, name) => node[name], locale);
+const getTranslation = (key) => key.split('.').reduce((node, name) => node[name], locale);
 
 test('the catalogue lists exactly the games that the engine runs', () => {
   expect(ORIGINAL_GAMES.map(({ id }) => id)).toEqual(GAMES.map(({ id }) => id));
@@ -22,7 +22,8 @@ test('the catalogue lists exactly the games that the engine runs', () => {
 
 describe.each(ORIGINAL_GAMES)('$id', ({ id, stringsKey }) => {
   const game = GAMES.find((candidate) => candidate.id === id);
-  const drawSession = (session) => recordDrawing(game, session.getState(), translate(stringsKey));
+  const drawSession = (session) =>
+    recordDrawing(game, session.getState(), getTranslation(stringsKey));
   const playScript = (session) =>
     SCRIPTED_CONTROLS.map((control) => {
       pressButtons(session, [control]);

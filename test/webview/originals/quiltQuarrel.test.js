@@ -22,7 +22,7 @@ import {
   tapScreen,
 } from './support/sessions';
 
-const runCat = (session, direction, cellCount) => {
+const moveCatBy = (session, direction, cellCount) => {
   tapButton(session, direction);
   stepFrames(session, cellCount * FRAMES_PER_CELL);
 };
@@ -50,16 +50,16 @@ describe('with four players', () => {
   });
 
   test('a loop back to its own patches sews the thread and everything inside it', () => {
-    runCat(session, 'right', 5);
-    runCat(session, 'down', 3);
-    runCat(session, 'left', 5);
-    runCat(session, 'up', 2);
+    moveCatBy(session, 'right', 5);
+    moveCatBy(session, 'down', 3);
+    moveCatBy(session, 'left', 5);
+    moveCatBy(session, 'up', 2);
     // The loop is six by four cells, and five cells of the basket are outside it.
     expect(countPatches(state.owners, 0)).toBe(6 * 4 + 5);
   });
 
   test('crossing a thread sends its cat back to its basket, stunned', () => {
-    runCat(session, 'right', 5);
+    moveCatBy(session, 'right', 5);
     Object.assign(state.cats[1], { x: 7, y: 4 });
     tapButton(session, 'up', 1);
     stepFrames(session, FRAMES_PER_CELL);
@@ -74,20 +74,20 @@ describe('with four players', () => {
   });
 
   test('the vacuum snips a thread', () => {
-    runCat(session, 'right', 5);
+    moveCatBy(session, 'right', 5);
     state.vacuums.push({ x: 7, y: 3, directionX: 1, directionY: 1 });
     session.stepFrame();
     expect(state.cats[0].thread).toEqual([]);
   });
 
   test('a cat stops at the edge of the quilt', () => {
-    runCat(session, 'up', 6);
+    moveCatBy(session, 'up', 6);
     expect(state.cats[0]).toMatchObject({ y: 0, direction: null });
   });
 
   test('a dash doubles the speed', () => {
     tapButton(session, 'action');
-    runCat(session, 'right', 3);
+    moveCatBy(session, 'right', 3);
     expect(state.cats[0].x - BASKETS[0].x).toBe(5);
   });
 
@@ -101,14 +101,14 @@ describe('with four players', () => {
   test('a button sews a diamond of thirteen patches', () => {
     state.buttons.push({ x: 11, y: 7 });
     Object.assign(state.cats[0], { x: 10, y: 7 });
-    runCat(session, 'right', 1);
+    moveCatBy(session, 'right', 1);
     expect(countPatches(state.owners, 0)).toBe(9 + 13);
   });
 
   test('a basket cannot be taken', () => {
     state.buttons.push(BASKETS[1]);
     Object.assign(state.cats[0], { x: BASKETS[1].x - 1, y: BASKETS[1].y });
-    runCat(session, 'right', 1);
+    moveCatBy(session, 'right', 1);
     expect(countPatches(state.owners, 1)).toBe(9);
   });
 });
@@ -151,11 +151,11 @@ describe('with one player', () => {
     expect(session.getState().joinedPorts).toEqual([0, 2]);
   });
 
-  test('a skilled player beats the easiest rivals over three rounds', () => {
+  test('a skilled player beats the easiest opponents over three rounds', () => {
     const session = startGame(quiltQuarrel);
     stepUntilScene(session, 'ending', createQuiltBot(SKILLS[2]));
-    const [humanTotal, ...rivalTotals] = getTotals(session.getState());
-    expect(humanTotal).toBeGreaterThan(Math.max(...rivalTotals));
+    const [humanTotal, ...opponentTotals] = getTotals(session.getState());
+    expect(humanTotal).toBeGreaterThan(Math.max(...opponentTotals));
   });
 });
 

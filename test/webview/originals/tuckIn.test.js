@@ -4,14 +4,14 @@ import { getInitialPieces, isSolved, rollPieces } from '../../../webview/origina
 import { LEVEL_CARD_BOXES, MENU_ITEM_BOXES } from '../../../webview/originals/tuckIn/layout';
 import LEVELS from '../../../webview/originals/tuckIn/levels.json';
 import {
-  getStars,
+  getStarCount,
   LEVELS_PER_CHAPTER,
   rateSolution,
 } from '../../../webview/originals/tuckIn/progress';
 import { tuckIn } from '../../../webview/originals/tuckIn/tuckIn';
 import { pressButtons, startGame, stepFrames, tapScreen } from './support/sessions';
 
-const rollInTurn = (rows, directions) =>
+const applyRolls = (rows, directions) =>
   directions.reduce(
     (pieces, direction) => rollPieces(rows, pieces, direction).pieces,
     getInitialPieces(rows),
@@ -47,7 +47,7 @@ describe('rolling', () => {
     ['an arrow turns a hedgehog', ['av.', '...', '...'], ['right'], [[1, 2]]],
     ['a roll between opposite arrows ends', ['a><'], ['right'], [[2, 0]]],
   ])('%s', (_, rows, directions, expectedCells) => {
-    expect(rollInTurn(rows, directions).map(({ x, y }) => [x, y])).toEqual(expectedCells);
+    expect(applyRolls(rows, directions).map(({ x, y }) => [x, y])).toEqual(expectedCells);
   });
 });
 
@@ -57,7 +57,7 @@ describe('levels', () => {
     (_, { rows, minimumMoveCount }) => {
       const directions = findSolution(rows, getInitialPieces(rows));
       expect(directions).toHaveLength(minimumMoveCount);
-      expect(isSolved(rows, rollInTurn(rows, directions))).toBe(true);
+      expect(isSolved(rows, applyRolls(rows, directions))).toBe(true);
     },
   );
 
@@ -90,7 +90,7 @@ describe('with the D-pad and OK alone', () => {
   };
   let session;
   let state;
-  const play = (controls) =>
+  const playControls = (controls) =>
     controls.forEach((control) => {
       pressButtons(session, [control]);
       stepFrames(session, 40);
@@ -101,47 +101,47 @@ describe('with the D-pad and OK alone', () => {
   });
 
   test('undo takes back one roll', () => {
-    play(['right', 'left', ...MENU_PRESSES.undo]);
-    expect(state.pieces).toEqual(rollInTurn(LEVELS[0].rows, ['right']));
+    playControls(['right', 'left', ...MENU_PRESSES.undo]);
+    expect(state.pieces).toEqual(applyRolls(LEVELS[0].rows, ['right']));
   });
 
   test('restart takes back every roll', () => {
-    play(['right', 'left', 'down', ...MENU_PRESSES.restart]);
+    playControls(['right', 'left', 'down', ...MENU_PRESSES.restart]);
     expect(state).toMatchObject({ pieces: getInitialPieces(LEVELS[0].rows), history: [] });
   });
 
   test('a roll that moves nothing is not counted', () => {
-    play(['up']);
+    playControls(['up']);
     expect(state.history).toEqual([]);
   });
 
   test('a press during a roll is played after it', () => {
     pressButtons(session, ['down', 'right']);
     stepFrames(session, 60);
-    expect(getStars(state, 0)).toBe(3);
+    expect(getStarCount(state, 0)).toBe(3);
   });
 
   test('following a hint solves the level for two stars', () => {
-    play(MENU_PRESSES.hint);
-    play([state.hint, 'right']);
-    expect(getStars(state, 0)).toBe(2);
+    playControls(MENU_PRESSES.hint);
+    playControls([state.hint, 'right']);
+    expect(getStarCount(state, 0)).toBe(2);
   });
 
   test('the hint says when no solution is left', () => {
     state.pieces = [{ kind: 'b', x: 0, y: 0 }];
-    play(MENU_PRESSES.hint);
+    playControls(MENU_PRESSES.hint);
     expect(state.hint).toBe('noSolution');
   });
 
-  test('only three levels are open at first', () => {
-    play([...MENU_PRESSES.levels, 'right', 'right', 'right', 'down', 'action']);
+  test('only three levels are unlocked at first', () => {
+    playControls([...MENU_PRESSES.levels, 'right', 'right', 'right', 'down', 'action']);
     expect(state).toMatchObject({ scene: 'play', levelIndex: 2 });
   });
 
   test('a slower replay keeps the stars already won', () => {
     state.records.stars1 = 3;
-    play(['right', 'left', 'down', 'right']);
-    expect([state.starCount, getStars(state, 0)]).toEqual([1, 3]);
+    playControls(['right', 'left', 'down', 'right']);
+    expect([state.starCount, getStarCount(state, 0)]).toEqual([1, 3]);
   });
 
   test('any port may roll', () => {

@@ -2,7 +2,7 @@ import { DIRECTION_VECTORS, SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/consta
 import { easeOutBack } from '../engine/math';
 import { getRandom } from '../engine/random';
 import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
-import { getIdleMood } from '../graphics/drawEyes';
+import { getIdleExpression } from '../graphics/drawEyes';
 import { drawPlayerBadge } from '../graphics/drawPlayerBadge';
 import { fillEllipse, fillRectangle, fillRoundedRectangle, strokeArc } from '../graphics/shapes';
 import { THROW_INTERVAL_FRAMES } from './enemies';
@@ -29,7 +29,7 @@ const WIND_UP_FRAMES = 25;
 export const getGlowLevel = (state) =>
   Math.ceil((state.fireStrength / MAXIMUM_FIRE_STRENGTH) * GLOW_LEVEL_COUNT);
 
-export const drawClearing = (context, glowLevel) => {
+export const drawFieldBackground = (context, glowLevel) => {
   const [, , midground, foreground] = PALETTES.winter;
   const source = { randomState: 3 };
   fillRectangle(context, 0, 0, SCREEN_WIDTH, SCREEN_HEIGHT, '#1E2862');
@@ -89,8 +89,8 @@ const drawPlayer = (view, state, fox) => {
   const appearance = {
     scale: 1.1,
     color: PLAYER_COLORS[port],
-    gaze: DIRECTION_VECTORS[fox.direction],
-    mood: isFrozen ? 'dizzy' : getIdleMood(frame + port * 47),
+    lookVector: DIRECTION_VECTORS[fox.direction],
+    expression: isFrozen ? 'dizzy' : getIdleExpression(frame + port * 47),
     opacity: fox.shieldFrames > 0 ? 0.7 : 1,
   };
   drawSprite(FOX_SPRITE, appearance, {
@@ -98,13 +98,13 @@ const drawPlayer = (view, state, fox) => {
     y: y - (fox.isRunning ? Math.abs(Math.sin(frame / 3.5)) * 4 : 0),
   });
   if (isFrozen) {
-    const shiverX = fox.frozenFrames < 40 ? Math.sin(frame) * 2 : 0;
-    fillRoundedRectangle(context, x - 25 + shiverX, y - 29, 50, 54, 8, `${COLORS.ice}99`);
+    const shakeX = fox.frozenFrames < 40 ? Math.sin(frame) * 2 : 0;
+    fillRoundedRectangle(context, x - 25 + shakeX, y - 29, 50, 54, 8, `${COLORS.ice}99`);
   }
   drawPlayerBadge(view, { x, y: y - 40, port, charge: 1 - fox.flareFrames / flareCooldownFrames });
 };
 
-const drawAttacker = ({ drawSprite }, { type, x, y, ageFrames, flashFrames }) => {
+const drawAnimatedEnemy = ({ drawSprite }, { type, x, y, ageFrames, flashFrames }) => {
   const isThrower = type === 'snowman' || type === 'king';
   const windUpFrames =
     (ageFrames % THROW_INTERVAL_FRAMES) - (THROW_INTERVAL_FRAMES - WIND_UP_FRAMES);
@@ -121,7 +121,7 @@ const drawAttacker = ({ drawSprite }, { type, x, y, ageFrames, flashFrames }) =>
   );
 };
 
-/** Draws everything that moves, over a background from drawClearing. */
+/** Draws everything that moves, over a background from drawFieldBackground. */
 export const drawField = (view, state) => {
   const { context, drawSprite } = view;
   const { frame } = state;
@@ -137,7 +137,7 @@ export const drawField = (view, state) => {
   );
   [...state.enemies]
     .sort((first, second) => first.y - second.y)
-    .forEach((enemy) => drawAttacker(view, enemy));
+    .forEach((enemy) => drawAnimatedEnemy(view, enemy));
   state.foxes.forEach((fox) => drawPlayer(view, state, fox));
   state.sparks.forEach((spark) => drawSprite(SPARK_SPRITE, {}, spark));
   state.iceShards.forEach((shard) => drawSprite(ICE_SPRITE, {}, shard));

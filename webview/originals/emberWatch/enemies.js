@@ -13,7 +13,7 @@ import {
 import { ENEMY_TYPES, getLoadFactor } from './waves';
 
 const PACK_SPREAD = 70;
-// Beyond a fox's first throwing range from the fire, so that waiting beside it does not work.
+// Beyond the initial `throwRange` of a fox beside the fire, so that the player has to move.
 const SNOWMAN_STOP_DISTANCE = 270;
 const SNOWMAN_AIM_DISTANCE = 170;
 export const THROW_INTERVAL_FRAMES = 140;
@@ -57,12 +57,12 @@ export const damageEnemy = (state, enemy, damage) => {
   emitEvent(state, 'melt', { x, y, radius });
 };
 
-const getExposedFoxes = (state) =>
+const getVulnerableFoxes = (state) =>
   state.foxes.filter((fox) => fox.frozenFrames + fox.shieldFrames === 0);
 
-/** Freezes an exposed fox that `body` touches. Returns whether there was one. */
+/** Freezes a vulnerable fox that `body` touches. Returns whether there was one. */
 const freezeTouchedFox = (state, body) => {
-  const fox = getExposedFoxes(state).find((candidate) => isTouching(candidate, body));
+  const fox = getVulnerableFoxes(state).find((candidate) => isTouching(candidate, body));
   if (!fox) return false;
   fox.frozenFrames = FREEZE_FRAMES;
   emitEvent(state, 'freeze', { x: fox.x, y: fox.y });
@@ -90,7 +90,7 @@ const updateEnemy = (state, enemy) => {
   const { speed, damage } = ENEMY_TYPES[type];
   enemy.ageFrames += 1;
   enemy.flashFrames = Math.max(0, enemy.flashFrames - 1);
-  const fox = findMinimum(getExposedFoxes(state), (candidate) => getDistance(candidate, enemy));
+  const fox = findMinimum(getVulnerableFoxes(state), (candidate) => getDistance(candidate, enemy));
   const isThrowDue = enemy.ageFrames % THROW_INTERVAL_FRAMES === 0;
 
   if (type !== 'snowman' || getDistance(enemy, FIRE) > SNOWMAN_STOP_DISTANCE) {

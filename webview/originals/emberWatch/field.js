@@ -1,11 +1,12 @@
-import { clamp, getDistance } from '../engine/math';
+import { clamp } from '../../../utils/clamp';
+import { getDistance } from '../engine/math';
 import { emitEvent } from '../engine/scenes';
 
 export const FIRE = { x: 480, y: 305, radius: 30 };
 export const MAXIMUM_FIRE_STRENGTH = 100;
 const BOUNDS = { left: 40, right: 920, top: 110, bottom: 510 };
 
-// None is straight above or below the fire, where the walk would be too short to answer.
+// None is straight above or below the fire, where an enemy would arrive too soon to intercept.
 export const SPAWN_POINTS = [
   { x: -20, y: 220 },
   { x: -20, y: 420 },

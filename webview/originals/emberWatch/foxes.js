@@ -12,12 +12,12 @@ import {
   moveTowards,
 } from './field';
 
-// Some remotes report a press and its release together, so one press is worth a short run.
+// Some remotes report a press and its release together, so a press moves the fox this long.
 const TAP_RUN_FRAMES = 9;
 const SPARK_SPEED = 9;
 const FLARE_DAMAGE = 2;
 const FLARE_PUSH_DISTANCE = 36;
-// A fox that thaws cannot be frozen again before it has had time to get away.
+// For this long after thawing, a fox cannot be frozen.
 const SHIELD_FRAMES = 90;
 const EMBER_SPEED = 9;
 const EMBER_STRENGTH = 1;
@@ -37,7 +37,7 @@ export const createFox = (port) => ({
   shieldFrames: 0,
 });
 
-/** Returns what every fox can do with the team's `upgrades`, a list of upgrade names. */
+/** Returns every fox's attributes for the team's `upgrades`, a list of upgrade names. */
 export const getAbilities = ({ upgrades }) => {
   const getLevel = (name) => upgrades.filter((upgrade) => upgrade === name).length;
   return {
@@ -56,7 +56,7 @@ const thawFox = (state, fox) => {
   emitEvent(state, 'thaw', { x: fox.x, y: fox.y });
 };
 
-const runFox = (fox, { pressedDirection, heldDirections }, speed) => {
+const moveFox = (fox, { pressedDirection, heldDirections }, speed) => {
   if (pressedDirection)
     Object.assign(fox, { direction: pressedDirection, tapFrames: TAP_RUN_FRAMES });
   const tappedDirections = fox.tapFrames > 0 ? [fox.direction] : [];
@@ -69,9 +69,9 @@ const runFox = (fox, { pressedDirection, heldDirections }, speed) => {
 };
 
 const throwSpark = (state, fox, { throwRange, throwIntervalFrames }) => {
-  const getGap = (enemy) => getDistance(fox, enemy) - enemy.radius;
-  const target = findMinimum(state.enemies, getGap);
-  if (!target || getGap(target) > throwRange) return;
+  const getEdgeDistance = (enemy) => getDistance(fox, enemy) - enemy.radius;
+  const target = findMinimum(state.enemies, getEdgeDistance);
+  if (!target || getEdgeDistance(target) > throwRange) return;
   fox.throwFrames = throwIntervalFrames;
   state.sparks.push({
     x: fox.x,
@@ -112,7 +112,7 @@ export const updateFox = (state, fox, input) => {
     return;
   }
   const abilities = getAbilities(state);
-  runFox(fox, input, abilities.speed);
+  moveFox(fox, input, abilities.speed);
   if (fox.throwFrames === 0) throwSpark(state, fox, abilities);
   if (input.isActionPressed && fox.flareFrames === 0) releaseFlare(state, fox, abilities);
 };
@@ -129,7 +129,7 @@ export const updateSparks = (state) => {
   });
 };
 
-/** Sends each ember that a fox reaches flying to the fire, and lets the others go out. */
+/** Moves collected embers to the fire, and removes the others when `remainingFrames` is 0. */
 export const updateEmbers = (state) => {
   const { pickupRadius } = getAbilities(state);
   state.embers = state.embers.filter((ember) => {

@@ -1,7 +1,7 @@
+import { clamp } from '../../../utils/clamp';
 import { FRAMES_PER_SECOND } from '../engine/constants';
-import { clamp } from '../engine/math';
 import { getRandomInteger, getRandomItem } from '../engine/random';
-import { raiseRecord } from '../engine/records';
+import { updateRecord } from '../engine/records';
 import {
   emitEvent,
   getHorizontalStep,
@@ -19,7 +19,7 @@ export const INTRO_FRAMES = 150;
 export const SPAWN_END_FRAME = INTRO_FRAMES + 24 * FRAMES_PER_SECOND;
 // How long a marker shows where a pack is about to appear.
 const WARNING_FRAMES = 70;
-const BURN_PER_FRAME = 0.4 / FRAMES_PER_SECOND;
+const STRENGTH_LOSS_PER_FRAME = 0.4 / FRAMES_PER_SECOND;
 const KING_SPAWN_POINT = { x: 930, y: 305 };
 const UPGRADE_NAMES = ['rate', 'range', 'speed', 'flare', 'magnet'];
 const LOG_STRENGTH = 45;
@@ -29,7 +29,7 @@ export const createState = () => ({ joinedPorts: [] });
 
 export const findKing = (state) => state.enemies.find((enemy) => enemy.type === 'king');
 
-const announcePack = (state, type, point) =>
+const schedulePack = (state, type, point) =>
   state.pendingPacks.push({ type, ...point, remainingFrames: WARNING_FRAMES });
 
 const startWave = (state, waveIndex) => {
@@ -44,7 +44,7 @@ const startWave = (state, waveIndex) => {
     embers: [],
     foxes: state.joinedPorts.map(createFox),
   });
-  if (WAVES[waveIndex].hasKing) announcePack(state, 'king', KING_SPAWN_POINT);
+  if (WAVES[waveIndex].hasKing) schedulePack(state, 'king', KING_SPAWN_POINT);
   emitEvent(state, 'start');
   setScene(state, 'play');
 };
@@ -53,7 +53,7 @@ const updateSpawns = (state) => {
   const { types, intervalFrames } = WAVES[state.waveIndex];
   const isSpawning = state.sceneFrame < SPAWN_END_FRAME || Boolean(findKing(state));
   if (isSpawning && state.sceneFrame >= state.nextPackFrame) {
-    announcePack(state, types[state.packCount % types.length], getRandomItem(state, SPAWN_POINTS));
+    schedulePack(state, types[state.packCount % types.length], getRandomItem(state, SPAWN_POINTS));
     state.packCount += 1;
     state.nextPackFrame += intervalFrames / getLoadFactor(state);
   }
@@ -67,16 +67,16 @@ const updateSpawns = (state) => {
 const finishGame = (state, isVictory) => {
   if (isVictory) state.score += Math.round(state.fireStrength) * VICTORY_POINTS_PER_STRENGTH;
   state.isVictory = isVictory;
-  state.isNewBest = raiseRecord(state, 'bestScore', state.score);
+  state.isNewBest = updateRecord(state, 'bestScore', state.score);
   emitEvent(state, isVictory ? 'victory' : 'defeat');
   setScene(state, 'ending');
 };
 
-const offerUpgrades = (state) => {
+const startUpgradeChoice = (state) => {
   const names = [...UPGRADE_NAMES];
-  const takeName = () => names.splice(getRandomInteger(state, 0, names.length - 1), 1)[0];
+  const takeRandomName = () => names.splice(getRandomInteger(state, 0, names.length - 1), 1)[0];
   const isFireLow = state.fireStrength <= MAXIMUM_FIRE_STRENGTH - LOG_STRENGTH / 2;
-  state.offers = [takeName(), takeName(), isFireLow ? 'log' : takeName()];
+  state.offers = [takeRandomName(), takeRandomName(), isFireLow ? 'log' : takeRandomName()];
   state.offerIndex = 1;
   emitEvent(state, 'waveCleared');
   setScene(state, 'upgrade');
@@ -95,7 +95,7 @@ const updatePlay = (state, inputs) => {
   updateSparks(state);
   updateEmbers(state);
   updateEnemies(state);
-  changeFireStrength(state, -BURN_PER_FRAME);
+  changeFireStrength(state, -STRENGTH_LOSS_PER_FRAME);
 
   if (isEveryEnemyDefeated(state)) {
     state.embers.forEach((ember) => Object.assign(ember, { isCollected: true }));
@@ -105,7 +105,7 @@ const updatePlay = (state, inputs) => {
   } else if (isWaveCleared(state) && state.waveIndex === WAVES.length - 1) {
     finishGame(state, true);
   } else if (isWaveCleared(state)) {
-    offerUpgrades(state);
+    startUpgradeChoice(state);
   }
 };
 

@@ -24,7 +24,7 @@ import {
   strokeLine,
 } from '../graphics/shapes';
 import { drawText, formatText } from '../graphics/text';
-import { drawClearing, drawField, getGlowLevel } from './drawField';
+import { drawFieldBackground, drawField, getGlowLevel } from './drawField';
 import { getMultiplier } from './enemies';
 import { MAXIMUM_FIRE_STRENGTH } from './field';
 import { UPGRADE_CARD_BOXES } from './layout';
@@ -49,7 +49,8 @@ const UPGRADE_ICON_RENDERERS = {
     strokeArc(context, { x: 0, y: 0, radius: 24, width: 4, color: COLORS.amber });
     fillStar(context, 0, 0, 16, COLORS.coral, 8);
   },
-  magnet: (context) => drawFox(context, { color: COLORS.coral, mood: 'happy', y: 3, scale: 1.1 }),
+  magnet: (context) =>
+    drawFox(context, { color: COLORS.coral, expression: 'happy', y: 3, scale: 1.1 }),
   log: (context) => drawTransformed(context, { y: -14 }, () => drawLogs(context)),
 };
 
@@ -84,7 +85,7 @@ const drawPlay = (view, state) => {
   const { context, strings, drawBackground } = view;
   const glowLevel = getGlowLevel(state);
   drawBackground(`wave ${state.waveIndex} ${glowLevel}`, (background) => {
-    drawClearing(background, glowLevel);
+    drawFieldBackground(background, glowLevel);
     drawStatusLabels(background, strings, state);
   });
   drawField(view, state);
@@ -188,8 +189,8 @@ const drawEnding = (view, state) => {
       y: 390 - (isVictory ? Math.abs(Math.sin(frame / 10 + port)) * 20 : 0),
       scale: 2.1,
       color: PLAYER_COLORS[port],
-      gaze: { x: -side, y: 0 },
-      mood: isVictory ? 'happy' : 'asleep',
+      lookVector: { x: -side, y: 0 },
+      expression: isVictory ? 'happy' : 'asleep',
       frame,
     });
   });

@@ -14,19 +14,19 @@ import {
 import { drawText } from '../graphics/text';
 import { ENEMY_TYPES } from './waves';
 
-const SNOW = '#EEF5FF';
-const SNOW_SHADE = '#A9C2F0';
+const SNOW_COLOR = '#EEF5FF';
+const SNOW_SHADE_COLOR = '#A9C2F0';
 export const FLAME_PERIOD_FRAMES = 40;
 const SIDES = [-1, 1];
 
-/** Draws a fox about 36 pixels wide at `scale` 1. Its tail trails the vector `gaze`. */
+/** Draws a fox about 36 pixels wide at `scale` 1. Its tail trails the vector `lookVector`. */
 export const drawFox = (
   context,
-  { color, mood, frame = 20, gaze = { x: 0, y: 0 }, ...transform },
+  { color, expression, frame = 20, lookVector = { x: 0, y: 0 }, ...transform },
 ) =>
   drawTransformed(context, transform, () => {
     fillEllipse(context, 0, 18, 15, 5, COLORS.shadow);
-    const tailSide = gaze.x > 0 ? -1 : 1;
+    const tailSide = lookVector.x > 0 ? -1 : 1;
     drawTransformed(
       context,
       { x: tailSide * 5, y: 14, rotation: tailSide * (1.05 + Math.sin(frame / 8) * 0.15) },
@@ -41,7 +41,7 @@ export const drawFox = (
     );
     fillEllipse(context, 0, 11, 9.5, 8.5, color);
     fillEllipse(context, 0, 12, 5, 6.5, COLORS.cream);
-    context.translate(gaze.x * 2, gaze.y * 1.5 - 4);
+    context.translate(lookVector.x * 2, lookVector.y * 1.5 - 4);
     SIDES.forEach((side) => {
       fillPolygon(context, [side * 15, 0, side * 14, -22, side * 1, -9], color);
       fillPolygon(context, [side * 12, -7, side * 12, -16.5, side * 6, -10], COLORS.navy);
@@ -53,7 +53,7 @@ export const drawFox = (
       COLORS.cream,
     );
     fillCircle(context, 0, 6.5, 2.2, COLORS.night);
-    drawEyes(context, { y: -2, spacing: 6.5, mood, frame });
+    drawEyes(context, { y: -2, spacing: 6.5, expression, frame });
   });
 
 const drawFlame = (context, { frame, color, ...transform }) =>
@@ -84,7 +84,7 @@ export const drawCampfire = (context, { frame, strength, ...transform }) =>
       drawFlame(context, { frame, color: COLORS.coral });
       drawFlame(context, { frame: frame + 5, color: COLORS.amber, scale: 0.76 });
       drawFlame(context, { frame: frame + 11, color: '#FFD9A0', scale: 0.48 });
-      drawEyes(context, { y: -12, spacing: 6.5, mood: strength > 0.5 ? 'happy' : 'awake' });
+      drawEyes(context, { y: -12, spacing: 6.5, expression: strength > 0.5 ? 'happy' : 'awake' });
     });
   });
 
@@ -101,11 +101,11 @@ export const drawPine = (context, { color, ...transform }) =>
   );
 
 const drawSnowBody = (context, y, radius, color) => {
-  fillCircle(context, 0, y, radius, SNOW_SHADE);
+  fillCircle(context, 0, y, radius, SNOW_SHADE_COLOR);
   fillCircle(context, -radius * 0.08, y - radius * 0.1, radius * 0.87, color);
 };
 
-const drawScowl = (context, y, spacing) =>
+const drawEnemyEyes = (context, y, spacing) =>
   SIDES.forEach((side) => {
     fillRectangle(context, side * spacing - 1.5, y - 1, 3, 4.5, COLORS.night);
     strokeLine(
@@ -118,7 +118,7 @@ const drawScowl = (context, y, spacing) =>
 
 const drawSnowball = (context, color) => {
   drawSnowBody(context, 0, 13, color);
-  drawScowl(context, 0, 4.5);
+  drawEnemyEyes(context, 0, 4.5);
 };
 
 const drawSnowman = (context, color) => {
@@ -126,7 +126,7 @@ const drawSnowman = (context, color) => {
   drawSnowBody(context, 5, 15, color);
   drawSnowBody(context, -15, 12, color);
   fillRoundedRectangle(context, -11, -6, 22, 5, 2.5, '#E0526F');
-  drawScowl(context, -17, 4.5);
+  drawEnemyEyes(context, -17, 4.5);
   fillPolygon(context, [-1, -13.5, 11, -11, -1, -9], '#F08A3C');
 };
 
@@ -151,12 +151,12 @@ const ENEMY_RENDERERS = {
   },
   owl: (context, color, wingY) => {
     SIDES.forEach((side) =>
-      fillPolygon(context, [0, -9, side * 29, wingY - 4, side * 8, 9], SNOW_SHADE),
+      fillPolygon(context, [0, -9, side * 29, wingY - 4, side * 8, 9], SNOW_SHADE_COLOR),
     );
     fillPolygon(context, [-12, -18, 0, -8, 12, -18, 11, 0, -11, 0], color);
     drawSnowBody(context, 0, 13, color);
     SIDES.forEach((side) => fillCircle(context, side * 5.5, -1, 5, COLORS.amber));
-    drawScowl(context, -2, 5.5);
+    drawEnemyEyes(context, -2, 5.5);
     fillPolygon(context, [-2, 3, 2, 3, 0, 8], COLORS.night);
   },
   king: (context, color) =>
@@ -175,7 +175,7 @@ const drawEnemy = (context, { type, wingY = 0, isFlashing = false, ...transform 
   drawTransformed(context, transform, () => {
     const { radius } = ENEMY_TYPES[type];
     if (type !== 'owl') fillEllipse(context, 0, radius, radius, radius / 3, COLORS.shadow);
-    ENEMY_RENDERERS[type](context, isFlashing ? COLORS.amber : SNOW, wingY);
+    ENEMY_RENDERERS[type](context, isFlashing ? COLORS.amber : SNOW_COLOR, wingY);
   });
 
 export const ENEMY_SPRITES = {
@@ -238,7 +238,7 @@ export const drawKeyArt = (context, { frame, ...transform }) =>
         y: 58,
         scale: 2.2,
         color: PLAYER_COLORS[port],
-        gaze: { x: -side, y: 0 },
+        lookVector: { x: -side, y: 0 },
         frame: frame + port * 60,
       }),
     );

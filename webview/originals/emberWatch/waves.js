@@ -8,7 +8,7 @@ export const ENEMY_TYPES = {
   king: { radius: 44, health: 70, speed: 0.09, damage: 100, points: 500, packSize: 1 },
 };
 
-// One player meets a pack every `intervalFrames`. The packs take the `types` in turn.
+// With one player, a pack of enemies spawns every `intervalFrames`, cycling through `types`.
 export const WAVES = [
   { hintName: 'snowballHint', intervalFrames: 270, types: ['snowball'] },
   { hintName: 'hareHint', intervalFrames: 190, types: ['hare', 'snowball'] },
@@ -41,7 +41,7 @@ export const WAVES = [
   },
 ];
 
-// Each further fox adds this share of enemies.
+// Each additional player raises the spawn rate by this fraction.
 const LOAD_PER_EXTRA_PLAYER = 0.9;
 
 export const getLoadFactor = (state) => 1 + LOAD_PER_EXTRA_PLAYER * (state.foxes.length - 1);

@@ -1,5 +1,4 @@
 export const FRAMES_PER_SECOND = 60;
-export const PORT_COUNT = 4;
 
 // Games position everything in these logical pixels, whatever the size of the canvas.
 export const SCREEN_WIDTH = 960;

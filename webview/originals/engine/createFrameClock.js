@@ -1,7 +1,7 @@
 import { FRAMES_PER_SECOND } from './constants';
 
 const STEP_MS = 1000 / FRAMES_PER_SECOND;
-// After a longer stall the game resumes where it was, so that nobody loses while unable to see.
+// Limits the steps after a stall, so that the simulation does not run far ahead of the display.
 const MAXIMUM_ELAPSED_MS = 100;
 
 /** Converts animation frame timestamps at any refresh rate into fixed 60 Hz simulation steps. */

@@ -1,4 +1,4 @@
-import { PORT_COUNT } from './constants';
+import { PORT_COUNT } from '../../../services/games/page/controls';
 
 const ACTION = 'action';
 // RetroPad button ids. B, Start and A are all the one action button.

@@ -1,7 +1,7 @@
 import { STATE_VERSIONS } from '../stateVersions';
 import { createInputBuffer } from './createInputBuffer';
 import { updateEffects } from './effects';
-import { raiseRecord } from './records';
+import { updateRecord } from './records';
 import { decodeSaveData, encodeSaveData } from './saveData';
 
 const BATTERY_SAVE_VERSION = 1;
@@ -66,7 +66,7 @@ export const createSession = ({ game, seed, batterySave }) => {
     loadState: (bytes) => {
       const loadedState = decodeSaveData(stateHeader, bytes);
       Object.entries(state.records).forEach(([name, value]) =>
-        raiseRecord(loadedState, name, value),
+        updateRecord(loadedState, name, value),
       );
       state = loadedState;
       discardPresses();

@@ -2,9 +2,7 @@ import { clamp } from '../../../utils/clamp';
 
 export const FULL_TURN = Math.PI * 2;
 
-export { clamp };
-
-export const interpolate = (start, end, progress) => start + (end - start) * progress;
+export const interpolateLinearly = (start, end, progress) => start + (end - start) * progress;
 
 export const getDistance = (first, second) =>
   Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);

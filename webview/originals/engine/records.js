@@ -1,5 +1,5 @@
-/** Records are a flat map from a name, such as `bestScore`, to a number that only ever rises. */
-export const raiseRecord = (state, name, value) => {
+/** Sets `state.records[name]` to `value` if that is higher, and returns whether it was. */
+export const updateRecord = (state, name, value) => {
   const isNewRecord = value > (state.records[name] ?? 0);
   if (isNewRecord) state.records[name] = value;
   return isNewRecord;

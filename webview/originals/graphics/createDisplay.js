@@ -1,7 +1,8 @@
+import { clamp } from '../../../utils/clamp';
 import { encodePng } from '../../encodePng';
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/constants';
 import { LABEL_FRAMES } from '../engine/effects';
-import { clamp, easeOutBack } from '../engine/math';
+import { easeOutBack } from '../engine/math';
 import { createSpriteRenderer } from './createSpriteRenderer';
 import { drawNumber } from './drawNumber';
 import { loadFont } from './loadFont';
@@ -12,7 +13,7 @@ const MAXIMUM_CANVAS_WIDTH = 1280;
 const MINIMUM_CANVAS_WIDTH = 480;
 const THUMBNAIL_WIDTH = 384;
 
-/** Resizes `canvas` to `width` pixels at 16:9, and returns the means to draw on it. */
+/** Resizes `canvas` to `width` pixels at 16:9, and returns its `{ context, drawSprite }`. */
 const createLayer = (canvas, width) => {
   const pixelRatio = width / SCREEN_WIDTH;
   canvas.width = width;
@@ -45,7 +46,7 @@ const drawEffects = (layer, { particles, labels, frame }) => {
 };
 
 /**
- * Fits a 16:9 picture in `container`: a background canvas that is redrawn only when it changes,
+ * Fits a 16:9 image in `container`: a background canvas that is redrawn only when it changes,
  * under a foreground that is redrawn every frame. A resize clears both, then calls `onResize`.
  */
 export const createDisplay = async ({ game, container, strings, onResize }) => {

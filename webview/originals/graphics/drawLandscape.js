@@ -4,11 +4,11 @@ import { COLORS } from './colors';
 import { drawTransformed, fillCircle, fillPolygon, fillRectangle } from './shapes';
 
 const drawHill = (context, { width, height, top, phase, color }) => {
-  const ridge = Array.from({ length: 49 }, (_, index) => {
+  const outline = Array.from({ length: 49 }, (_, index) => {
     const x = (index * width) / 48;
     return [x, top + Math.sin(x / 130 + phase) * 18 + Math.sin(x / 57 + phase * 3) * 5];
   });
-  fillPolygon(context, [...ridge.flat(), width, height, 0, height], color);
+  fillPolygon(context, [...outline.flat(), width, height, 0, height], color);
 };
 
 /** Draws the night sky and hills behind title screens, results and box art. */

@@ -1,4 +1,5 @@
-import { PORT_COUNT, SCREEN_WIDTH } from '../engine/constants';
+import { PORT_COUNT } from '../../../services/games/page/controls';
+import { SCREEN_WIDTH } from '../engine/constants';
 import { easeOutBack } from '../engine/math';
 import { RESULT_LOCK_FRAMES } from '../engine/scenes';
 import { COLORS, PLAYER_COLORS } from './colors';
@@ -105,14 +106,14 @@ export const drawLobby = ({ context, strings }, state, { drawCharacter, vacantLa
     const isJoined = state.joinedPorts.includes(port);
     const x = MARGIN_X + port * 220;
     fillRoundedRectangle(context, x, 442, 204, 70, 18, isJoined ? COLORS.cream : COLORS.scrim);
-    const hop = isJoined ? Math.abs(Math.sin(state.frame / 9 + port)) * 6 : 0;
-    const mood = isJoined ? 'happy' : 'asleep';
+    const bounceY = isJoined ? Math.abs(Math.sin(state.frame / 9 + port)) * 6 : 0;
+    const expression = isJoined ? 'happy' : 'asleep';
     drawCharacter(context, {
       x: x + 38,
-      y: 481 - hop,
+      y: 481 - bounceY,
       scale: 1.15,
       color: PLAYER_COLORS[port],
-      mood,
+      expression,
     });
     const label = isJoined ? formatText(strings.player, { number: port + 1 }) : vacantLabel;
     const color = isJoined ? COLORS.night : COLORS.grey;

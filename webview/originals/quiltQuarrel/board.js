@@ -56,19 +56,19 @@ export const claimCells = (owners, port, indexes) => {
 
 /**
  * Returns the indexes of the cells that `port` wins by closing `thread`: its patches and the thread
- * form a wall, and every region is won unless it holds both a rival's basket and the quilt's edge.
+ * form a boundary, and each region is won unless it has both another port's basket and an edge.
  */
 export const findEnclosedCells = (owners, port, thread) => {
-  const wallIndexes = new Set(thread);
-  const isOpen = (index) => owners[index] !== port && !wallIndexes.has(index);
-  const floodFrom = (isSource) => {
-    const reachedIndexes = new Set([...CELLS.keys()].filter(isSource).filter(isOpen));
-    reachedIndexes.forEach((index) =>
-      NEIGHBOR_INDEXES[index].filter(isOpen).forEach((neighbor) => reachedIndexes.add(neighbor)),
+  const boundaryIndexes = new Set(thread);
+  const isOpen = (index) => owners[index] !== port && !boundaryIndexes.has(index);
+  const floodFill = (isSource) => {
+    const visitedIndexes = new Set([...CELLS.keys()].filter(isSource).filter(isOpen));
+    visitedIndexes.forEach((index) =>
+      NEIGHBOR_INDEXES[index].filter(isOpen).forEach((neighbor) => visitedIndexes.add(neighbor)),
     );
-    return reachedIndexes;
+    return visitedIndexes;
   };
-  const basketSide = floodFrom((index) => INITIAL_OWNERS[index] !== NO_OWNER);
-  const edgeSide = floodFrom((index) => NEIGHBOR_INDEXES[index].length < DIRECTIONS.length);
-  return [...CELLS.keys()].filter((index) => !basketSide.has(index) || !edgeSide.has(index));
+  const basketRegion = floodFill((index) => INITIAL_OWNERS[index] !== NO_OWNER);
+  const edgeRegion = floodFill((index) => NEIGHBOR_INDEXES[index].length < DIRECTIONS.length);
+  return [...CELLS.keys()].filter((index) => !basketRegion.has(index) || !edgeRegion.has(index));
 };

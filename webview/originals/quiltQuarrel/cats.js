@@ -77,7 +77,7 @@ const reportClaim = (state, cat, cellIndexes) => {
   if (cellIndexes.length > 0) emitEvent(state, 'claim', { cat, count: cellIndexes.length });
 };
 
-/** Extends the thread of `cat` into its cell, or sews the loop when that cell is its own. */
+/** Extends the thread of `cat` into its cell, or claims the enclosed cells if it owns that cell. */
 export const updateThread = (state, cat) => {
   const { owners } = state;
   const index = getCellIndex(cat);
@@ -89,7 +89,7 @@ export const updateThread = (state, cat) => {
   }
 };
 
-/** Collects a button under `cat`, which sews a diamond of patches around it. */
+/** Collects a button under `cat`, which claims the cells within BUTTON_RADIUS_CELLS. */
 export const collectButton = (state, cat) => {
   const button = state.buttons.find((candidate) => getStepDistance(candidate, cat) === 0);
   if (!button) return;

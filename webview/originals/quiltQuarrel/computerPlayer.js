@@ -1,22 +1,45 @@
-import { clamp, findMinimum } from '../engine/math';
+import { clamp } from '../../../utils/clamp';
+import { findMinimum } from '../engine/math';
 import { getRandom, getRandomInteger, getRandomItem } from '../engine/random';
 import { CELLS, COLUMN_COUNT, getCellIndex, getStepDistance, ROW_COUNT } from './board';
 
-// `planCount` loops are compared before each trip. `attention` is the chance, at each cell, of
-// noticing a threat or a target within `sightCells`.
+// The best of `candidateCount` random loops is chosen. `detectionProbability` is the probability,
+// at each cell, of reacting to a threat or a target within `detectionRangeCells`.
 export const SKILLS = [
-  { name: 'easy', planCount: 1, loopCells: 4, attention: 0.1, sightCells: 2, canDash: false },
-  { name: 'normal', planCount: 3, loopCells: 6, attention: 0.4, sightCells: 4, canDash: false },
-  { name: 'hard', planCount: 14, loopCells: 8, attention: 1, sightCells: 5, canDash: true },
+  {
+    name: 'easy',
+    candidateCount: 1,
+    maximumLoopCells: 4,
+    detectionProbability: 0.1,
+    detectionRangeCells: 2,
+    canDash: false,
+  },
+  {
+    name: 'normal',
+    candidateCount: 3,
+    maximumLoopCells: 6,
+    detectionProbability: 0.4,
+    detectionRangeCells: 4,
+    canDash: false,
+  },
+  {
+    name: 'hard',
+    candidateCount: 14,
+    maximumLoopCells: 8,
+    detectionProbability: 1,
+    detectionRangeCells: 5,
+    canDash: true,
+  },
 ];
 
 const NO_INPUT = { pressedDirection: null, isActionPressed: false };
 
 const findNearest = (origin, cells) => findMinimum(cells, (cell) => getStepDistance(origin, cell));
 
-const createLoop = (state, cat, ownCells, { loopCells }) => {
+const createLoop = (state, cat, ownCells, { maximumLoopCells }) => {
   const start = getRandomItem(state, ownCells);
-  const getOffset = () => getRandomInteger(state, 2, loopCells) * getRandomItem(state, [-1, 1]);
+  const getOffset = () =>
+    getRandomInteger(state, 2, maximumLoopCells) * getRandomItem(state, [-1, 1]);
   const x = clamp(start.x + getOffset(), 0, COLUMN_COUNT - 1);
   const y = clamp(start.y + getOffset(), 0, ROW_COUNT - 1);
   const isInside = (cell) =>
@@ -31,17 +54,18 @@ const createLoop = (state, cat, ownCells, { loopCells }) => {
   };
 };
 
-const findUrgentTarget = (state, cat, ownCells, { sightCells }) => {
-  const rivals = state.cats.filter((other) => other !== cat);
-  const prizes = [
-    ...rivals.flatMap(({ thread }) => thread.map((index) => CELLS[index])),
+const findPriorityTarget = (state, cat, ownCells, { detectionRangeCells }) => {
+  const opponents = state.cats.filter((other) => other !== cat);
+  const targets = [
+    ...opponents.flatMap(({ thread }) => thread.map((index) => CELLS[index])),
     ...state.buttons,
   ];
-  const prize = findNearest(cat, prizes);
-  if (prize && getStepDistance(cat, prize) <= sightCells) return prize;
+  const nearestTarget = findNearest(cat, targets);
+  if (nearestTarget && getStepDistance(cat, nearestTarget) <= detectionRangeCells)
+    return nearestTarget;
 
-  const isThreatened = [...rivals, ...state.vacuums].some((threat) =>
-    cat.thread.some((index) => getStepDistance(threat, CELLS[index]) <= sightCells),
+  const isThreatened = [...opponents, ...state.vacuums].some((threat) =>
+    cat.thread.some((index) => getStepDistance(threat, CELLS[index]) <= detectionRangeCells),
   );
   return isThreatened ? findNearest(cat, ownCells) : undefined;
 };
@@ -56,9 +80,10 @@ export const getComputerInput = (state, cat, skill) => {
   if (cat.stepProgress > 0 || cat.stunFrames > 0) return NO_INPUT;
 
   const ownCells = CELLS.filter((cell) => state.owners[getCellIndex(cell)] === cat.port);
-  const urgentTarget =
-    getRandom(state) < skill.attention && findUrgentTarget(state, cat, ownCells, skill);
-  if (urgentTarget) cat.waypoints = [urgentTarget];
+  const priorityTarget =
+    getRandom(state) < skill.detectionProbability &&
+    findPriorityTarget(state, cat, ownCells, skill);
+  if (priorityTarget) cat.waypoints = [priorityTarget];
 
   const dropReachedWaypoints = () => {
     while (cat.waypoints.length > 0 && getStepDistance(cat, cat.waypoints[0]) === 0)
@@ -68,7 +93,7 @@ export const getComputerInput = (state, cat, skill) => {
   if (cat.waypoints.length === 0 && cat.thread.length > 0) {
     cat.waypoints = [findNearest(cat, ownCells)];
   } else if (cat.waypoints.length === 0) {
-    const loops = Array.from({ length: skill.planCount }, () =>
+    const loops = Array.from({ length: skill.candidateCount }, () =>
       createLoop(state, cat, ownCells, skill),
     );
     cat.waypoints = findMinimum(loops, (loop) => -loop.gainPerStep).waypoints;

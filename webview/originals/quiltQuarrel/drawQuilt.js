@@ -1,7 +1,7 @@
 import { DIRECTION_VECTORS, SCREEN_HEIGHT, SCREEN_WIDTH } from '../engine/constants';
 import { easeOutBack } from '../engine/math';
 import { COLORS, PALETTES, PLAYER_COLORS } from '../graphics/colors';
-import { getIdleMood } from '../graphics/drawEyes';
+import { getIdleExpression } from '../graphics/drawEyes';
 import { drawPlayerBadge } from '../graphics/drawPlayerBadge';
 import { fillRectangle, fillRoundedRectangle, fillStar } from '../graphics/shapes';
 import { BASKETS, CELLS, COLUMN_COUNT, getStepDistance, ROW_COUNT } from './board';
@@ -26,7 +26,7 @@ export const getScreenPosition = ({ x, y }) => ({
   y: TOP + (y + 0.5) * PATCH_SIZE,
 });
 
-export const drawFabric = (context) => {
+export const drawBoardBackground = (context) => {
   const [, , midground, foreground] = PALETTES.dusk;
   const width = COLUMN_COUNT * PATCH_SIZE;
   const height = ROW_COUNT * PATCH_SIZE;
@@ -94,8 +94,8 @@ const drawPlayer = (view, state, cat) => {
   const appearance = {
     color: PLAYER_COLORS[cat.port],
     squash: cat.dashFrames > 0 ? 0.14 : 0,
-    gaze: DIRECTION_VECTORS[cat.direction],
-    mood: isStunned ? 'dizzy' : getIdleMood(frame + cat.port * 47),
+    lookVector: DIRECTION_VECTORS[cat.direction],
+    expression: isStunned ? 'dizzy' : getIdleExpression(frame + cat.port * 47),
   };
   view.drawSprite(CAT_SPRITE, appearance, {
     x: x + (isStunned ? Math.sin(frame / 4) * 4 : 0),
@@ -110,7 +110,7 @@ const drawPlayer = (view, state, cat) => {
   }
 };
 
-/** Draws the patches and everything on them, over a background from drawFabric. */
+/** Draws the patches and everything on them, over a background from drawBoardBackground. */
 export const drawQuilt = (view, state) => {
   const { context, drawSprite, drawTiles } = view;
   const { frame, owners } = state;

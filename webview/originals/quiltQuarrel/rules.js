@@ -1,7 +1,8 @@
+import { clamp } from '../../../utils/clamp';
 import { FRAMES_PER_SECOND } from '../engine/constants';
-import { clamp, getSum } from '../engine/math';
+import { getSum } from '../engine/math';
 import { getRandomItem } from '../engine/random';
-import { raiseRecord } from '../engine/records';
+import { updateRecord } from '../engine/records';
 import {
   emitEvent,
   getHorizontalStep,
@@ -23,7 +24,7 @@ import {
 import { collectButton, createCat, moveCat, snipThread, updateThread } from './cats';
 import { getComputerInput, SKILLS } from './computerPlayer';
 
-// Each round adds one thing to learn.
+// Each round adds one mechanic.
 export const ROUNDS = [
   { hintName: 'threadHint', hasButtons: false, hasVacuum: false },
   { hintName: 'buttonHint', hasButtons: true, hasVacuum: false },
@@ -71,11 +72,8 @@ const updateTitle = (state, inputs) => {
   }
 };
 
-// A port that presses the action button during a match takes over from the computer.
-const joinLatePlayers = updateLobby;
-
 const updateCountdown = (state, inputs) => {
-  joinLatePlayers(state, inputs);
+  updateLobby(state, inputs);
   inputs.forEach(({ pressedDirection }, port) => {
     if (pressedDirection && state.joinedPorts.includes(port))
       state.cats[port].queuedTurns = [pressedDirection];
@@ -109,13 +107,14 @@ const finishRound = (state) => {
   }
   const totals = getTotals(state);
   const humanTotal = Math.max(...state.joinedPorts.map((port) => totals[port]));
-  state.isNewBest = raiseRecord(state, 'bestScore', humanTotal);
+  state.isNewBest = updateRecord(state, 'bestScore', humanTotal);
   emitEvent(state, humanTotal === Math.max(...totals) ? 'victory' : 'defeat');
   setScene(state, 'ending');
 };
 
 const updatePlay = (state, inputs) => {
-  joinLatePlayers(state, inputs);
+  // A port that joins during a match replaces the computer player.
+  updateLobby(state, inputs);
   const movedCats = state.cats.filter((cat) => {
     const isHuman = state.joinedPorts.includes(cat.port);
     const input = isHuman
@@ -130,11 +129,11 @@ const updatePlay = (state, inputs) => {
   state.vacuums.forEach(moveVacuum);
 
   // Snips are found before any is applied, so that the order of the ports decides nothing.
-  const cutters = [...movedCats, ...state.vacuums];
-  const isCutting = ({ x, y }, cat) =>
+  const colliders = [...movedCats, ...state.vacuums];
+  const isOnThread = ({ x, y }, cat) =>
     cat.thread.includes(getCellIndex({ x: Math.round(x), y: Math.round(y) }));
   state.cats
-    .filter((cat) => cutters.some((cutter) => cutter !== cat && isCutting(cutter, cat)))
+    .filter((cat) => colliders.some((collider) => collider !== cat && isOnThread(collider, cat)))
     .forEach((cat) => snipThread(state, cat));
 
   const isButtonDue =

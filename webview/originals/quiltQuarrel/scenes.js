@@ -17,7 +17,7 @@ import { fillRoundedRectangle } from '../graphics/shapes';
 import { drawText, formatText } from '../graphics/text';
 import { countPatches } from './board';
 import { SKILLS } from './computerPlayer';
-import { drawFabric, drawQuilt } from './drawQuilt';
+import { drawBoardBackground, drawQuilt } from './drawQuilt';
 import { SKILL_SELECTOR } from './layout';
 import { COUNTDOWN_FRAMES, getTotals, ROUND_FRAMES, ROUNDS, WARNING_FRAMES } from './rules';
 import { drawCat, drawChevron, drawKeyArt } from './sprites';
@@ -53,7 +53,7 @@ const drawTitle = (view, state) => {
 
 const drawMatch = (view, state, remainingFrames) => {
   view.drawBackground('quilt', (background) => {
-    drawFabric(background);
+    drawBoardBackground(background);
     SCORE_POSITIONS_X.forEach((x, port) =>
       drawCat(background, { x, y: 50, scale: 0.85, color: PLAYER_COLORS[port] }),
     );
@@ -85,7 +85,7 @@ const drawCountdown = (view, state) => {
   });
 };
 
-const drawPodium = (view, state, heading) => {
+const drawStandings = (view, state, heading) => {
   const { context, strings, drawBackground } = view;
   drawBackground('podium', (background) => drawLandscape(background, { palette: PALETTES.dusk }));
   drawHeading(context, heading, { y: 66, ageFrames: state.sceneFrame });
@@ -96,16 +96,16 @@ const drawPodium = (view, state, heading) => {
     const isLeader = total === highestTotal;
     const height = 48 + (110 * total * easeOutBack(state.sceneFrame / 45)) / highestTotal;
     const top = 408 - height;
-    const hop = isLeader ? Math.abs(Math.sin(state.frame / 10)) * 16 : 0;
+    const bounceY = isLeader ? Math.abs(Math.sin(state.frame / 10)) * 16 : 0;
     const color = PLAYER_COLORS[port];
     fillRoundedRectangle(context, x - 60, top, 120, height, 14, color);
     drawText(context, String(total), { x, y: top + 27, size: 30, color: COLORS.night });
     drawCat(context, {
       x,
-      y: top - 32 - hop,
+      y: top - 32 - bounceY,
       scale: 2,
       color,
-      mood: isLeader ? 'happy' : 'awake',
+      expression: isLeader ? 'happy' : 'awake',
       frame: state.frame + port * 47,
     });
     drawText(context, getPlayerName(strings, state, port), {
@@ -123,7 +123,7 @@ const drawEnding = (view, state) => {
   const totals = getTotals(state);
   const winnerPorts = [...totals.keys()].filter((port) => totals[port] === Math.max(...totals));
   const name = getPlayerName(strings, state, winnerPorts[0]);
-  drawPodium(
+  drawStandings(
     view,
     state,
     winnerPorts.length > 1 ? strings.tie : formatText(strings.winner, { name }),
@@ -136,7 +136,7 @@ export const SCENE_RENDERERS = {
   countdown: drawCountdown,
   play: (view, state) => drawMatch(view, state, ROUND_FRAMES - state.sceneFrame),
   standings: (view, state) => {
-    drawPodium(view, state, view.strings.standings);
+    drawStandings(view, state, view.strings.standings);
     drawCaption(view.context, formatRound(view.strings, state), { y: 116 });
   },
   ending: drawEnding,

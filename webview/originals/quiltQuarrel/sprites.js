@@ -35,8 +35,11 @@ const drawPatch = (context, { x, y, port }) => {
   MOTIF_RENDERERS[port](context, x, y, `${PLAYER_COLORS[port]}AA`);
 };
 
-/** Draws a cat about 40 pixels wide at `scale` 1, looking along the vector `gaze`. */
-export const drawCat = (context, { color, mood, frame, gaze = { x: 0, y: 0 }, ...transform }) =>
+/** Draws a cat about 40 pixels wide at `scale` 1, looking along the vector `lookVector`. */
+export const drawCat = (
+  context,
+  { color, expression, frame, lookVector = { x: 0, y: 0 }, ...transform },
+) =>
   drawTransformed(context, transform, () => {
     fillEllipse(context, 0, 13, 18, 6, COLORS.shadow);
     [-1, 1].forEach((side) => {
@@ -48,7 +51,7 @@ export const drawCat = (context, { color, mood, frame, gaze = { x: 0, y: 0 }, ..
       fillPolygon(context, [side * 15, -8, side * 14.7, -17.5, side * 8, -12.5], COLORS.blush);
     });
     fillEllipse(context, 0, 0, 19, 15, color);
-    context.translate(gaze.x * 3.5, gaze.y * 2.5);
+    context.translate(lookVector.x * 3.5, lookVector.y * 2.5);
     [-4, 0, 4].forEach((x) => fillRectangle(context, x - 0.8, -12, 1.6, 4.5, COLORS.shadow));
     fillEllipse(context, 0, 6, 8, 5.5, COLORS.cream);
     fillPolygon(context, [-2.4, 2.6, 2.4, 2.6, 0, 5.6], COLORS.night);
@@ -64,7 +67,7 @@ export const drawCat = (context, { color, mood, frame, gaze = { x: 0, y: 0 }, ..
       });
       strokeLine(context, [side * 21, 3, side * 12, 5.5, side * 20, 9], 0.9, COLORS.cream);
     });
-    drawEyes(context, { y: -1.5, spacing: 8.5, mood, frame });
+    drawEyes(context, { y: -1.5, spacing: 8.5, expression, frame });
   });
 
 export const drawChevron = (context, { direction, ...transform }) => {
@@ -137,9 +140,9 @@ export const drawKeyArt = (context, { frame, ...transform }) =>
       );
     });
     [
-      { port: 3, x: 42, y: -62, scale: 2, rotation: 0.2, mood: 'happy' },
-      { port: 2, x: -88, y: 16, scale: 2.1, rotation: -0.2, gaze: { x: 1, y: 0 } },
-      { port: 1, x: 92, y: 6, scale: 2.1, rotation: 0.15, gaze: { x: -1, y: 0 } },
+      { port: 3, x: 42, y: -62, scale: 2, rotation: 0.2, expression: 'happy' },
+      { port: 2, x: -88, y: 16, scale: 2.1, rotation: -0.2, lookVector: { x: 1, y: 0 } },
+      { port: 1, x: 92, y: 6, scale: 2.1, rotation: 0.15, lookVector: { x: -1, y: 0 } },
       { port: 0, x: 0, y: 2, scale: 3, rotation: -0.05 },
     ].forEach(({ port, ...cat }) =>
       drawCat(context, {

@@ -1,6 +1,7 @@
-import { clamp, FULL_TURN, interpolate } from '../engine/math';
+import { clamp } from '../../../utils/clamp';
+import { FULL_TURN, interpolateLinearly } from '../engine/math';
 import { PALETTES } from '../graphics/colors';
-import { getIdleMood } from '../graphics/drawEyes';
+import { getIdleExpression } from '../graphics/drawEyes';
 import { drawLandscape } from '../graphics/drawLandscape';
 import { fillRoundedRectangle } from '../graphics/shapes';
 import { ARROW_DIRECTIONS, HEDGE, HEDGEHOGS, isAsleep, MUD, PUMPKIN } from './garden';
@@ -25,7 +26,6 @@ const SPRITE_SIZE = 64;
 const MAXIMUM_CELL_SIZE = 92;
 // A rolling piece turns in steps, each of which is one cached bitmap.
 const POSES_PER_TURN = 12;
-// The evening darkens from one chapter to the next.
 const CHAPTER_PALETTES = [
   PALETTES.meadow,
   PALETTES.sunset,
@@ -62,7 +62,7 @@ const drawTile = (context, tile, transform) => {
     drawArrow(context, { ...transform, direction: ARROW_DIRECTIONS[tile], color: '#C9D6B8' });
 };
 
-const drawLawn = (context, rows) => {
+const drawBoard = (context, rows) => {
   const cellSize = getCellSize(rows);
   const width = rows[0].length * cellSize;
   const height = rows.length * cellSize;
@@ -92,8 +92,8 @@ const getPositionOnPath = (path, stepCount) => {
   const start = path[Math.floor(stepCount)];
   const end = path[Math.ceil(stepCount)];
   return {
-    x: interpolate(start.x, end.x, stepCount % 1),
-    y: interpolate(start.y, end.y, stepCount % 1),
+    x: interpolateLinearly(start.x, end.x, stepCount % 1),
+    y: interpolateLinearly(start.y, end.y, stepCount % 1),
   };
 };
 
@@ -109,11 +109,11 @@ const drawPiece = ({ context, drawSprite }, state, piece, index) => {
     ? clamp((roll.frame - CURL_FRAMES) / FRAMES_PER_CELL, 0, path.length - 1)
     : 0;
   const { x, y, scale } = getCellTransform(rows, getPositionOnPath(path, stepCount));
-  // A piece squashes as it sets off and as it lands.
-  const framesFromContact = hasMoved
+  // A piece squashes at the start and the end of its path.
+  const framesFromStartOrStop = hasMoved
     ? Math.min(roll.frame, Math.abs(roll.frame - getStopFrame(path)))
     : Infinity;
-  const squash = Math.max(0, 0.18 - framesFromContact * 0.05);
+  const squash = Math.max(0, 0.18 - framesFromStartOrStop * 0.05);
 
   if (isRolling || kind === PUMPKIN) {
     const pose = isRolling ? Math.round(stepCount * FRAMES_PER_CELL) % POSES_PER_TURN : 0;
@@ -125,7 +125,7 @@ const drawPiece = ({ context, drawSprite }, state, piece, index) => {
   } else {
     drawSprite(
       HEDGEHOG_SPRITE,
-      { kind, scale, mood: getIdleMood(frame) },
+      { kind, scale, expression: getIdleExpression(frame) },
       { x, y: y + Math.sin(frame / 20) * 1.5, squash },
     );
   }
@@ -135,7 +135,7 @@ export const drawGarden = (context, levelIndex) => {
   drawLandscape(context, {
     palette: CHAPTER_PALETTES[Math.floor(levelIndex / LEVELS_PER_CHAPTER)],
   });
-  drawLawn(context, LEVELS[levelIndex].rows);
+  drawBoard(context, LEVELS[levelIndex].rows);
 };
 
 export const drawPieces = (view, state) =>

@@ -42,7 +42,7 @@ const advanceRollers = (rows, movingRollers, rollers) => {
   return advanced.length > 0 ? [...advanced, ...advanceRollers(rows, blocked, rollers)] : [];
 };
 
-/** Rolls all waking pieces at once. Returns the new pieces, and the cells that each passed. */
+/** Rolls every piece that is not asleep. Returns the new `pieces`, and each one's cells as `paths`. */
 export const rollPieces = (rows, pieces, direction) => {
   const rollers = pieces.map(({ kind, x, y }) => ({ kind, x, y, direction, path: [{ x, y }] }));
   let movingRollers = rollers.filter((roller) => !isAsleep(rows, roller));

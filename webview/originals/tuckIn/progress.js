@@ -1,22 +1,22 @@
 import { getSum } from '../engine/math';
-import { raiseRecord } from '../engine/records';
+import { updateRecord } from '../engine/records';
 import LEVELS from './levels.json';
 
 export const LEVELS_PER_CHAPTER = 8;
 export const MAXIMUM_STARS = 3;
-// Three unsolved levels are open at a time, so that one hard level does not end the game.
-const OPEN_LEVEL_COUNT = 3;
+// Three unsolved levels are unlocked at a time, so that one hard level does not block progress.
+const UNSOLVED_UNLOCKED_COUNT = 3;
 const TWO_STAR_MOVE_RATIO = 1.5;
 
 const getRecordName = (levelIndex) => `stars${levelIndex + 1}`;
 
-export const getStars = (state, levelIndex) => state.records[getRecordName(levelIndex)] ?? 0;
+export const getStarCount = (state, levelIndex) => state.records[getRecordName(levelIndex)] ?? 0;
 
 export const getUnsolvedIndexes = (state) =>
-  [...LEVELS.keys()].filter((index) => getStars(state, index) === 0);
+  [...LEVELS.keys()].filter((index) => getStarCount(state, index) === 0);
 
 export const isUnlocked = (state, levelIndex) =>
-  levelIndex < LEVELS.length - getUnsolvedIndexes(state).length + OPEN_LEVEL_COUNT;
+  levelIndex < LEVELS.length - getUnsolvedIndexes(state).length + UNSOLVED_UNLOCKED_COUNT;
 
 export const rateSolution = ({ moveCount, minimumMoveCount, isHintUsed }) => {
   if (moveCount <= minimumMoveCount && !isHintUsed) return MAXIMUM_STARS;
@@ -24,6 +24,6 @@ export const rateSolution = ({ moveCount, minimumMoveCount, isHintUsed }) => {
 };
 
 export const recordStars = (state, levelIndex, starCount) => {
-  raiseRecord(state, getRecordName(levelIndex), starCount);
-  raiseRecord(state, 'bestScore', getSum(LEVELS.map((_, index) => getStars(state, index))));
+  updateRecord(state, getRecordName(levelIndex), starCount);
+  updateRecord(state, 'bestScore', getSum(LEVELS.map((_, index) => getStarCount(state, index))));
 };

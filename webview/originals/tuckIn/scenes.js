@@ -20,7 +20,7 @@ import { drawGarden, drawPieces, GARDEN_CENTER, getCellTransform } from './drawG
 import { HEDGEHOGS, rollPieces } from './garden';
 import { LEVEL_CARD_BOXES, MENU_ITEM_BOXES, PANEL } from './layout';
 import LEVELS from './levels.json';
-import { getStars, isUnlocked, MAXIMUM_STARS } from './progress';
+import { getStarCount, isUnlocked, MAXIMUM_STARS } from './progress';
 import { MENU_ITEMS } from './rules';
 import { drawArrow, drawBed, drawKeyArt, drawSleeper, drawSnore } from './sprites';
 
@@ -173,7 +173,7 @@ const drawLevelCard = (context, state, index, isFocused) => {
         x: 0,
         y: 18,
         radius: 9,
-        count: getStars(state, index),
+        count: getStarCount(state, index),
         color: isFocused ? COLORS.coral : COLORS.amber,
       });
     } else {

@@ -12,14 +12,14 @@ import {
 } from '../graphics/shapes';
 import { drawText } from '../graphics/text';
 
-// The symbol on the cap and the bed pairs them without colour vision: its number of points.
+// A star of `pointCount` points on the cap and the bed pairs them without relying on colour.
 const STYLES_BY_KIND = {
   a: { color: PLAYER_COLORS[0], pointCount: 5, innerRatio: 0.5 },
   b: { color: '#5C9BE6', pointCount: 8, innerRatio: 1 },
   c: { color: PLAYER_COLORS[1], pointCount: 2, innerRatio: 0.75 },
 };
 const SNORE_FRAMES = 110;
-const FUR = '#FFD9A0';
+const FUR_COLOR = '#FFD9A0';
 
 const drawSymbol = (context, kind, x, y, radius) => {
   const { pointCount, innerRatio } = STYLES_BY_KIND[kind];
@@ -32,18 +32,18 @@ const drawSpines = (context) => {
 };
 
 /** The sprites of this file fit a cell of 64 pixels at `scale` 1. */
-const drawHedgehog = (context, { kind, mood, frame, ...transform }) =>
+const drawHedgehog = (context, { kind, expression, frame, ...transform }) =>
   drawTransformed(context, transform, () => {
     const { color } = STYLES_BY_KIND[kind];
     drawSpines(context);
     [-1, 1].forEach((side) => {
-      fillCircle(context, side * 15, -3, 4.5, FUR);
-      fillEllipse(context, side * 9, 22, 5, 3.5, FUR);
+      fillCircle(context, side * 15, -3, 4.5, FUR_COLOR);
+      fillEllipse(context, side * 9, 22, 5, 3.5, FUR_COLOR);
     });
-    fillEllipse(context, 0, 7, 17, 14, FUR);
+    fillEllipse(context, 0, 7, 17, 14, FUR_COLOR);
     [-1, 1].forEach((side) => fillCircle(context, side * 11.5, 11, 3, '#F5A08C'));
     fillEllipse(context, 0, 11.5, 3.2, 2.5, COLORS.night);
-    drawEyes(context, { y: 5.5, spacing: 7, mood, frame });
+    drawEyes(context, { y: 5.5, spacing: 7, expression, frame });
     fillPolygon(context, [-15, -7, -9, -24, 4, -31, 22, -25, 12, -20, 15, -7], color);
     fillRoundedRectangle(context, -17, -9, 34, 7, 3.5, COLORS.cream);
     fillCircle(context, 23, -24, 4.5, COLORS.cream);
@@ -75,7 +75,7 @@ export const drawSleeper = (context, { kind, frame = 0, ...transform }) =>
   drawTransformed(context, transform, () => {
     drawHedgehog(context, {
       kind,
-      mood: 'asleep',
+      expression: 'asleep',
       y: -5,
       scale: 0.92,
       squash: Math.sin(frame / 25) * 0.03,
@@ -153,6 +153,6 @@ export const drawKeyArt = (context, { frame, ...transform }) =>
       y: 66 - Math.abs(Math.sin(frame / 18)) * 6,
       scale: 1.5,
       rotation: 0.12,
-      mood: 'happy',
+      expression: 'happy',
     });
   });

@@ -29,8 +29,8 @@ export const EMBER_SKILLS = {
   expert: { reactionFrames: 5, flareEnemyCount: 2, safeDistance: 50 },
 };
 
-// Makes a fox leave an enemy to a friend who is nearer to it.
-const COVERED_PENALTY = 300;
+// Added to the cost of an enemy that another fox is nearer to.
+const NEARER_TEAMMATE_PENALTY = 300;
 
 const getDirection = (origin, target) => {
   const [deltaX, deltaY] = [target.x - origin.x, target.y - origin.y];
@@ -40,31 +40,31 @@ const getDirection = (origin, target) => {
 
 const chooseFoxControl = (state, fox, { flareEnemyCount, safeDistance }) => {
   const { flareRadius, throwRange } = getAbilities(state);
-  const getGap = (body) => getDistance(fox, body) - (body.radius ?? 0);
-  const nearbyCount = state.enemies.filter((enemy) => getGap(enemy) < flareRadius).length;
+  const getEdgeDistance = (body) => getDistance(fox, body) - (body.radius ?? 0);
+  const nearbyCount = state.enemies.filter((enemy) => getEdgeDistance(enemy) < flareRadius).length;
   if (fox.flareFrames === 0 && nearbyCount >= flareEnemyCount) return 'action';
 
-  const hazard = findMinimum([...state.enemies, ...state.iceShards], getGap);
-  if (hazard && getGap(hazard) < safeDistance) return getDirection(hazard, fox);
+  const hazard = findMinimum([...state.enemies, ...state.iceShards], getEdgeDistance);
+  if (hazard && getEdgeDistance(hazard) < safeDistance) return getDirection(hazard, fox);
 
   const getArrivalFrames = (enemy) =>
     getDistance(enemy, FIRE) / Math.max(0.6, ENEMY_TYPES[enemy.type].speed);
-  const isCovered = (enemy) =>
+  const hasNearerTeammate = (enemy) =>
     findMinimum(state.foxes, (other) => getDistance(other, enemy)) !== fox;
   const enemy = findMinimum(
     state.enemies,
     (candidate) =>
       getArrivalFrames(candidate) +
-      getGap(candidate) +
-      (isCovered(candidate) ? COVERED_PENALTY : 0),
+      getEdgeDistance(candidate) +
+      (hasNearerTeammate(candidate) ? NEARER_TEAMMATE_PENALTY : 0),
   );
-  if (enemy && getGap(enemy) > throwRange * 0.8) return getDirection(fox, enemy);
+  if (enemy && getEdgeDistance(enemy) > throwRange * 0.8) return getDirection(fox, enemy);
 
   const ember = findMinimum(
     state.embers.filter(({ isCollected }) => !isCollected),
-    getGap,
+    getEdgeDistance,
   );
-  return ember && (!enemy || getGap(ember) < 70) ? getDirection(fox, ember) : null;
+  return ember && (!enemy || getEdgeDistance(ember) < 70) ? getDirection(fox, ember) : null;
 };
 
 export const createEmberBot = (skill) =>
