@@ -66,31 +66,31 @@ const saveDiscGames = async (context, { source, pathIndex }) => {
   await deleteDiscCopiesExcept(context.database, source.id, launchFileIds);
 };
 
-/** Returns a map from a ROM's file id to that of the image that a gamelist.xml gives it. */
-const findListedImageIds = async ({ pathIndex, gameLists }) => {
-  const imageIdsByRomId = new Map();
+/** Gives each ROM the image that a gamelist.xml names, and returns the file ids of those ROMs. */
+const saveListedBoxArt = async ({ database, signal }, { pathIndex, gameLists }) => {
+  const romIds = new Set();
   for (const { directory, details } of gameLists) {
     for (const entries of splitIntoBatches(details.games, BATCH_LIST_ENTRY_COUNT)) {
-      for (const paths of entries) {
-        const [rom, ...images] = paths.map((path) => pathIndex.findFile(directory, path));
-        imageIdsByRomId.set(rom?.id, images.find(Boolean)?.id);
+      if (signal.aborted) {
+        return romIds;
       }
-      // These batches make no database call.
-      await new Promise((resolve) => setTimeout(resolve));
+      const matches = entries
+        .map((paths) => paths.map((path) => pathIndex.findFile(directory, path)?.id))
+        .map(([romId, ...imageIds]) => [romId, imageIds.find(Boolean)])
+        .filter(([romId, imageId]) => romId && imageId);
+      await saveBoxArt(database, matches);
+      matches.forEach(([romId]) => romIds.add(romId));
     }
   }
-  return imageIdsByRomId;
+  return romIds;
 };
 
 const matchBoxArt = async (context, sourceIndex, boxArtIndex) => {
-  const listedImageIds = await findListedImageIds(sourceIndex);
+  const listedRomIds = await saveListedBoxArt(context, sourceIndex);
   return visitSourceFiles(context, sourceIndex.source, async (files) => {
     const changes = files
-      .filter((file) => file.system !== null)
-      .map((file) => ({
-        file,
-        imageId: listedImageIds.get(file.id) ?? boxArtIndex.findBoxArtId(file),
-      }))
+      .filter((file) => file.system !== null && !listedRomIds.has(file.id))
+      .map((file) => ({ file, imageId: boxArtIndex.findBoxArtId(file) }))
       .filter(({ file, imageId }) => imageId !== file.boxArtFileId);
     if (changes.length > 0 && !context.signal.aborted) {
       await saveBoxArt(
