@@ -28,6 +28,11 @@ const listChoices = (ingredients, text) => {
   return isListed ? choices : [...choices, { name: text, key: typedKey, isTyped: true }];
 };
 
+const appendNewIngredients = (initialIngredients, ingredients) => {
+  const initialKeys = new Set(initialIngredients.map(({ key }) => key));
+  return [...initialIngredients, ...ingredients.filter(({ key }) => !initialKeys.has(key))];
+};
+
 /** Chips that put each of `ingredients` into the fridge, or take it out. */
 const IngredientSheet = ({ ingredients, fridgeNames, onClose }) => {
   const { t } = useTranslation();
@@ -35,7 +40,12 @@ const IngredientSheet = ({ ingredients, fridgeNames, onClose }) => {
   const addIngredient = useAddFridgeIngredient();
   const removeIngredient = useRemoveFridgeIngredient();
   const [text, setText] = useState('');
-  const choices = useMemo(() => listChoices(ingredients, text.trim()), [ingredients, text]);
+  // A sync changes the order of `ingredients`, which would move the chips between two presses.
+  const [initialIngredients] = useState(ingredients);
+  const choices = useMemo(
+    () => listChoices(appendNewIngredients(initialIngredients, ingredients), text.trim()),
+    [initialIngredients, ingredients, text],
+  );
 
   return (
     <Sheet title={t('fridge.add')} onClose={onClose}>
@@ -54,6 +64,8 @@ const IngredientSheet = ({ ingredients, fridgeNames, onClose }) => {
             <Chip
               key={key}
               label={isTyped && !fridgeName ? t('fridge.addTyped', { name }) : name}
+              // Both states have an icon, so that a press does not reflow the grid.
+              icon={fridgeName ? 'checkmark' : 'add'}
               isSelected={Boolean(fridgeName)}
               isPreferred={index === 0 && text === ''}
               onPress={() => (fridgeName ? removeIngredient(fridgeName) : addIngredient(name))}

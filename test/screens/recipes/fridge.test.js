@@ -1,9 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addFridgeIngredient } from '../../../database/fridgeRepository';
+import { createMeal } from '../../fakes/mealDb/inventedMeals';
 import { listGroceryLabels, startRecipes } from '../../support/recipeActions';
 import { setUpApp } from '../../support/setUpApp';
-import { findControl, press, pressBack, typeText } from '../../support/userActions';
+import {
+  findControl,
+  listControlLabels,
+  press,
+  pressBack,
+  typeText,
+} from '../../support/userActions';
 
 const startApp = setUpApp();
 const NAMES = ['Shakshuka', 'Weekend Pancakes', 'Roast Aubergine with Yoghurt'];
@@ -51,6 +58,33 @@ test('an ingredient that no recipe has shows "No recipes use these"', async () =
   await pressBack();
 
   expect(await screen.findByText('No recipes use these')).toBeOnTheScreen();
+});
+
+test('the chips keep their order when a sync adds recipes', async () => {
+  let releaseSync;
+  const release = new Promise((resolve) => {
+    releaseSync = resolve;
+  });
+  await startRecipes(startApp, ['Shakshuka'], {
+    prepare: async ({ device, services }) => {
+      const { meals, setOverride } = device.fakes.mealDb;
+      meals.push(createMeal({ name: 'Rice', ingredients: ['Smoked Paprika: 1', 'Rice: 1'] }, 101));
+      await services.database.writeStatement([], 'DELETE FROM recipe_syncs', []);
+      setOverride((_request, _response, next) => release.then(next));
+    },
+  });
+  await press('Fridge Match');
+  await press('Add ingredients');
+  await findControl('Eggs');
+
+  releaseSync();
+
+  await findControl('Rice');
+  expect(listControlLabels(/^(Eggs|Smoked Paprika|Rice)$/)).toEqual([
+    'Eggs',
+    'Smoked Paprika',
+    'Rice',
+  ]);
 });
 
 test('matching makes no API request', async () => {
