@@ -61,6 +61,8 @@ const useStyles = createStylesHook(({ metrics, isLandscape, isTv }) => ({
     justifyContent: 'flex-end',
     minHeight: isTv ? 132 : 124,
     padding: isTv ? 16 : 14,
+    // Keeps large text below the icon.
+    paddingTop: 68,
     paddingRight: 8,
     borderRadius: RADII.card,
     overflow: 'hidden',

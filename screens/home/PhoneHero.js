@@ -39,22 +39,17 @@ const PhoneHero = ({ hero, card, caption }) => {
           {card.isUnreachable ? t('common.driveNotFound') : hero.details}
         </ThemedText>
       </View>
-      <View style={styles.actions}>
-        <PillButton
-          variant="primary"
-          style={styles.button}
-          onPress={card.onPress}
-          {...hero.action}
-        />
-        {card.onLongPress && (
+      <PillButton variant="primary" style={styles.button} onPress={card.onPress} {...hero.action} />
+      {card.onLongPress && (
+        <View style={styles.options}>
           <IconButton
             variant="floating"
             icon="ellipsis-horizontal"
             label={t('common.optionsFor', { title: hero.title })}
             onPress={card.onLongPress}
           />
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 };
@@ -70,8 +65,8 @@ const useStyles = createStylesHook(({ isLandscape }) => ({
     borderRadius: RADII.sheet,
     overflow: 'hidden',
   },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 10, maxWidth: '100%' },
-  button: { flexShrink: 1, paddingHorizontal: 22 },
+  button: { maxWidth: '100%', paddingHorizontal: 22 },
+  options: { position: 'absolute', top: 10, right: 10 },
 }));
 
 export default PhoneHero;

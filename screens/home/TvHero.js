@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Backdrop from '../../components/artwork/Backdrop';
@@ -32,13 +33,15 @@ const useRestingPosition = (focusStore) => {
 
 /** The backdrop and description of the card on which focus rests. */
 const TvHero = ({ rows, focusStore }) => {
+  const { t } = useTranslation();
   const padding = usePagePadding();
   const styles = useStyles();
   const nowMs = useNow(MINUTE_MS);
   const position = useRestingPosition(focusStore);
 
   const focusedRow = rows.find(({ title }) => title === position?.rowTitle);
-  const { hero } = focusedRow?.entries[position.index] ?? rows[0].entries[0];
+  const { hero, card } = focusedRow?.entries[position.index] ?? rows[0].entries[0];
+  const highlight = card.isUnreachable ? t('common.driveNotFound') : hero.getHighlight?.(nowMs);
 
   return (
     <>
@@ -49,7 +52,7 @@ const TvHero = ({ rows, focusStore }) => {
           <ThemedText variant="hero" numberOfLines={hero.overview ? 1 : 2}>
             {hero.title}
           </ThemedText>
-          <DetailsLine text={hero.details} highlight={hero.getHighlight?.(nowMs)} />
+          <DetailsLine text={hero.details} highlight={highlight} />
           {Boolean(hero.overview) && (
             <ThemedText color="bodyText" numberOfLines={3} style={styles.overview}>
               {hero.overview}

@@ -62,6 +62,8 @@ const useStyles = createStylesHook(({ isLandscape, isTv }) => ({
   card: {
     justifyContent: isLandscape ? 'center' : 'flex-end',
     minHeight: isLandscape ? 236 : 340,
+    // Keeps large text below the picture.
+    paddingTop: isLandscape ? 0 : 140,
     borderRadius: RADII.sheet,
     overflow: 'hidden',
     backgroundColor: isLandscape ? DARK_COLORS.surface : SUNSET_PALETTE.foreground,

@@ -21,19 +21,27 @@ const IngredientRow = ({ ingredient: { name, quantityText, hasQuantity } }) => {
       <ThemedText color={isFocused ? 'onFocus' : 'text'} style={styles.name}>
         {name}
       </ThemedText>
-      <ThemedText
-        variant="button"
-        color={isFocused ? 'onFocus' : 'text'}
-        isTabular
-        style={styles.amount}
-      >
-        {quantityText}
-        {note && (
-          <ThemedText variant="caption" color={isFocused ? 'onFocus' : 'secondaryText'}>
-            {` ${note}`}
+      <View style={styles.amount}>
+        {quantityText !== '' && (
+          <ThemedText
+            variant="button"
+            color={isFocused ? 'onFocus' : 'text'}
+            isTabular
+            style={styles.amountText}
+          >
+            {quantityText}
           </ThemedText>
         )}
-      </ThemedText>
+        {note && (
+          <ThemedText
+            variant="caption"
+            color={isFocused ? 'onFocus' : 'secondaryText'}
+            style={styles.amountText}
+          >
+            {note}
+          </ThemedText>
+        )}
+      </View>
     </>
   );
 
@@ -80,7 +88,8 @@ const useStyles = createStylesHook(({ colors, isTv }) => ({
   },
   focusedRow: { borderRadius: RADII.small, backgroundColor: colors.focus },
   name: { flex: 1 },
-  amount: { maxWidth: '58%', textAlign: 'right' },
+  amount: { maxWidth: '55%' },
+  amountText: { textAlign: 'right' },
 }));
 
 export default IngredientList;

@@ -32,6 +32,11 @@ test('the hero says when the focused film would end', async () => {
   expect(await screen.findByText(/^2010 · 1 h 40 min · Ends at \d\d:\d\d$/)).toBeOnTheScreen();
 });
 
+test('the hero gives no end time for a film on a missing drive', async () => {
+  await startWithUnfinishedFilm({ prepare: ({ device }) => device.drive.unmount() });
+  expect(await screen.findByText('2010 · 1 h 40 min · Drive not found')).toBeOnTheScreen();
+});
+
 test('the hero follows focus', async () => {
   await startWithUnfinishedFilm();
   const card = await findControl('Copper Line · 2004');

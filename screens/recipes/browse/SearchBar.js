@@ -70,7 +70,7 @@ const useStyles = createStylesHook(({ colors, isLandscape, isTv }) => ({
   shortcut: isTv
     ? {}
     : {
-        ...(!isLandscape && { flex: 1 }),
+        ...(!isLandscape && { flexGrow: 1, flexShrink: 1 }),
         minHeight: MINIMUM_TOUCH_SIZE,
         paddingHorizontal: 10,
         borderWidth: 1,

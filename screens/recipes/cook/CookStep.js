@@ -41,8 +41,8 @@ const CookStep = ({ recipe, step, ingredients }) => {
   if (!isTv) {
     return (
       <PageScrollView contentStyle={styles.page}>
-        <StepText step={step} aria-live="polite" style={textStyle} />
-        {ingredientSection || picture}
+        <StepText step={step} aria-live="polite" style={[textStyle, styles.pageText]} />
+        <View style={styles.pageAside}>{ingredientSection || picture}</View>
       </PageScrollView>
     );
   }
@@ -64,8 +64,12 @@ const CookStep = ({ recipe, step, ingredients }) => {
   );
 };
 
-const useStyles = createStylesHook(({ colors, isTv }) => ({
-  page: { paddingTop: 12 },
+const useStyles = createStylesHook(({ colors, isLandscape, isTv }) => ({
+  page: isLandscape
+    ? { flexDirection: 'row', gap: 28, paddingTop: 6 }
+    : { gap: 24, paddingTop: 12 },
+  pageText: isLandscape ? { flex: 1 } : {},
+  pageAside: isLandscape ? { width: 240 } : {},
   columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 28, paddingVertical: 6 },
   stepColumn: { flex: 1, maxHeight: '100%' },
   shortStep: { ...(isTv ? createFont(34, 44, 500) : createFont(28, 38, 500)), flexShrink: 1 },
@@ -78,10 +82,10 @@ const useStyles = createStylesHook(({ colors, isTv }) => ({
   },
   picture: {
     borderRadius: RADII.large,
-    ...(isTv ? { width: 240, height: 240 } : { height: 220, marginTop: 24 }),
+    ...(isTv ? { width: 240, height: 240 } : { height: isLandscape ? 120 : 220 }),
   },
   ingredientContent: { paddingHorizontal: 18, paddingBottom: 14 },
-  ingredientHeading: { marginTop: isTv ? 14 : 24, marginBottom: 2 },
+  ingredientHeading: { marginTop: isTv ? 14 : 0, marginBottom: 2 },
 }));
 
 export default CookStep;

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import ChipRow from '../../../components/controls/ChipRow';
 import PillButton from '../../../components/controls/PillButton';
 import { formatTimerLength, getTimerCaption } from '../../../components/timers/describeTimer';
 import TimerChip from '../../../components/timers/TimerChip';
 import { useTimerActions, useTimers } from '../../../queries/timerQueries';
+import { createStylesHook } from '../../../styles/createStylesHook';
 import { findDurations } from '../../../utils/recipes/findDurations';
 
 /** A button for each duration in the step that has no timer yet, then every running timer. */
 const StepTimers = ({ recipe: { mealId, name, steps }, stepIndex }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const timers = useTimers();
   const { startTimer } = useTimerActions();
 
@@ -41,6 +42,11 @@ const StepTimers = ({ recipe: { mealId, name, steps }, stepIndex }) => {
   );
 };
 
-const styles = StyleSheet.create({ row: { paddingTop: 4, paddingBottom: 12 } });
+const useStyles = createStylesHook(({ colors, isTv }) => ({
+  // On a phone the step scrolls behind this row.
+  row: isTv
+    ? { paddingTop: 4, paddingBottom: 12 }
+    : { paddingVertical: 8, borderTopWidth: 1, borderTopColor: colors.divider },
+}));
 
 export default StepTimers;

@@ -10,6 +10,7 @@ import DetailsLine from '../../../components/layout/DetailsLine';
 import Screen from '../../../components/layout/Screen';
 import SectionHeading from '../../../components/layout/SectionHeading';
 import ThemedText from '../../../components/ThemedText';
+import { useTheme } from '../../../context/ThemeContext';
 import { usePagePadding } from '../../../hooks/usePagePadding';
 import { createStylesHook } from '../../../styles/createStylesHook';
 import { RADII } from '../../../styles/metrics';
@@ -22,7 +23,39 @@ const PhoneRecipeLayout = ({ recipe, detail }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
+  const { isLandscape } = useTheme();
   const styles = useStyles();
+
+  const picture = (
+    <>
+      <RecipePicture recipe={recipe} style={styles.picture} />
+      <View
+        style={[
+          styles.floatingButtons,
+          isLandscape ? { paddingLeft: padding.left } : padding.horizontal,
+        ]}
+      >
+        <BackButton variant="floating" />
+        <IconButton variant="floating" {...detail.favouriteButton} />
+      </View>
+    </>
+  );
+
+  const texts = (
+    <>
+      <ThemedText role="heading" variant="hero">
+        {recipe.name}
+      </ThemedText>
+      <DetailsLine {...detail.detailsLine} />
+      <View style={styles.ingredientHeader}>
+        <SectionHeading title={t('recipes.ingredients')} style={styles.ingredientHeading} />
+        <ServingsStepper {...detail.stepper} />
+      </View>
+      <IngredientList ingredients={detail.ingredients} />
+      <SectionHeading title={t('recipes.method')} style={styles.methodHeading} />
+      <StepList steps={recipe.steps} onSelect={detail.openCookMode} />
+    </>
+  );
 
   return (
     <Screen
@@ -37,36 +70,31 @@ const PhoneRecipeLayout = ({ recipe, detail }) => {
         </>
       }
     >
-      <FocusScrollView style={{ marginTop: insets.top }}>
-        <RecipePicture recipe={recipe} style={styles.picture} />
-        <View style={[styles.panel, padding.horizontal]}>
-          <ThemedText role="heading" variant="hero">
-            {recipe.name}
-          </ThemedText>
-          <DetailsLine {...detail.detailsLine} />
-          <View style={styles.ingredientHeader}>
-            <SectionHeading title={t('recipes.ingredients')} style={styles.ingredientHeading} />
-            <ServingsStepper {...detail.stepper} />
-          </View>
-          <IngredientList ingredients={detail.ingredients} />
-          <SectionHeading title={t('recipes.method')} style={styles.methodHeading} />
-          <StepList steps={recipe.steps} onSelect={detail.openCookMode} />
+      {isLandscape ? (
+        <View style={[styles.columns, { marginTop: insets.top }]}>
+          <View style={styles.pictureColumn}>{picture}</View>
+          <FocusScrollView style={styles.textColumn}>
+            <View style={[styles.panel, { paddingRight: padding.right }]}>{texts}</View>
+          </FocusScrollView>
         </View>
-        <View style={[styles.floatingButtons, padding.horizontal]}>
-          <BackButton variant="floating" />
-          <IconButton variant="floating" {...detail.favouriteButton} />
-        </View>
-      </FocusScrollView>
+      ) : (
+        <FocusScrollView style={{ marginTop: insets.top }}>
+          {picture}
+          <View style={[styles.panel, styles.overlappingPanel, padding.horizontal]}>{texts}</View>
+        </FocusScrollView>
+      )}
     </Screen>
   );
 };
 
-const useStyles = createStylesHook(({ colors, window }) => ({
-  picture: { height: Math.min(400, window.height * 0.4) },
-  panel: {
-    gap: 4,
+const useStyles = createStylesHook(({ colors, isLandscape, window }) => ({
+  columns: { flex: 1, flexDirection: 'row', gap: 20 },
+  pictureColumn: { width: '38%' },
+  textColumn: { flex: 1 },
+  picture: isLandscape ? { flex: 1 } : { height: Math.min(400, window.height * 0.4) },
+  panel: { gap: 4, paddingVertical: 20 },
+  overlappingPanel: {
     marginTop: -RADII.sheet,
-    paddingVertical: 20,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
@@ -81,9 +109,10 @@ const useStyles = createStylesHook(({ colors, window }) => ({
     right: 0,
     flexDirection: 'row',
     justifyContent: 'space-between',
+    paddingRight: 12,
   },
-  listButton: { flex: 2 },
-  cookButton: { flex: 3 },
+  listButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+  cookButton: { flexGrow: 2, flexShrink: 1, paddingHorizontal: 10 },
 }));
 
 export default PhoneRecipeLayout;

@@ -69,7 +69,7 @@ const useStyles = createStylesHook(() => ({
   ingredientContent: { gap: 12, paddingHorizontal: 10 },
   picture: { height: 190, borderRadius: RADII.card },
   stepColumn: { flex: 1, gap: 4 },
-  statusBar: { justifyContent: 'flex-end', marginBottom: -4 },
+  statusBar: { justifyContent: 'flex-end' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 10, marginBottom: 14 },
 }));
 

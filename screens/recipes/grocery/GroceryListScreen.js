@@ -58,7 +58,7 @@ const GroceryListScreen = () => {
       footer={
         !isTv && (
           <>
-            <PillButton style={styles.footerButton} {...list.clearButton} />
+            <PillButton style={styles.footerButton} {...list.clearButton} icon={null} />
             <PillButton variant="primary" style={styles.footerButton} {...list.addButton} />
           </>
         )
@@ -68,7 +68,7 @@ const GroceryListScreen = () => {
         <ChipRow>
           {viewChips}
           <View style={styles.spacer} />
-          <Chip {...list.undoButton} />
+          <IconButton style={styles.undoButton} {...list.undoButton} />
         </ChipRow>
       )}
       <View style={styles.columns}>
@@ -123,7 +123,9 @@ const useStyles = createStylesHook(({ isTv }) => ({
   firstHeading: { marginBottom: isTv ? 6 : -6 },
   heading: { marginTop: isTv ? 16 : 8, marginBottom: isTv ? 6 : -6 },
   spacer: { flexGrow: 1, marginLeft: -10 },
-  footerButton: { flex: 1 },
+  // Aligns the icon, not its touch target, with the page.
+  undoButton: { marginRight: -12 },
+  footerButton: { flexGrow: 1, flexShrink: 1 },
 }));
 
 export default GroceryListScreen;

@@ -7,6 +7,7 @@ import { useToast } from '../../../hooks/useToast';
 import { usePlayback } from '../../../queries/audioQueries';
 import { usePlayFromTrack } from '../../../queries/searchQueries';
 import { formatArtist } from '../../../utils/describeMusic';
+import { getUnreachableText } from '../../../utils/getUnreachableText';
 
 /** Plays the track or, if it is already playing, opens Now Playing. */
 const TrackResult = ({ record, shape }) => {
@@ -24,7 +25,7 @@ const TrackResult = ({ record, shape }) => {
     } else if (record.isReachable) {
       playFromTrack(record);
     } else {
-      showToast(t('common.connectDrive', { label: record.sourceLabel }));
+      showToast(getUnreachableText(record));
     }
   };
 
