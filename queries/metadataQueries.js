@@ -43,6 +43,10 @@ export const useClearKey = () =>
 export const useRemainingMatchCount = () =>
   useStore(useServices().media.progressStore, (progress) => progress.remainingCount);
 
+/** Unlike useRemainingMatchCount, renders its component only when matching starts or ends. */
+export const useIsMatching = () =>
+  useStore(useServices().media.progressStore, (progress) => progress.remainingCount > 0);
+
 export const useMatchState = (titleId) =>
   useDatabaseQuery({
     key: ['matchState', titleId],

@@ -4,16 +4,20 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../../../components/layout/Screen';
 import GridSkeleton from '../../../components/lists/GridSkeleton';
 import VirtualGrid from '../../../components/lists/VirtualGrid';
-import MatchProgress from '../../../components/media/MatchProgress';
 import QueryView from '../../../components/status/QueryView';
+import { useTheme } from '../../../context/ThemeContext';
 import { useDriveMonitor } from '../../../hooks/useDriveMonitor';
+import { useIsMatching } from '../../../queries/metadataQueries';
 import LibraryCard from './LibraryCard';
 import LibraryToolbar from './LibraryToolbar';
+import MatchProgress from './MatchProgress';
 import { useLibrary } from './useLibrary';
 import WatchlistLink from './WatchlistLink';
 
 const MediaLibraryScreen = () => {
   const { t } = useTranslation();
+  const { isLandscape } = useTheme();
+  const isMatching = useIsMatching();
   const gridRef = useRef(null);
   const { libraryQuery, changeQuery, countQuery, countText, emptyStatus, hasTitles } = useLibrary();
   useDriveMonitor();
@@ -21,7 +25,8 @@ const MediaLibraryScreen = () => {
   return (
     <Screen
       title={t('areas.media')}
-      subtitle={countText}
+      // An upright phone has room for either the count or the progress of matching.
+      subtitle={isMatching && !isLandscape ? null : countText}
       actions={
         hasTitles && (
           <>

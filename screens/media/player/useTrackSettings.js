@@ -60,6 +60,7 @@ export const useTrackSettings = (session) => {
       icon: 'chatbox-ellipses-outline',
       title: t('player.subtitles'),
       detail: subtitleTracks.length === 0 && t('player.noSubtitles'),
+      detailLineCount: 4,
       options: toOptions(subtitleChoices, subtitleTrack, session.selectSubtitleTrack),
     },
     hasSidecar && {

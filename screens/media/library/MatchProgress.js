@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useTheme } from '../../context/ThemeContext';
-import { useRemainingMatchCount } from '../../queries/metadataQueries';
-import { createStylesHook } from '../../styles/createStylesHook';
-import { RADII } from '../../styles/metrics';
-import ThemedText from '../ThemedText';
+import ThemedText from '../../../components/ThemedText';
+import { useTheme } from '../../../context/ThemeContext';
+import { useRemainingMatchCount } from '../../../queries/metadataQueries';
+import { createStylesHook } from '../../../styles/createStylesHook';
+import { RADII } from '../../../styles/metrics';
 
 /** Shows that matching is running. An upright phone has room for the count only. */
 const MatchProgress = () => {
