@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import Screen from '../../components/layout/Screen';
 import ItemOptionSheet from '../../components/media/ItemOptionSheet';
 import QueryView from '../../components/status/QueryView';
 import { useServices } from '../../context/ServicesContext';
@@ -34,6 +35,14 @@ const HomeScreen = () => {
     }
   }, [hasDrawn, services, showError]);
 
+  // The header keeps Settings within reach on a phone.
+  if (!hasDrawn && rowsQuery.error) {
+    return (
+      <Screen title={t('areas.home')}>
+        <QueryView query={rowsQuery} />
+      </Screen>
+    );
+  }
   return (
     <>
       <QueryView query={rowsQuery}>

@@ -65,6 +65,16 @@ test('the hero of a phone has the menu of its card', async () => {
   expect(await findControl('Remove from this row')).toBeOnTheScreen();
 });
 
+test('a phone reaches Settings when Home cannot be loaded', async () => {
+  await startApp({
+    layout: 'phone',
+    prepare: ({ services }) =>
+      services.database.writeStatement([], 'DROP TABLE watchlist_entries', []),
+  });
+  await screen.findByText('This could not be loaded');
+  expect(await findControl('Settings')).toBeOnTheScreen();
+});
+
 test('Home draws after at most 10 SQL statements', async () => {
   const statements = [];
   let hasDrawn = false;
