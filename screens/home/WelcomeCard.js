@@ -61,9 +61,9 @@ const WelcomeCard = () => {
 const useStyles = createStylesHook(({ isLandscape, isTv }) => ({
   card: {
     justifyContent: isLandscape ? 'center' : 'flex-end',
-    minHeight: isLandscape ? 236 : 340,
+    minHeight: isTv ? 236 : 0,
     // Keeps large text below the picture.
-    paddingTop: isLandscape ? 0 : 140,
+    paddingTop: isLandscape ? 0 : 146,
     borderRadius: RADII.sheet,
     overflow: 'hidden',
     backgroundColor: isLandscape ? DARK_COLORS.surface : SUNSET_PALETTE.foreground,

@@ -49,7 +49,12 @@ const SearchScreen = () => {
           onChangeText={setText}
         />
         {text !== '' && (
-          <IconButton icon="close" label={t('search.clear')} onPress={() => setText('')} />
+          <IconButton
+            icon="close"
+            label={t('search.clear')}
+            style={styles.clear}
+            onPress={() => setText('')}
+          />
         )}
         {isTv && <TvStatusBar style={styles.statusBar} />}
       </FocusGroup>
@@ -68,8 +73,9 @@ const SearchScreen = () => {
 
 const useStyles = createStylesHook(({ isTv }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: isTv ? 14 : 4 },
-  // Aligns the icon, not its touch target, with the page.
+  // These align the icons, not their touch targets, with the page.
   back: { marginLeft: -12 },
+  clear: { marginRight: isTv ? 0 : -12 },
   statusBar: { marginLeft: 16 },
   fill: { flex: 1 },
 }));

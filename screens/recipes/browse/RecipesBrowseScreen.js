@@ -5,6 +5,7 @@ import GridSkeleton from '../../../components/lists/GridSkeleton';
 import VirtualGrid from '../../../components/lists/VirtualGrid';
 import LoadingView from '../../../components/status/LoadingView';
 import QueryView from '../../../components/status/QueryView';
+import { useTheme } from '../../../context/ThemeContext';
 import { joinDetails } from '../../../utils/joinDetails';
 import ProviderBanner from '../ProviderBanner';
 import FilterChips from './FilterChips';
@@ -17,6 +18,18 @@ const RecipesBrowseScreen = () => {
   const browser = useRecipeBrowser();
   const { filter, provider, countQuery } = browser;
   const skeleton = <GridSkeleton shape="photo" />;
+  const { isLandscape, isTv } = useTheme();
+  // A phone in landscape has no height to spare for a row of its own.
+  const isSearchInHeader = isLandscape && !isTv;
+
+  const searchBar = (
+    <SearchBar
+      text={browser.typedText}
+      isDisabled={provider.isOffline || Boolean(provider.error)}
+      isInHeader={isSearchInHeader}
+      onChangeText={browser.setTypedText}
+    />
+  );
 
   return (
     <Screen
@@ -25,13 +38,10 @@ const RecipesBrowseScreen = () => {
         countQuery.data > 0 && t('recipes.count', { count: countQuery.data }),
         provider.isSyncing && t('recipes.updating'),
       )}
+      actions={isSearchInHeader && searchBar}
     >
       <ProviderBanner provider={provider} />
-      <SearchBar
-        text={browser.typedText}
-        isDisabled={provider.isOffline || Boolean(provider.error)}
-        onChangeText={browser.setTypedText}
-      />
+      {!isSearchInHeader && searchBar}
       <FilterChips filter={filter} onChange={browser.changeChoices} />
       {browser.isAwaitingFirstRecipes ? (
         <LoadingView skeleton={skeleton} />

@@ -21,11 +21,12 @@ const MAXIMUM_SHORT_STEP_LENGTH = 150;
 /** One step in large type, with the amounts of the `ingredients` that it names, or else a picture. */
 const CookStep = ({ recipe, step, ingredients }) => {
   const { t } = useTranslation();
-  const { isTv } = useTheme();
+  const { isLandscape, isTv } = useTheme();
   const padding = usePagePadding();
   const styles = useStyles();
   const stepIngredients = listMentionedIngredients(step, ingredients);
-  const textStyle = step.length <= MAXIMUM_SHORT_STEP_LENGTH ? styles.shortStep : styles.longStep;
+  const hasLargestType = step.length <= MAXIMUM_SHORT_STEP_LENGTH && (isTv || !isLandscape);
+  const textStyle = hasLargestType ? styles.shortStep : styles.longStep;
 
   const ingredientSection = stepIngredients.length > 0 && (
     <>
@@ -82,7 +83,7 @@ const useStyles = createStylesHook(({ colors, isLandscape, isTv }) => ({
   },
   picture: {
     borderRadius: RADII.large,
-    ...(isTv ? { width: 240, height: 240 } : { height: isLandscape ? 120 : 220 }),
+    ...(isTv ? { width: 240, height: 240 } : { height: isLandscape ? 96 : 220 }),
   },
   ingredientContent: { paddingHorizontal: 18, paddingBottom: 14 },
   ingredientHeading: { marginTop: isTv ? 14 : 0, marginBottom: 2 },

@@ -36,7 +36,7 @@ export const HUB_SCENES = [
     home: [waitForText('Continue Watching'), waitForControl(/^I have 40/)],
     search: [searchFor('harbour'), waitForControl(/^Salt Harbour/)],
     'search-empty-long-text': [searchFor(LONG_QUERY), waitForText(/^Nothing/)],
-    'time-fit': [press(/^I have 40/), waitForText('Films to finish')],
+    'time-fit': [openRoute(ROUTES.timeFit), waitForText('Films to finish')],
   }),
   // Home stays mounted between scenes, so its menu has to be closed.
   ...listScenes(
