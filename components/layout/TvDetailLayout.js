@@ -46,7 +46,9 @@ const TvDetailLayout = ({
             <ThemedText role="heading" variant="hero" numberOfLines={2} style={styles.title}>
               {title}
             </ThemedText>
-            <DetailsLine text={details} highlight={highlight} />
+            <View style={styles.details}>
+              <DetailsLine text={details} highlight={highlight} />
+            </View>
             {Boolean(overview) && (
               <ThemedText
                 color="bodyText"
@@ -95,6 +97,7 @@ const useStyles = createStylesHook(({ colors, metrics }) => ({
   spaciousPoster: { width: 200, height: 300, borderRadius: RADII.large },
   texts: { flex: 1, gap: 6 },
   title: { maxWidth: 560 },
+  details: { maxWidth: 460 },
   overview: { maxWidth: 460 },
   notice: { alignItems: 'flex-start', maxWidth: 520 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 4 },
