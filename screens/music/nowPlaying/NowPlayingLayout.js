@@ -20,6 +20,9 @@ const TV_COVER_SIZE = 290;
 const PHONE_RESERVED_HEIGHTS = { portrait: 440, landscape: 130 };
 const MINIMUM_COVER_SIZE = 140;
 const ORIGINAL_COVER_PALETTE = TILE_PALETTES[6];
+// The tint is faint where the text starts, so that coral text keeps its contrast on any palette.
+const TINT_OPACITIES = [0.6, 0.34, 0.17, 0.06, 0];
+const TINT_LOCATIONS = [0, 0.22, 0.42, 0.64, 0.9];
 
 /** The colours of a user's own cover are unknown, so it gets the neutral tint. */
 const getTintColor = ({ track, artwork }) => {
@@ -32,14 +35,14 @@ const getTintColor = ({ track, artwork }) => {
 /** The cover above the controls in a portrait window, and beside them in a landscape one. */
 const NowPlayingLayout = ({ nowPlaying }) => {
   const { t } = useTranslation();
-  const { colors, isTv, isLandscape } = useTheme();
+  const { isTv, isLandscape } = useTheme();
   const padding = usePagePadding();
   const styles = useStyles();
 
   const background = (
     <LinearGradient
-      colors={[applyOpacity(getTintColor(nowPlaying), 0.6), applyOpacity(colors.background, 0)]}
-      locations={[0, 0.62]}
+      colors={TINT_OPACITIES.map((opacity) => applyOpacity(getTintColor(nowPlaying), opacity))}
+      locations={TINT_LOCATIONS}
       start={{ x: 0, y: 0 }}
       end={isLandscape ? { x: 1, y: 0 } : { x: 0, y: 1 }}
       style={StyleSheet.absoluteFill}
