@@ -116,5 +116,5 @@ test('after a revoked permission, a film names the permission and not the drive'
   await press('Play');
 
   // The banner and the toast.
-  expect(await screen.findAllByText(/^Snug may no longer read “USB”/)).toHaveLength(2);
+  expect(await screen.findAllByText(/^Snug is no longer allowed to read “USB”/)).toHaveLength(2);
 });

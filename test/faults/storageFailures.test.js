@@ -148,7 +148,7 @@ describe('during a track', () => {
         hasAccess: async () => false,
         getFileInfo: async () => null,
       });
-    expect(await failTrackAt(42, revokeAccess)).toMatch(/^Snug may no longer read “USB”/);
+    expect(await failTrackAt(42, revokeAccess)).toMatch(/^Snug is no longer allowed to read “USB”/);
   });
 });
 

@@ -14,8 +14,13 @@ const AccessDialog = ({ kind, onClose }) => {
       title={t('picker.accessNeeded')}
       message={t(getAccessHelpKey(kind))}
       actions={[
-        { label: t('picker.openSettings'), variant: 'primary', onPress: openAccessSettings },
         { label: t('common.cancel') },
+        {
+          label: t('picker.openSettings'),
+          variant: 'primary',
+          isPreferred: true,
+          onPress: openAccessSettings,
+        },
       ]}
       onClose={onClose}
     />
