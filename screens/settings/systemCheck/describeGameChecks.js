@@ -1,7 +1,8 @@
+import WEBVIEW_VERSIONS from '../../../services/games/page/webViewVersions.json';
 import { getStatus } from './checkStatus';
 
 // The first version with WebAssembly SIMD, which the N64 and PS1 cores need.
-const MINIMUM_WEBVIEW_VERSION = 91;
+const MINIMUM_WEBVIEW_VERSION = WEBVIEW_VERSIONS.simdCores;
 
 /** `probe` is null while the page is asked, and then `{ capabilities }`: null if it did not start. */
 export const describeGameChecks = (t, probe) => {
