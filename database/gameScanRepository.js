@@ -1,17 +1,6 @@
 /** The tables that a games scan writes, beside `source_files`. */
 export const GAME_SCAN_TABLES = ['games'];
 
-export const markSourceChanged = (transaction, sourceId) =>
-  transaction.run('INSERT OR IGNORE INTO changed_game_sources VALUES (?)', [sourceId]);
-
-export const isSourceChanged = async (database, sourceId) =>
-  Boolean(
-    await database.getFirst('SELECT 1 FROM changed_game_sources WHERE source_id = ?', [sourceId]),
-  );
-
-export const clearSourceChange = (database, sourceId) =>
-  database.writeStatement([], 'DELETE FROM changed_game_sources WHERE source_id = ?', [sourceId]);
-
 /** Records each file's `inspection`. A file whose content has changed leaves its game. */
 export const saveInspections = async (transaction, files) => {
   const parameters = [

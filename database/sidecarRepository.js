@@ -13,8 +13,8 @@ const JOIN_VIDEO_FILES = `
 
 const toSidecar = (row) => ({ ...row, nfo: JSON.parse(row.nfo) });
 
-/** Saves the `sidecar` of each of `files`, and records that the source's files have changed. */
-export const saveSidecars = async (transaction, sourceId, files) => {
+/** Saves the `sidecar` of each of `files`. */
+export const saveSidecars = async (transaction, files) => {
   const rows = files.map(({ id, directory, sidecar }) => [
     id,
     directory,
@@ -29,13 +29,12 @@ export const saveSidecars = async (transaction, sourceId, files) => {
       [JSON.stringify(rows)],
     );
   }
-  await transaction.run('INSERT OR IGNORE INTO changed_video_sources VALUES (?)', [sourceId]);
 };
 
 /** Returns the titles with a file, present or not, in a source whose files have changed. */
 export const listChangedTitleIds = async (database, sourceId) => {
   const rows = await database.getAll(
-    `SELECT DISTINCT title_id AS id FROM changed_video_sources AS changed
+    `SELECT DISTINCT title_id AS id FROM changed_sources AS changed
      CROSS JOIN source_files ON source_files.source_id = changed.source_id
      CROSS JOIN media_files ON file_id = source_files.id
      CROSS JOIN media_items ON media_items.id = item_id
@@ -44,9 +43,6 @@ export const listChangedTitleIds = async (database, sourceId) => {
   );
   return rows.map((row) => row.id);
 };
-
-export const clearSourceChange = (database, sourceId) =>
-  database.writeStatement([], 'DELETE FROM changed_video_sources WHERE source_id = ?', [sourceId]);
 
 /** Returns one present video of `titleIds` for each title and directory. */
 export const listVideoDirectories = (database, titleIds) =>

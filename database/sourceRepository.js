@@ -91,3 +91,13 @@ export const recordScanEnd = (database, id, status) =>
     await transaction.run('UPDATE sources SET status = ? WHERE id = ?', [status, id]);
     await updateFileCount(transaction, id);
   });
+
+export const markSourceChanged = (transaction, id) =>
+  transaction.run('INSERT OR IGNORE INTO changed_sources VALUES (?)', [id]);
+
+/** Whether a file of the source was added, changed, moved or hidden since `clearSourceChange`. */
+export const isSourceChanged = async (database, id) =>
+  Boolean(await database.getFirst('SELECT 1 FROM changed_sources WHERE source_id = ?', [id]));
+
+export const clearSourceChange = (database, id) =>
+  database.writeStatement([], 'DELETE FROM changed_sources WHERE source_id = ?', [id]);

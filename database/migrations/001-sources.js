@@ -32,5 +32,13 @@ export const SOURCES_MIGRATION = `
     -- The source's completed_scan_count when the file last appeared.
     arrival_scan_count INTEGER NOT NULL,
     UNIQUE (source_id, directory, name)
-  )
+  );
+
+  -- Sources whose files have changed since their scan handler last ran its work on a whole source.
+  CREATE TABLE changed_sources (source_id TEXT PRIMARY KEY REFERENCES sources (id));
+
+  CREATE TRIGGER mark_source_changed AFTER UPDATE OF source_id, location, is_present ON source_files
+  BEGIN
+    INSERT INTO changed_sources VALUES (new.source_id) ON CONFLICT DO NOTHING;
+  END
 `;

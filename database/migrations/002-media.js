@@ -113,9 +113,6 @@ export const MEDIA_MIGRATION = `
     UPDATE media_sidecars SET directory = new.directory WHERE file_id = new.id;
   END;
 
-  -- Sources whose files have changed since their sidecars were last applied.
-  CREATE TABLE changed_video_sources (source_id TEXT PRIMARY KEY REFERENCES sources (id));
-
   CREATE TABLE playback_states (
     item_id TEXT PRIMARY KEY REFERENCES media_items (id),
     position_sec INTEGER NOT NULL DEFAULT 0,
@@ -163,12 +160,6 @@ export const MEDIA_MIGRATION = `
     added_at INTEGER NOT NULL
   );
   CREATE INDEX watchlist_entries_in_order ON watchlist_entries (sort_order);
-
-  CREATE TRIGGER record_video_source_change
-  AFTER UPDATE OF source_id, location, is_present ON source_files BEGIN
-    INSERT INTO changed_video_sources SELECT id FROM sources
-    WHERE id = new.source_id AND kind = 'video' ON CONFLICT DO NOTHING;
-  END;
 
   CREATE TRIGGER update_item_presence AFTER UPDATE OF is_present ON source_files
   WHEN new.is_present <> old.is_present BEGIN

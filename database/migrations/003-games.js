@@ -42,15 +42,6 @@ export const GAMES_MIGRATION = `
   CREATE INDEX game_copies_by_game ON game_copies (game_id);
   CREATE INDEX game_copies_by_box_art ON game_copies (box_art_file_id);
 
-  -- Sources whose files have changed since their discs were grouped and their box art matched.
-  CREATE TABLE changed_game_sources (source_id TEXT PRIMARY KEY REFERENCES sources (id));
-
-  CREATE TRIGGER mark_game_source_changed AFTER UPDATE OF is_present, source_id ON source_files
-  WHEN new.is_present <> old.is_present OR new.source_id <> old.source_id BEGIN
-    INSERT INTO changed_game_sources
-    SELECT id FROM sources WHERE id = new.source_id AND kind = 'games' ON CONFLICT DO NOTHING;
-  END;
-
   CREATE TABLE cores (
     system TEXT PRIMARY KEY,
     name TEXT NOT NULL,

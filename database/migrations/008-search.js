@@ -29,7 +29,7 @@ const INDEXED_TABLES = [
   { table: 'favourite_stations', kind: "'station'", id: 'uuid', columns: ['name'] },
 ];
 
-/** The full-text index. Triggers only mark entries; a search indexes them. See docs/search.md. */
+/** The full-text index. Triggers only mark entries; searchIndex.js indexes them. See docs/search.md. */
 export const SEARCH_MIGRATION = `
   CREATE TABLE search_entries (
     id INTEGER PRIMARY KEY,

@@ -1,5 +1,4 @@
 import {
-  clearSourceChange,
   countDirectoryContents,
   listChangedTitleIds,
   listDirectorySidecars,
@@ -7,6 +6,7 @@ import {
   listVideoSidecars,
   saveLocalMetadata,
 } from '../../database/sidecarRepository';
+import { clearSourceChange } from '../../database/sourceRepository';
 import { omitEmptyValues } from '../../utils/omitEmptyValues';
 import { parseNameIds } from '../../utils/providerIds';
 

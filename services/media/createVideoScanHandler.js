@@ -79,7 +79,6 @@ export const createVideoScanHandler = ({ onScanCompleted } = {}) => ({
     await saveVideos(transaction, videos);
     await saveSidecars(
       transaction,
-      source.id,
       files.filter((file) => file.sidecar),
     );
   },

@@ -3,6 +3,7 @@ import {
   saveFiles,
   SOURCE_FILE_TABLES,
 } from '../../database/sourceFileRepository';
+import { markSourceChanged } from '../../database/sourceRepository';
 import { composeAccents } from '../../utils/titleKeys';
 
 // The JavaScript for one batch must fit in a frame. The thread is free during each native call.
@@ -41,6 +42,7 @@ export const createFileRecorder = ({ handler, context, onProgress }) => {
       await database.write([...SOURCE_FILE_TABLES, ...handler.tables], async (transaction) => {
         const savedFiles = await saveFiles(transaction, source.id, preparedFiles);
         await handler.writeBatch(transaction, savedFiles, context);
+        await markSourceChanged(transaction, source.id);
         seenFileIds.push(...savedFiles.map((file) => file.id));
       });
     }

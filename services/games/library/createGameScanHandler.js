@@ -2,7 +2,6 @@ import PQueue from 'p-queue';
 
 import {
   GAME_SCAN_TABLES,
-  markSourceChanged,
   saveGameCopies,
   saveInspections,
   transferGames,
@@ -43,8 +42,7 @@ const prepareBatch = async (files, context) => {
   return preparedFiles.filter(Boolean);
 };
 
-const writeBatch = async (transaction, files, { source }) => {
-  await markSourceChanged(transaction, source.id);
+const writeBatch = async (transaction, files) => {
   await saveInspections(
     transaction,
     files.filter((file) => file.inspection),

@@ -1,12 +1,14 @@
 import {
-  clearSourceChange,
   deleteDiscCopiesExcept,
-  isSourceChanged,
   listScannedFiles,
   saveBoxArt,
   saveGameCopies,
 } from '../../../database/gameScanRepository';
-import { listSources } from '../../../database/sourceRepository';
+import {
+  clearSourceChange,
+  isSourceChanged,
+  listSources,
+} from '../../../database/sourceRepository';
 import { createBoxArtIndex } from './createBoxArtIndex';
 import { createPathIndex } from './createPathIndex';
 import { isImageName } from './gameFileTypes';
