@@ -46,5 +46,5 @@ export const leavePlayer = async () => {
 export const advanceTime = (durationMs) => act(async () => jest.advanceTimersByTime(durationMs));
 
 /** Fakes the timers that start from now on. SQLite and the file system still answer. */
-export const stopClock = () =>
+export const installFakeTimers = () =>
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });

@@ -3,7 +3,7 @@ import '../../../locales/initializeTranslations';
 import { createTimerService } from '../../../services/timers/createTimerService';
 import { createToastStore } from '../../../stores/createToastStore';
 import { openTestDatabase } from '../../support/openTestDatabase';
-import { stopClock } from '../../support/playerActions';
+import { installFakeTimers } from '../../support/playerActions';
 
 let clock;
 let database;
@@ -16,7 +16,7 @@ const startTimer = async () => {
 };
 
 beforeEach(async () => {
-  stopClock();
+  installFakeTimers();
   clock = { startTimer: jest.fn(async () => true), dismissExpiredTimers: jest.fn() };
   database = await openTestDatabase();
   toastStore = createToastStore();

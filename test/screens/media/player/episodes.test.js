@@ -7,7 +7,7 @@ import {
   loadVideo,
   openTitleAndPlay,
   playToEnd,
-  stopClock,
+  installFakeTimers,
 } from '../../../support/playerActions';
 import { setUpApp } from '../../../support/setUpApp';
 import { findControl, press, setAppState } from '../../../support/userActions';
@@ -30,7 +30,7 @@ const playFirstEpisode = async (settings = {}) => {
 
 const finishFirstEpisode = async (settings) => {
   const player = await playFirstEpisode(settings);
-  stopClock();
+  installFakeTimers();
   await playToEnd(player);
 };
 

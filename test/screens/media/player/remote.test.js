@@ -6,7 +6,7 @@ import {
   loadVideo,
   openTitleAndPlay,
   playTo,
-  stopClock,
+  installFakeTimers,
 } from '../../../support/playerActions';
 import { setUpApp } from '../../../support/setUpApp';
 import { findControl, holdKey, press, pressBack, pressKey } from '../../../support/userActions';
@@ -21,7 +21,7 @@ const playFilm = async () => {
   await openTitleAndPlay(/^Film Name/);
   const player = await loadVideo();
   await playTo(player, START_SEC);
-  stopClock();
+  installFakeTimers();
   await pressKey('down');
   return player;
 };

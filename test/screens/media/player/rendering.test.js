@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import PlayerTitle from '../../../../screens/media/player/PlayerTitle';
 import { createAudioService } from '../../../../services/audio/createAudioService';
-import { loadVideo, openTitleAndPlay, playTo, stopClock } from '../../../support/playerActions';
+import {
+  loadVideo,
+  openTitleAndPlay,
+  playTo,
+  installFakeTimers,
+} from '../../../support/playerActions';
 import { setUpApp } from '../../../support/setUpApp';
 import { pressKey } from '../../../support/userActions';
 
@@ -33,7 +38,7 @@ describe('a playing film', () => {
   test('renders the timeline on each tick, and not the controls around it', async () => {
     await openTitleAndPlay(/^Film Name/);
     const player = await loadVideo();
-    stopClock();
+    installFakeTimers();
     await pressKey('down');
     const renderCount = PlayerTitle.mock.calls.length;
 

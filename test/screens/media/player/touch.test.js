@@ -5,7 +5,7 @@ import {
   loadVideo,
   openTitleAndPlay,
   playTo,
-  stopClock,
+  installFakeTimers,
 } from '../../../support/playerActions';
 import { setUpApp } from '../../../support/setUpApp';
 import { press } from '../../../support/userActions';
@@ -19,7 +19,7 @@ const playFilm = async () => {
   const player = await loadVideo();
   await playTo(player, 600);
   await press('Hide controls');
-  stopClock();
+  installFakeTimers();
   return player;
 };
 
