@@ -6,7 +6,7 @@ import { TmdbError } from './tmdbError';
 const API_URL = 'https://api.themoviedb.org/3';
 const TIMEOUT_MS = 8000;
 // TMDB allows about 40 a second for each address, which a whole household shares.
-const MAX_REQUESTS_PER_SECOND = 4;
+const MAXIMUM_REQUESTS_PER_SECOND = 4;
 // For a 429 without a Retry-After header in seconds.
 const DEFAULT_RETRY_DELAY_SEC = 10;
 
@@ -17,7 +17,10 @@ const getRetryTime = ({ headers }) =>
  * Returns `request(path, params, { key, signal })`, which resolves to the reply's body, or to null
  * for TMDB's 404, and rejects with a TmdbError. All of its calls share one rate limit.
  */
-export const createTmdbTransport = (http, { requestsPerSecond = MAX_REQUESTS_PER_SECOND } = {}) => {
+export const createTmdbTransport = (
+  http,
+  { requestsPerSecond = MAXIMUM_REQUESTS_PER_SECOND } = {},
+) => {
   // Without `strict`, two adjacent intervals allow twice the limit within one second.
   const queue = new PQueue({ interval: 1000, intervalCap: requestsPerSecond, strict: true });
   let retryAt = 0;

@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { ALBUM_TAGS, MAX_ALBUM_BYTES, SCORES } from './album/album';
+import { ALBUM_TAGS, MAXIMUM_ALBUM_BYTES, SCORES } from './album/album';
 import { writeCover } from './album/cover';
 import { applyGainAndLimiter, decodeFile, encodeMp3, measureLoudness } from './album/ffmpeg';
 import {
@@ -91,7 +91,7 @@ const renderAlbum = async () => {
     .map((fileName) => statSync(path.join(MUSIC_DIRECTORY, fileName)).size)
     .reduce((sum, size) => sum + size);
   console.log(`totalBytes=${totalBytes}`);
-  assertWithinLimits('assets/music', { totalBytes }, { totalBytes: { max: MAX_ALBUM_BYTES } });
+  assertWithinLimits('assets/music', { totalBytes }, { totalBytes: { max: MAXIMUM_ALBUM_BYTES } });
 };
 
 renderAlbum().catch((error) => {

@@ -1,6 +1,6 @@
 const TIMEOUT_MS = 15_000;
 // Providers' images are under 1 MB, and the reply is held in memory until it is written.
-export const MAX_IMAGE_SIZE_BYTES = 5_000_000;
+export const MAXIMUM_IMAGE_SIZE_BYTES = 5_000_000;
 
 /**
  * Saves the image at `url` as the app file `path`. A failure rejects and keeps any previous file.
@@ -18,8 +18,8 @@ export const downloadImage = async ({ http, appFiles }, url, path, { signal } = 
   if (!contentType.startsWith('image/') || bytes.length === 0) {
     throw new Error(`${url} is not an image: ${bytes.length} bytes of type "${contentType}"`);
   }
-  if (bytes.length > MAX_IMAGE_SIZE_BYTES) {
-    throw new Error(`${url} has ${bytes.length} bytes; the limit is ${MAX_IMAGE_SIZE_BYTES}`);
+  if (bytes.length > MAXIMUM_IMAGE_SIZE_BYTES) {
+    throw new Error(`${url} has ${bytes.length} bytes; the limit is ${MAXIMUM_IMAGE_SIZE_BYTES}`);
   }
   await appFiles.writeBytes(path, bytes);
 };

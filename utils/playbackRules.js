@@ -1,5 +1,5 @@
 // A shorter play is a look at the file rather than the start of watching it.
-const MIN_RESUME_POSITION_SEC = 60;
+const MINIMUM_RESUME_POSITION_SEC = 60;
 // What remains after this share of a video is usually the credits.
 const FINISHED_PERCENT = 95;
 
@@ -8,5 +8,5 @@ export const isFinishedPosition = ({ positionSec, durationSec }) =>
 
 export const isResumable = ({ positionSec, durationSec, isWatched }) =>
   !isWatched &&
-  positionSec > MIN_RESUME_POSITION_SEC &&
+  positionSec > MINIMUM_RESUME_POSITION_SEC &&
   !isFinishedPosition({ positionSec, durationSec });

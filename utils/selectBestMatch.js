@@ -1,11 +1,11 @@
 import { getComparableTitle, LEADING_ARTICLE_PATTERN } from './titleKeys';
 
 // A film's festival, home and foreign releases can fall in adjacent years.
-const MAX_YEAR_DIFFERENCE = 1;
+const MAXIMUM_YEAR_DIFFERENCE = 1;
 // Of equally good candidates, the first needs this many times the votes of the second. Without a
 // year they may be a film and its remake, which only an obscure namesake can be told from.
-const MIN_VOTE_RATIO_WITH_YEAR = 2;
-const MIN_VOTE_RATIO_WITHOUT_YEAR = 5;
+const MINIMUM_VOTE_RATIO_WITH_YEAR = 2;
+const MINIMUM_VOTE_RATIO_WITHOUT_YEAR = 5;
 
 const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv'.split(' ');
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -75,14 +75,14 @@ export const selectBestMatch = ({ title, year }, candidates) => {
     }))
     .filter(
       ({ titleDistance, yearDistance }) =>
-        titleDistance <= SIMILAR_TITLE_DISTANCE && yearDistance <= MAX_YEAR_DIFFERENCE,
+        titleDistance <= SIMILAR_TITLE_DISTANCE && yearDistance <= MAXIMUM_YEAR_DIFFERENCE,
     )
     .sort((first, second) => compareDistances(first, second) || second.voteCount - first.voteCount);
   if (!best) {
     return null;
   }
 
-  const minVoteRatio = year ? MIN_VOTE_RATIO_WITH_YEAR : MIN_VOTE_RATIO_WITHOUT_YEAR;
+  const minVoteRatio = year ? MINIMUM_VOTE_RATIO_WITH_YEAR : MINIMUM_VOTE_RATIO_WITHOUT_YEAR;
   const isAmbiguous = others.some(
     (other) =>
       other.candidate.id !== best.candidate.id &&

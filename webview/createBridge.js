@@ -3,7 +3,7 @@ import { Buffer } from 'buffer';
 import {
   CHUNK_SIZE_BYTES,
   COMMANDS,
-  MAX_TRANSFER_BYTES,
+  MAXIMUM_TRANSFER_BYTES,
   parseAppMessage,
 } from '../services/games/page/protocol';
 import { describeFailure } from './PageError';
@@ -17,8 +17,8 @@ export const createBridge = (postMessage) => {
 
   const sendBytes = async (bytes) => {
     // The app drops the chunks of a larger transfer, so no acknowledgement would arrive.
-    if (bytes.length > MAX_TRANSFER_BYTES) {
-      throw new RangeError(`${bytes.length} bytes exceed the limit of ${MAX_TRANSFER_BYTES}`);
+    if (bytes.length > MAXIMUM_TRANSFER_BYTES) {
+      throw new RangeError(`${bytes.length} bytes exceed the limit of ${MAXIMUM_TRANSFER_BYTES}`);
     }
     const transferId = nextTransferId++;
     let offset = 0;

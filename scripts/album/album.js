@@ -6,7 +6,7 @@ import { LAST_BUS_HOME } from './scores/lastBusHome';
 import { RAIN_ON_THE_SKYLIGHT } from './scores/rainOnTheSkylight';
 
 // The album ships inside the app, so it adds to every download.
-export const MAX_ALBUM_BYTES = 12_000_000;
+export const MAXIMUM_ALBUM_BYTES = 12_000_000;
 
 export const ALBUM_TAGS = {
   album: 'Evenings In',

@@ -8,11 +8,11 @@ import {
 } from './signal';
 
 // Far below the Nyquist frequency, so that nothing aliases or sounds harsh.
-const MAX_PARTIAL_HZ = 9000;
+const MAXIMUM_PARTIAL_HZ = 9000;
 
 // Adds an exponentially decaying sine wave, computed by a two-pole resonator.
 const addPartial = (samples, frequencyHz, gain, decaySec) => {
-  if (frequencyHz > MAX_PARTIAL_HZ) return;
+  if (frequencyHz > MAXIMUM_PARTIAL_HZ) return;
   const angle = toRadiansPerSample(frequencyHz);
   const radius = Math.exp(-1 / (decaySec * SAMPLE_RATE_HZ));
   const feedback = 2 * radius * Math.cos(angle);

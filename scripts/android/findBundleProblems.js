@@ -1,5 +1,5 @@
 // Startup time and memory on a 1 GB box grow with the bundle.
-export const MAX_BUNDLE_BYTES = 8_000_000;
+export const MAXIMUM_BUNDLE_BYTES = 8_000_000;
 
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
 
@@ -21,8 +21,8 @@ export const findBundleProblems = ({ sizeBytes, sources }, devDependencyNames) =
   if (!sources.includes('/index.js')) {
     problems.push('The source map does not list /index.js');
   }
-  if (sizeBytes >= MAX_BUNDLE_BYTES) {
-    problems.push(`The bundle has ${sizeBytes} bytes; it must be under ${MAX_BUNDLE_BYTES}`);
+  if (sizeBytes >= MAXIMUM_BUNDLE_BYTES) {
+    problems.push(`The bundle has ${sizeBytes} bytes; it must be under ${MAXIMUM_BUNDLE_BYTES}`);
   }
   return problems;
 };

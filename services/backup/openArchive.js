@@ -9,7 +9,7 @@ import { HEADER_NAME, LIMITS } from './backupFormat';
 // Bytes cross from native code as base64, which holds the JavaScript thread.
 const CHUNK_BYTES = 512 * 1024;
 // Room for each entry's name under a long directory name.
-const MAX_DIRECTORY_BYTES = LIMITS.fileCount * 256;
+const MAXIMUM_DIRECTORY_BYTES = LIMITS.fileCount * 256;
 const FIRST_ENTRY_NAME_OFFSET = 30;
 
 const throwReadError = (error) => {
@@ -57,7 +57,7 @@ export const openArchive = async (storage, location) => {
     throw createBackupError('tooLarge', `${location} has ${fileInfo.sizeBytes} bytes`);
   }
   const read = createReader(storage, location);
-  const entries = await listZipEntries(read, fileInfo.sizeBytes, MAX_DIRECTORY_BYTES);
+  const entries = await listZipEntries(read, fileInfo.sizeBytes, MAXIMUM_DIRECTORY_BYTES);
   const header = entries.find(({ name }) => getFileName(name) === HEADER_NAME);
   if (!header) {
     throw await describeMissingHeader(read, location);

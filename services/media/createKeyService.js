@@ -4,7 +4,7 @@ import { UserFacingError } from '../../utils/UserFacingError';
 
 const SECURE_STORE_KEY = 'tmdbKey';
 // Room for a note around the key. The rest of a longer file is not read.
-const MAX_KEY_FILE_SIZE_BYTES = 16_000;
+const MAXIMUM_KEY_FILE_SIZE_BYTES = 16_000;
 // Enough to tell two keys apart.
 const VISIBLE_CHARACTER_COUNT = 4;
 
@@ -45,7 +45,7 @@ export const createKeyService = ({ adapters: { secureStore, storage }, checkKey,
     importKeyFile: async ({ location, name }) => {
       const bytes = await storage.readBytes(location, {
         offset: 0,
-        length: MAX_KEY_FILE_SIZE_BYTES,
+        length: MAXIMUM_KEY_FILE_SIZE_BYTES,
       });
       const key = extractTmdbKey(require('../../utils/decodeText').decodeText(bytes));
       if (!key) {

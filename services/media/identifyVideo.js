@@ -12,7 +12,7 @@ import { getComparableTitle, getSortTitle } from '../../utils/titleKeys';
 
 const HEIGHT_PATTERN = /(?:^|\D)(\d{3,4})[pi](?![a-z])/i;
 // "Film.2019.1080p.BluRay-GROUP" is a release name, but "Holiday 2019 4K beach" is not.
-const MIN_RELEASE_TAG_COUNT = 2;
+const MINIMUM_RELEASE_TAG_COUNT = 2;
 
 const buildKey = (...parts) => parts.map((part) => part ?? '').join('|');
 
@@ -26,7 +26,7 @@ const listDescriptiveWords = (name, year) => {
     index < firstTagIndex
       ? SCENE_TAGS.has(word)
       : isTechnicalTag(tokens, index) || isAmbiguousTag(word);
-  const isReleaseName = year !== null && tokens.filter(isTag).length >= MIN_RELEASE_TAG_COUNT;
+  const isReleaseName = year !== null && tokens.filter(isTag).length >= MINIMUM_RELEASE_TAG_COUNT;
   return tokens
     .filter(
       (token, index) =>

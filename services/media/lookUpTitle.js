@@ -3,13 +3,13 @@ import { selectBestMatch } from '../../utils/selectBestMatch';
 // File names say "UK" where TMDB has the ISO code.
 const COUNTRY_CODES = { UK: 'GB' };
 // "Birthday.mp4" is more likely a home video than a film that hardly anyone has rated.
-const MIN_VOTE_COUNT_WITHOUT_YEAR = 20;
+const MINIMUM_VOTE_COUNT_WITHOUT_YEAR = 20;
 
 const isPlausible = ({ type, year, country }, candidate) => {
   if (country) {
     return candidate.countries.includes(COUNTRY_CODES[country] ?? country);
   }
-  return type === 'show' || year !== null || candidate.voteCount >= MIN_VOTE_COUNT_WITHOUT_YEAR;
+  return type === 'show' || year !== null || candidate.voteCount >= MINIMUM_VOTE_COUNT_WITHOUT_YEAR;
 };
 
 const selectId = (title, candidates) => {

@@ -1,18 +1,18 @@
 import { parseSidecarName } from '../../utils/parseSidecarName';
 
 // An NFO with a full cast list is about 50 kB.
-export const MAX_NFO_SIZE_BYTES = 256_000;
+export const MAXIMUM_NFO_SIZE_BYTES = 256_000;
 
 const readSidecar = async (file, storage) => {
   const sidecar = file.role === 'companion' ? parseSidecarName(file.name) : null;
   if (sidecar?.kind !== 'nfo') {
     return { ...file, sidecar };
   }
-  if (file.sizeBytes > MAX_NFO_SIZE_BYTES) {
+  if (file.sizeBytes > MAXIMUM_NFO_SIZE_BYTES) {
     return { ...file, sidecar: { ...sidecar, nfo: {} } };
   }
   // A picked directory reports no sizes, so the read itself is limited too.
-  const range = { offset: 0, length: file.sizeBytes ?? MAX_NFO_SIZE_BYTES };
+  const range = { offset: 0, length: file.sizeBytes ?? MAXIMUM_NFO_SIZE_BYTES };
   const bytes = await storage.readBytes(file.location, range).catch(() => null);
   // The XML parser and the encoding tables stay off the startup path.
   const { parseNfo } = require('../../utils/parseNfo');

@@ -14,7 +14,7 @@ const EXPIRY_AGE_MS = 180 * DAY_MS;
 // Enough to reach the rate limit while some titles wait for images.
 const CONCURRENT_TITLE_COUNT = 3;
 // This many failures in a row are an outage, and the remaining titles wait for the next run.
-const MAX_CONSECUTIVE_FAILURE_COUNT = 4;
+const MAXIMUM_CONSECUTIVE_FAILURE_COUNT = 4;
 
 /** Deletes TMDB's text and images that are too old to keep. Needs no key and no network. */
 export const dropExpiredMetadata = async ({ database, imageCache }) => {
@@ -48,7 +48,7 @@ export const runMatching = async ({ database, imageCache, tmdb, language, signal
     const title = await getMatchState(database, titleId);
     await updateTitleText(context, title);
     textFailureCount = 0;
-    if (imageFailureCount < MAX_CONSECUTIVE_FAILURE_COUNT) {
+    if (imageFailureCount < MAXIMUM_CONSECUTIVE_FAILURE_COUNT) {
       const hasSucceeded = await imageCache.downloadMissingImages(title, signal);
       imageFailureCount = hasSucceeded ? 0 : imageFailureCount + 1;
     }
@@ -57,7 +57,7 @@ export const runMatching = async ({ database, imageCache, tmdb, language, signal
   const recordFailure = (error) => {
     textFailureCount += 1;
     const isTransient = error instanceof TmdbError && error.reason === 'unreachable';
-    if (!isTransient || textFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) {
+    if (!isTransient || textFailureCount >= MAXIMUM_CONSECUTIVE_FAILURE_COUNT) {
       fatalError ??= error;
     }
   };

@@ -4,7 +4,7 @@ import { composeAccents } from '../../utils/titleKeys';
 // Hides the latency of a native call without making a USB disk seek for many listings at once.
 export const CONCURRENT_LISTING_COUNT = 8;
 // Far deeper than any library. It ends a loop of links that `isLinkToAncestor` does not detect.
-const MAX_DEPTH = 24;
+const MAXIMUM_DEPTH = 24;
 
 const isSameEntry = (first, second) =>
   first.name === second.name &&
@@ -76,7 +76,7 @@ export const traverseDirectories = async (
   let listings = [{ directory: '', parent: null, depth: 0, entries: rootEntries }];
   while (listings.length > 0 && !signal.aborted) {
     for (const listing of listings) {
-      if (listing.depth <= MAX_DEPTH && !isExcluded(listing)) {
+      if (listing.depth <= MAXIMUM_DEPTH && !isExcluded(listing)) {
         cursors.push({ parent: listing, entryIndex: 0 });
         await visitListing(listing);
       }

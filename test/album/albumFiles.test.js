@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { parseBuffer } from 'music-metadata';
 
-import { MAX_ALBUM_BYTES, SCORES } from '../../scripts/album/album';
+import { MAXIMUM_ALBUM_BYTES, SCORES } from '../../scripts/album/album';
 import { performScore } from '../../scripts/album/performance';
 
 const getAssetPath = (...segments) => path.join(__dirname, '../../assets', ...segments);
@@ -32,7 +32,7 @@ test('the album lists every score in order, with the duration of its performance
 
 test('the album is within its size limit', () => {
   const totalBytes = MUSIC_PATHS.reduce((sum, filePath) => sum + statSync(filePath).size, 0);
-  expect(totalBytes).toBeLessThan(MAX_ALBUM_BYTES);
+  expect(totalBytes).toBeLessThan(MAXIMUM_ALBUM_BYTES);
 });
 
 describe.each(ORIGINAL_ALBUM.tracks)('the file of $title', (track) => {

@@ -6,7 +6,7 @@ import { TEST_GAMES } from '../support/roms';
 
 const DIRECTIONS = ['up', 'down', 'left', 'right'];
 // A loaded state runs one more tick, which draws its frame.
-const MAX_FRAMES_AFTER_LOAD = 3;
+const MAXIMUM_FRAMES_AFTER_LOAD = 3;
 
 for (const [coreName, { system }] of Object.entries(CORES)) {
   test.describe(coreName, () => {
@@ -39,18 +39,18 @@ for (const [coreName, { system }] of Object.entries(CORES)) {
 
     test('restores the frame counter from a state while paused', async ({ player, library }) => {
       await player.runTestGame(coreName);
-      await player.waitForFrame(2 * MAX_FRAMES_AFTER_LOAD);
+      await player.waitForFrame(2 * MAXIMUM_FRAMES_AFTER_LOAD);
       await player.client.pause();
       const readFrameCount = async () => (await player.readStatus()).frameCount;
       const savedFrame = await readFrameCount();
       const { bytes } = await player.client.saveState();
       await player.client.resume();
-      await player.waitForFrame(savedFrame + 3 * MAX_FRAMES_AFTER_LOAD);
+      await player.waitForFrame(savedFrame + 3 * MAXIMUM_FRAMES_AFTER_LOAD);
       await player.client.pause();
 
       await player.client.loadState({ uri: await library.storeBytes(bytes) });
 
-      await pollUntil(readFrameCount).toBeLessThanOrEqual(savedFrame + MAX_FRAMES_AFTER_LOAD);
+      await pollUntil(readFrameCount).toBeLessThanOrEqual(savedFrame + MAXIMUM_FRAMES_AFTER_LOAD);
       expect(await readFrameCount()).toBeGreaterThanOrEqual(savedFrame);
     });
 

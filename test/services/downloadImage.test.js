@@ -6,7 +6,7 @@ import express from 'express';
 
 import { listenOnLoopback } from '../../dev/server/listenOnLoopback';
 import { createNodeAppFiles } from '../../dev/standIns/createNodeAppFiles';
-import { downloadImage, MAX_IMAGE_SIZE_BYTES } from '../../services/downloadImage';
+import { downloadImage, MAXIMUM_IMAGE_SIZE_BYTES } from '../../services/downloadImage';
 
 const axios = require('axios/dist/node/axios.cjs');
 
@@ -25,7 +25,7 @@ beforeEach(async () => {
       .get('/page', (_request, response) => response.send('<h1>Sign in to Wi-Fi</h1>'))
       .get('/empty', (_request, response) => response.type('jpg').end())
       .get('/oversized', (_request, response) =>
-        response.type('jpg').send(Buffer.alloc(MAX_IMAGE_SIZE_BYTES + 1)),
+        response.type('jpg').send(Buffer.alloc(MAXIMUM_IMAGE_SIZE_BYTES + 1)),
       ),
   );
   adapters = {

@@ -1,6 +1,6 @@
 import { createBatterySaveWatcher } from '../../webview/createBatterySaveWatcher';
 
-const MAX_DELAY_MS = 10_000;
+const MAXIMUM_DELAY_MS = 10_000;
 
 const startWatcher = (initialBytes) => {
   const game = { bytes: initialBytes, reportChange: jest.fn() };
@@ -19,7 +19,7 @@ test('a save made inside the game is reported once within 10 s', async () => {
   const game = startWatcher(Uint8Array.of(1));
 
   game.bytes = Uint8Array.of(2);
-  await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(MAXIMUM_DELAY_MS);
 
   expect(game.reportChange.mock.calls).toEqual([[Uint8Array.of(2)]]);
 });
@@ -30,7 +30,7 @@ test.each([
 ])('%s is not reported', async (_, bytes) => {
   const game = startWatcher(bytes);
 
-  await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(MAXIMUM_DELAY_MS);
 
   expect(game.reportChange).not.toHaveBeenCalled();
 });

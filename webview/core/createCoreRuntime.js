@@ -6,14 +6,14 @@ import { createThumbnailSource } from './createThumbnailSource';
 import { createInvalidRomError } from './gameFiles';
 import { decodeStateFile, encodeStateFile } from './stateFile';
 
-const MAX_STICK_VALUE = 32767;
+const MAXIMUM_STICK_VALUE = 32767;
 const STATE_PATH = '/states/load.state';
 // RetroArch reports these only in its log. After a failed load of content it opens its own menu.
 const CONTENT_FAILURE_LOG = 'Failed to load content';
 const STATE_LOAD_LOG = 'Loading state';
 const STATE_FAILURE_LOG = 'Failed to load state';
 // RetroArch reads a state in chunks, one a tick.
-const MAX_STATE_LOAD_TICKS = 120;
+const MAXIMUM_STATE_LOAD_TICKS = 120;
 
 /** Runs a game on an EmulatorJS core, behind the same interface as createOriginalRuntime. */
 export const createCoreRuntime = async ({ game, container, batterySave, onError }) => {
@@ -118,7 +118,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
     queueStateLoad(STATE_PATH, 0);
     let tickCount = 0;
     await mainLoopGate.runUntil(
-      () => loggedMessages.size > 0 || ++tickCount > MAX_STATE_LOAD_TICKS,
+      () => loggedMessages.size > 0 || ++tickCount > MAXIMUM_STATE_LOAD_TICKS,
     );
     core.FS.unlink(STATE_PATH);
     if (!loggedMessages.has(STATE_LOAD_LOG) || loggedMessages.has(STATE_FAILURE_LOG)) {
@@ -143,7 +143,7 @@ export const createCoreRuntime = async ({ game, container, batterySave, onError 
       core._simulate_input(
         portIndex,
         id,
-        id < BUTTON_NAMES.length ? value : Math.round(value * MAX_STICK_VALUE),
+        id < BUTTON_NAMES.length ? value : Math.round(value * MAXIMUM_STICK_VALUE),
       ),
     setPaused: async (isPaused) => {
       const isPausing = isPaused && !mainLoopGate.isPaused();

@@ -1,7 +1,7 @@
 // About 0.4 s of a double-speed CD. A read costs nearly the same at any size up to this.
 export const BLOCK_SIZE_BYTES = 128 * 1024;
 // 8 MB for all of a game's images.
-export const MAX_CACHED_BLOCKS = 64;
+export const MAXIMUM_CACHED_BLOCKS = 64;
 // Discs are mostly read in order, and a block that is not cached stalls a frame.
 const READ_AHEAD_BLOCKS = 3;
 
@@ -24,7 +24,7 @@ export const createRangeReader = ({ readRange, readRangeSync }) => {
   const storeBlock = (key, bytes) => {
     blocks.delete(key);
     blocks.set(key, bytes);
-    if (blocks.size > MAX_CACHED_BLOCKS) blocks.delete(blocks.keys().next().value);
+    if (blocks.size > MAXIMUM_CACHED_BLOCKS) blocks.delete(blocks.keys().next().value);
   };
 
   const prefetchBlock = async (file, blockIndex) => {

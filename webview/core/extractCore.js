@@ -7,8 +7,8 @@ import { checkFileSize, readUserFile } from './gameFiles';
 import { inspectCore } from './inspectCore';
 
 // Published archives are under 2 MB, and under 8 MB extracted.
-const MAX_ARCHIVE_MEGABYTES = 16;
-const MAX_EXTRACTED_MEGABYTES = 48;
+const MAXIMUM_ARCHIVE_MEGABYTES = 16;
+const MAXIMUM_EXTRACTED_MEGABYTES = 48;
 // libarchive.js never settles if its worker stops. Extraction takes a few seconds on a slow box.
 const EXTRACTION_TIMEOUT_MS = 90_000;
 const SEVEN_ZIP_SIGNATURE = [0x37, 0x7a, 0xbc, 0xaf];
@@ -21,7 +21,7 @@ const readMembers = async (file, bytes, worker) => {
   const archive = await Archive.open(new File([bytes], file.name));
   const entries = await archive.getFilesArray().catch(rethrowAs('corruptArchive'));
   const sizeBytes = entries.reduce((total, entry) => total + (entry.file.size ?? 0), 0);
-  checkFileSize({ name: file.name, sizeBytes }, MAX_EXTRACTED_MEGABYTES);
+  checkFileSize({ name: file.name, sizeBytes }, MAXIMUM_EXTRACTED_MEGABYTES);
 
   await archive.extractFiles().catch(rethrowAs('corruptArchive'));
   const members = new Map();
@@ -56,7 +56,7 @@ const extractMembers = async (file, bytes) => {
 export const extractCore = async ({ file }) => {
   const createAndroidCoreError = () => new PageError('androidCore', `${file.name} is ELF`);
   if (getFileExtension(file.name) === 'so') throw createAndroidCoreError();
-  checkFileSize(file, MAX_ARCHIVE_MEGABYTES);
+  checkFileSize(file, MAXIMUM_ARCHIVE_MEGABYTES);
   checkWebViewSupport();
 
   const bytes = await readUserFile(file);

@@ -5,7 +5,7 @@ import { PageError } from '../PageError';
 import { checkFileSize, createInvalidRomError, readUserFile } from './gameFiles';
 
 // The largest cartridges, for the N64, hold 64 MB. Some fan-made ones are a little larger.
-const MAX_CARTRIDGE_MEGABYTES = 96;
+const MAXIMUM_CARTRIDGE_MEGABYTES = 96;
 
 const unzipEntries = (zipName, zipBytes, filter) => {
   try {
@@ -31,7 +31,7 @@ export const unzipCartridge = (zipName, zipBytes, extensions) => {
       fileName: getFileName(zipName),
     });
   }
-  checkFileSize({ name: rom.name, sizeBytes: rom.originalSize }, MAX_CARTRIDGE_MEGABYTES);
+  checkFileSize({ name: rom.name, sizeBytes: rom.originalSize }, MAXIMUM_CARTRIDGE_MEGABYTES);
   // Selected by index, because any number of entries can have the same name.
   const romIndex = entries.indexOf(rom);
   let index = 0;
@@ -41,7 +41,7 @@ export const unzipCartridge = (zipName, zipBytes, extensions) => {
 
 /** Returns a cartridge's one entry for the core's file system: `[{ path, bytes }]`. */
 export const loadCartridge = async (file, { cartridgeExtensions, isPlausibleRom }) => {
-  checkFileSize(file, MAX_CARTRIDGE_MEGABYTES);
+  checkFileSize(file, MAXIMUM_CARTRIDGE_MEGABYTES);
   const fileBytes = await readUserFile(file);
   const { name, bytes } =
     getFileExtension(file.name) === 'zip'

@@ -6,7 +6,7 @@ import { createInvalidRomError, readUserFile } from './gameFiles';
 import { planDiscFiles } from './planDiscFiles';
 
 // Android, the app and the core need the rest of the device's memory.
-const MAX_MEMORY_FRACTION = 0.25;
+const MAXIMUM_MEMORY_FRACTION = 0.25;
 const BYTES_PER_GIGABYTE = 1024 ** 3;
 
 /** Reads the last byte, so that a missing or shortened image fails now and not in the game. */
@@ -17,7 +17,7 @@ const checkReadable = (file) => {
 
 const checkMemory = (game, images) => {
   const totalBytes = images.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-  const limitBytes = (navigator.deviceMemory ?? 1) * BYTES_PER_GIGABYTE * MAX_MEMORY_FRACTION;
+  const limitBytes = (navigator.deviceMemory ?? 1) * BYTES_PER_GIGABYTE * MAXIMUM_MEMORY_FRACTION;
   if (totalBytes <= limitBytes) return;
   throw new PageError('notEnoughMemory', `${totalBytes} bytes exceed the limit of ${limitBytes}`, {
     fileName: getFileName(game.name),

@@ -9,9 +9,9 @@ import { PageError } from '../PageError';
 import { checkFileSize, createInvalidRomError } from './gameFiles';
 
 // A cue sheet with 99 tracks is a few kilobytes.
-const MAX_SHEET_MEGABYTES = 1;
+const MAXIMUM_SHEET_MEGABYTES = 1;
 // A CD has at most 99 tracks, and no game has that many discs.
-export const MAX_SHEET_REFERENCES = 99;
+export const MAXIMUM_SHEET_REFERENCES = 99;
 
 const normalizePath = (path) =>
   replaceNonBreakingSpaces(path.normalize()).toLowerCase().replace(/\\/g, '/').replace(/^\.\//, '');
@@ -36,7 +36,7 @@ const createFileIndex = (files) => {
 };
 
 const checkReferenceCount = (sheet, references) => {
-  if (references.length === 0 || references.length > MAX_SHEET_REFERENCES) {
+  if (references.length === 0 || references.length > MAXIMUM_SHEET_REFERENCES) {
     throw createInvalidRomError(sheet.name, `${sheet.name} refers to ${references.length} files`);
   }
 };
@@ -85,7 +85,7 @@ export const planDiscFiles = async (files, readSheet) => {
   const fileIndex = createFileIndex(files);
 
   const readText = (sheet) => {
-    checkFileSize(sheet, MAX_SHEET_MEGABYTES);
+    checkFileSize(sheet, MAXIMUM_SHEET_MEGABYTES);
     return readSheet(sheet);
   };
 

@@ -18,11 +18,11 @@ const DEFAULT_BINDINGS = Object.fromEntries([
 // Android reports any device with a joystick source, and gives them all the same button count.
 const REMOTE_NAME = /remote|\b(?:rcu?|ir|cec)\b|air ?mouse|keyboard|keypad|gpio|uinput|virtual/i;
 const GAMEPAD_NAME = /\bwii\b|joystick|game ?pad(?! vendor|\))/i;
-const MIN_GAMEPAD_BUTTON_COUNT = 4;
+const MINIMUM_GAMEPAD_BUTTON_COUNT = 4;
 
 /** Whether a Gamepad API device is a TV remote or the like, which takes no port. */
 export const isRemote = ({ id, buttons }) =>
-  buttons.length < MIN_GAMEPAD_BUTTON_COUNT ||
+  buttons.length < MINIMUM_GAMEPAD_BUTTON_COUNT ||
   (REMOTE_NAME.test(id.replace(/_/g, ' ')) && !GAMEPAD_NAME.test(id));
 
 export const isSameBinding = (first, second) =>

@@ -4,7 +4,7 @@ import { SYSTEM_BUTTON_LABELS } from '../../services/games/page/controls';
 const PORTRAIT = { width: 390, height: 410 };
 const LANDSCAPE = { width: 600, height: 384 };
 // On a tablet, larger controls would be out of a thumb's reach.
-const MAX_SCALE = 1.2;
+const MAXIMUM_SCALE = 1.2;
 
 // In landscape, the widths beside an original game that its D-pad and its button occupy.
 const ORIGINAL_GUTTERS = { left: 174, right: 134 };
@@ -155,7 +155,11 @@ export const computeLayout = ({ width, height, insets, traits, hasControls }) =>
   };
   const isPortrait = height > width;
   const design = isPortrait ? PORTRAIT : LANDSCAPE;
-  const scale = Math.min(MAX_SCALE, safeArea.width / design.width, safeArea.height / design.height);
+  const scale = Math.min(
+    MAXIMUM_SCALE,
+    safeArea.width / design.width,
+    safeArea.height / design.height,
+  );
   const viewportAreaHeight = safeArea.height - design.height * scale;
   // In portrait the controls keep their designed width, centred. In landscape they go to the edges.
   const margin = isPortrait ? (safeArea.width - design.width * scale) / 2 : 0;

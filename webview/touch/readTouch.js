@@ -4,8 +4,8 @@ const TOUCH_SLOP_PX = 10;
 const PAD_DEAD_ZONE = 0.18;
 export const STICK_TRAVEL = 0.6;
 // A direction counts within 60 degrees of its axis, so a diagonal's sector is 30 degrees wide.
-const MIN_DIRECTION_RATIO = 0.5;
-const MIN_SWIPE_PX = 24;
+const MINIMUM_DIRECTION_RATIO = 0.5;
+const MINIMUM_SWIPE_PX = 24;
 
 /** Returns how far a point lies outside a pill-shaped control, or a negative depth inside it. */
 const getDistance = ({ x, y, width, height }, point) => {
@@ -25,7 +25,7 @@ const readPad = (control, point) => {
   const offsetY = point.y - control.y;
   const distance = Math.hypot(offsetX, offsetY);
   if (distance < (control.width / 2) * PAD_DEAD_ZONE) return {};
-  const minOffset = distance * MIN_DIRECTION_RATIO;
+  const minOffset = distance * MINIMUM_DIRECTION_RATIO;
   return {
     ...(Math.abs(offsetX) >= minOffset && { [offsetX < 0 ? 'left' : 'right']: 1 }),
     ...(Math.abs(offsetY) >= minOffset && { [offsetY < 0 ? 'up' : 'down']: 1 }),
@@ -63,7 +63,7 @@ export const readTouch = (controls, origin, point) => {
 export const readSwipe = (anchor, point) => {
   const offsetX = point.x - anchor.x;
   const offsetY = point.y - anchor.y;
-  if (Math.hypot(offsetX, offsetY) < MIN_SWIPE_PX) return null;
+  if (Math.hypot(offsetX, offsetY) < MINIMUM_SWIPE_PX) return null;
   if (Math.abs(offsetX) > Math.abs(offsetY)) return offsetX < 0 ? 'left' : 'right';
   return offsetY < 0 ? 'up' : 'down';
 };

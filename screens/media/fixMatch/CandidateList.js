@@ -6,7 +6,7 @@ import { useTitleSearch } from '../../../queries/metadataQueries';
 import CandidateRow from './CandidateRow';
 
 // Each row downloads a poster, and the right one is rarely further down.
-const MAX_ROW_COUNT = 20;
+const MAXIMUM_ROW_COUNT = 20;
 
 /** TMDB's results for `text`. Down from the search field always enters at the first one. */
 const CandidateList = ({ text, title, savingCandidate, onSelect }) => {
@@ -24,7 +24,7 @@ const CandidateList = ({ text, title, savingCandidate, onSelect }) => {
     >
       {(candidates) => (
         <PageScrollView>
-          {candidates.slice(0, MAX_ROW_COUNT).map((candidate) => (
+          {candidates.slice(0, MAXIMUM_ROW_COUNT).map((candidate) => (
             <CandidateRow
               key={`${candidate.type}/${candidate.id}`}
               candidate={candidate}

@@ -13,7 +13,7 @@ import { isPublishedCore } from './publishedCores';
 import { findCoreFiles, selectCoreFiles } from './selectCoreFiles';
 
 // Published archives are under 2 MB. Checked here too, so that a disc image is never copied.
-const MAX_ARCHIVE_MEGABYTES = 16;
+const MAXIMUM_ARCHIVE_MEGABYTES = 16;
 const ANDROID_CORE_PATTERN = /\.so(\.zip)?$/i;
 const BIOS_SIZE_BYTES = 512 * 1024;
 // The core finds a BIOS by its name.
@@ -45,8 +45,8 @@ export const createCoreService = ({ adapters: { storage, appFiles }, database })
       throw createFileError('androidCore', file);
     }
     const sizeBytes = await getSizeBytes(file);
-    if (sizeBytes > MAX_ARCHIVE_MEGABYTES * 1024 * 1024) {
-      throw createFileError('fileTooLarge', file, { limitMegabytes: MAX_ARCHIVE_MEGABYTES });
+    if (sizeBytes > MAXIMUM_ARCHIVE_MEGABYTES * 1024 * 1024) {
+      throw createFileError('fileTooLarge', file, { limitMegabytes: MAXIMUM_ARCHIVE_MEGABYTES });
     }
     const copyPath = `cache/core-imports/${uuid.v4()}.data`;
     try {

@@ -7,8 +7,8 @@ const CORE_NAME_PATTERN = /^(\w+?)(-thread)?(-legacy)?-wasm\b.*\.data$/;
 const CORE_FILE_PATTERN = /\.(data|so|so\.zip)$/i;
 const CORE_NAMES = Object.keys(CORES);
 // Reaches "<release>/data/cores/" and "<package>/package/", without searching a whole drive.
-const MAX_DEPTH = 3;
-const MAX_DIRECTORY_COUNT = 200;
+const MAXIMUM_DEPTH = 3;
+const MAXIMUM_DIRECTORY_COUNT = 200;
 
 /** Android cores count too, so that choosing one leads to an explanation. */
 export const isCoreFileName = (name) => CORE_FILE_PATTERN.test(name) && !isHiddenName(name);
@@ -17,12 +17,12 @@ export const isCoreFileName = (name) => CORE_FILE_PATTERN.test(name) && !isHidde
 export const findCoreFiles = async (storage, location) => {
   const files = [];
   const directories = [{ location, depth: 0 }];
-  for (let index = 0; index < Math.min(directories.length, MAX_DIRECTORY_COUNT); index += 1) {
+  for (let index = 0; index < Math.min(directories.length, MAXIMUM_DIRECTORY_COUNT); index += 1) {
     const { depth, ...directory } = directories[index];
     for (const entry of await storage.listDirectory(directory.location).catch(() => [])) {
       if (!entry.isDirectory && isCoreFileName(entry.name)) {
         files.push(entry);
-      } else if (entry.isDirectory && depth < MAX_DEPTH && !isIgnoredDirectory(entry.name)) {
+      } else if (entry.isDirectory && depth < MAXIMUM_DEPTH && !isIgnoredDirectory(entry.name)) {
         directories.push({ location: entry.location, depth: depth + 1 });
       }
     }

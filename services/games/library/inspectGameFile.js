@@ -12,13 +12,13 @@ import { listZipEntries, readZipEntryStart } from './readZip';
 // Holds each header that is checked, and enough code to tell same-named cartridges apart.
 const SAMPLE_BYTES = 4096;
 // A cue sheet with 99 tracks is a few kilobytes.
-const MAX_SHEET_BYTES = 64 * 1024;
+const MAXIMUM_SHEET_BYTES = 64 * 1024;
 // About 16,000 games with descriptions.
-const MAX_GAME_LIST_BYTES = 16 * 1024 * 1024;
+const MAXIMUM_GAME_LIST_BYTES = 16 * 1024 * 1024;
 // The largest Genesis cartridges hold 10 MB.
-const MAX_GENESIS_BYTES = 16 * 1024 * 1024;
+const MAXIMUM_GENESIS_BYTES = 16 * 1024 * 1024;
 // A PS2 DVD has the same system identifier as a PS1 CD.
-const MAX_CD_BYTES = 900 * 1024 * 1024;
+const MAXIMUM_CD_BYTES = 900 * 1024 * 1024;
 // Where sector 16 names the system, with 2352-byte and with 2048-byte sectors.
 const SYSTEM_IDENTIFIER_OFFSETS = [16 * 2352 + 32, 16 * 2048 + 8];
 const PBP_ARCHIVE_POINTER_OFFSET = 36;
@@ -47,7 +47,7 @@ const getHeaderSystem = (sample) => {
 const inspectCartridge = ({ name, sizeBytes, directorySystem }, sample) => {
   // Unlicensed Genesis games often have no header.
   const isHeaderlessGenesis =
-    directorySystem === 'genesis' && sizeBytes <= MAX_GENESIS_BYTES && sample.includes(0);
+    directorySystem === 'genesis' && sizeBytes <= MAXIMUM_GENESIS_BYTES && sample.includes(0);
   const system =
     getHeaderSystem(sample) ??
     CARTRIDGE_SYSTEMS.get(getFileExtension(name)) ??
@@ -66,7 +66,7 @@ const hasText = async ({ read }, offset, text) =>
   (await read(offset, text.length)).toString('latin1') === text;
 
 const inspectDiscImage = async (file) => {
-  if (file.directorySystem === OTHER_SYSTEM || file.sizeBytes > MAX_CD_BYTES) {
+  if (file.directorySystem === OTHER_SYSTEM || file.sizeBytes > MAXIMUM_CD_BYTES) {
     return null;
   }
   for (const offset of SYSTEM_IDENTIFIER_OFFSETS) {
@@ -116,7 +116,7 @@ const inspectZip = async (file) => {
 };
 
 const readSheet = async ({ read, sizeBytes }) =>
-  sizeBytes > MAX_SHEET_BYTES ? '' : decodeText(await read(0, sizeBytes));
+  sizeBytes > MAXIMUM_SHEET_BYTES ? '' : decodeText(await read(0, sizeBytes));
 
 const inspectCueSheet = async (file) => {
   const { references, hasMode2Track } = parseCueSheet(await readSheet(file));
@@ -139,7 +139,9 @@ const INSPECTORS = {
   sbi: () => null,
   xml: async ({ read, sizeBytes }) => ({
     type: 'gameList',
-    details: { games: sizeBytes > MAX_GAME_LIST_BYTES ? [] : await readGameList(read, sizeBytes) },
+    details: {
+      games: sizeBytes > MAXIMUM_GAME_LIST_BYTES ? [] : await readGameList(read, sizeBytes),
+    },
   }),
   zip: inspectZip,
 };

@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 // The JavaScript thread is free during each read, and parses a chunk in a few milliseconds.
 const CHUNK_BYTES = 8 * 1024;
 // A game with a description takes about 1 kB. A longer entry than this is skipped.
-const MAX_ENTRY_LENGTH = 32 * 1024;
+const MAXIMUM_ENTRY_LENGTH = 32 * 1024;
 const ENTRY_START_PATTERN = /<game[\s>]/i;
 const ENTRY_END_PATTERN = /<\/game\s*>/i;
 const UTF16_BYTE_ORDER_MARKS = ['fffe', 'feff'];
@@ -50,7 +50,7 @@ export const readGameList = async (read, sizeBytes) => {
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
     const text = unfinishedEntry + decoder.write(await read(offset, CHUNK_BYTES));
     games.push(...parseGameList(text));
-    unfinishedEntry = text.split(ENTRY_END_PATTERN).at(-1).slice(-MAX_ENTRY_LENGTH);
+    unfinishedEntry = text.split(ENTRY_END_PATTERN).at(-1).slice(-MAXIMUM_ENTRY_LENGTH);
   }
   return games;
 };

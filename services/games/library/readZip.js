@@ -10,10 +10,10 @@ const TAIL_LENGTHS_BYTES = [256, END_RECORD_BYTES + 0xffff];
 const ENTRY_HEADER_BYTES = 46;
 const LOCAL_HEADER_BYTES = 30;
 // Hundreds of entries. A zip file that holds a game has a few.
-const MAX_DIRECTORY_BYTES = 64 * 1024;
+const MAXIMUM_DIRECTORY_BYTES = 64 * 1024;
 const CHUNK_BYTES = 4096;
 // Deflate's uncompressed blocks, which give no output until they end, hold up to 64 KB.
-const MAX_COMPRESSED_BYTES = 80 * 1024;
+const MAXIMUM_COMPRESSED_BYTES = 80 * 1024;
 export const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
 
@@ -29,7 +29,11 @@ const readEndRecord = async (read, sizeBytes) => {
 };
 
 /** Returns the entries in a zip file's central directory, or none for a damaged file. */
-export const listZipEntries = async (read, sizeBytes, maxDirectoryBytes = MAX_DIRECTORY_BYTES) => {
+export const listZipEntries = async (
+  read,
+  sizeBytes,
+  maxDirectoryBytes = MAXIMUM_DIRECTORY_BYTES,
+) => {
   const range = await readEndRecord(read, sizeBytes);
   if (!range || range.length === 0) {
     return [];
@@ -59,7 +63,7 @@ const inflateStart = async (read, { dataOffset, compressedBytes, length }) => {
     chunks.push(Buffer.from(chunk.subarray(0, length)));
     outputBytes += chunk.length;
   });
-  const limitBytes = Math.min(compressedBytes, MAX_COMPRESSED_BYTES);
+  const limitBytes = Math.min(compressedBytes, MAXIMUM_COMPRESSED_BYTES);
   for (let offset = 0; offset < limitBytes && outputBytes < length; offset += CHUNK_BYTES) {
     const input = await read(dataOffset + offset, Math.min(CHUNK_BYTES, compressedBytes - offset));
     try {

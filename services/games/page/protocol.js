@@ -7,7 +7,7 @@ import { ERROR_CODES } from './pageErrors';
 // Small enough that decoding one chunk does not stall the app's JavaScript thread.
 export const CHUNK_SIZE_BYTES = 256 * 1024;
 // Several times the largest core (7 MB) and the largest uncompressed state (17 MB).
-export const MAX_TRANSFER_BYTES = 64 * 1024 * 1024;
+export const MAXIMUM_TRANSFER_BYTES = 64 * 1024 * 1024;
 
 const count = z.int().check(z.gte(0));
 const port = z.int().check(z.gte(1), z.lte(PORT_COUNT));
@@ -160,7 +160,7 @@ const pageMessage = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('chunk'),
     transferId: count,
-    totalBytes: count.check(z.lte(MAX_TRANSFER_BYTES)),
+    totalBytes: count.check(z.lte(MAXIMUM_TRANSFER_BYTES)),
     base64: z.string().check(z.maxLength(Math.ceil(CHUNK_SIZE_BYTES / 3) * 4)),
   }),
 ]);

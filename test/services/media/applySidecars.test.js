@@ -1,4 +1,4 @@
-import { MAX_NFO_SIZE_BYTES } from '../../../services/media/readSidecars';
+import { MAXIMUM_NFO_SIZE_BYTES } from '../../../services/media/readSidecars';
 import { setUpMetadata } from '../../support/setUpMetadata';
 
 const app = setUpMetadata();
@@ -119,7 +119,10 @@ test('an NFO that could not be read is read by the next scan', async () => {
 });
 
 test('an oversized NFO is ignored', async () => {
-  await app.scanFiles({ ...FILM, [NFO_PATH]: createNfo('First').padEnd(MAX_NFO_SIZE_BYTES + 1) });
+  await app.scanFiles({
+    ...FILM,
+    [NFO_PATH]: createNfo('First').padEnd(MAXIMUM_NFO_SIZE_BYTES + 1),
+  });
 
   expect(await getTitleName()).toBe('Film');
 });

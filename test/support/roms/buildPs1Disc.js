@@ -9,7 +9,7 @@ const SECTORS_PER_SECOND = 75;
 const VOLUME_DESCRIPTOR_SECTOR = 16;
 const ROOT_DIRECTORY_SECTOR = 18;
 const CONFIGURATION_SECTOR = 20;
-const MIN_SECTOR_COUNT = 200;
+const MINIMUM_SECTOR_COUNT = 200;
 const EXECUTABLE_NAME = 'SNUG_000.01;1';
 
 const toBothEndian = (value) => [...toLittleEndian(value, 4), ...toBigEndian(value, 4)];
@@ -45,7 +45,7 @@ const writeData = (disc, firstSector, bytes) => {
 };
 
 /** Returns a MODE2/2352 .bin image. Its program is near the end, so that booting reads from there. */
-export const buildPs1Disc = ({ sectorCount = MIN_SECTOR_COUNT } = {}) => {
+export const buildPs1Disc = ({ sectorCount = MINIMUM_SECTOR_COUNT } = {}) => {
   const disc = new Uint8Array(sectorCount * SECTOR_SIZE);
   for (let sector = 0; sector < sectorCount; sector += 1) writeSectorHeader(disc, sector);
 

@@ -1,7 +1,7 @@
 import {
   BLOCK_SIZE_BYTES,
   createRangeReader,
-  MAX_CACHED_BLOCKS,
+  MAXIMUM_CACHED_BLOCKS,
 } from '../../../webview/core/createRangeReader';
 
 const FILE = { uri: 'file:///disc.bin', sizeBytes: 100 * BLOCK_SIZE_BYTES + 10 };
@@ -44,7 +44,7 @@ test('the next block is read ahead, so reaching it does not block', async () => 
 
 test('the cache drops its least recently used block', () => {
   const { readAt, readRangeSync } = createReader();
-  for (let index = 0; index <= MAX_CACHED_BLOCKS; index += 1) readAt(index * BLOCK_SIZE_BYTES);
+  for (let index = 0; index <= MAXIMUM_CACHED_BLOCKS; index += 1) readAt(index * BLOCK_SIZE_BYTES);
   readRangeSync.mockClear();
 
   readAt(BLOCK_SIZE_BYTES);

@@ -1,4 +1,4 @@
-import { MAX_SHEET_REFERENCES, planDiscFiles } from '../../../webview/core/planDiscFiles';
+import { MAXIMUM_SHEET_REFERENCES, planDiscFiles } from '../../../webview/core/planDiscFiles';
 
 /** `contents` maps each file name to its text, the game first. */
 const planFiles = (contents) =>
@@ -78,7 +78,7 @@ test('subchannel data goes beside its image', async () => {
   ]);
 });
 
-const repeatPastLimit = (line) => `${line}\n`.repeat(MAX_SHEET_REFERENCES + 1);
+const repeatPastLimit = (line) => `${line}\n`.repeat(MAXIMUM_SHEET_REFERENCES + 1);
 
 test.each([
   ['a cue sheet with 100 files', { 'Game.cue': repeatPastLimit('FILE a'), a: '' }, 'invalidRom'],
@@ -92,7 +92,7 @@ test.each([
 });
 
 test('resolving 99 tracks reads each file name a few times, not once for each track', async () => {
-  const trackNames = Array.from({ length: MAX_SHEET_REFERENCES }, (_, index) => `${index}.bin`);
+  const trackNames = Array.from({ length: MAXIMUM_SHEET_REFERENCES }, (_, index) => `${index}.bin`);
   const sheet = trackNames.map((name) => `FILE "D:\\Rips\\${name}" BINARY`).join('\n');
   const getName = jest.fn((name) => name);
   const files = ['Game.cue', ...trackNames].map((name) =>

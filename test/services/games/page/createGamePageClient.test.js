@@ -4,7 +4,7 @@ import {
   READY_TIMEOUT_MS,
 } from '../../../../services/games/page/createGamePageClient';
 import { createGamePageError, ERROR_CODES } from '../../../../services/games/page/pageErrors';
-import { CHUNK_SIZE_BYTES, MAX_TRANSFER_BYTES } from '../../../../services/games/page/protocol';
+import { CHUNK_SIZE_BYTES, MAXIMUM_TRANSFER_BYTES } from '../../../../services/games/page/protocol';
 import { UserFacingError } from '../../../../utils/UserFacingError';
 import { createBridge } from '../../../../webview/createBridge';
 import { PageError } from '../../../../webview/PageError';
@@ -87,7 +87,7 @@ test('the page sends no second chunk before the first is acknowledged', async ()
 });
 
 test('a result over the transfer limit fails its command', async () => {
-  const bytes = new Uint8Array(MAX_TRANSFER_BYTES + 1);
+  const bytes = new Uint8Array(MAXIMUM_TRANSFER_BYTES + 1);
   const { client } = await connectReadyClient({ saveState: () => ({ bytes }) });
 
   await expect(client.saveState()).rejects.toMatchObject({ code: 'unexpected' });
@@ -146,7 +146,7 @@ test.each([
   ['an unrequested result', { type: 'result', id: 9, payload: {}, transfers: {} }],
   [
     'an oversized transfer',
-    { type: 'chunk', transferId: 1, totalBytes: MAX_TRANSFER_BYTES + 1, base64: '' },
+    { type: 'chunk', transferId: 1, totalBytes: MAXIMUM_TRANSFER_BYTES + 1, base64: '' },
   ],
 ])('%s from the page is ignored', (_, message) => {
   const postMessage = jest.fn();
