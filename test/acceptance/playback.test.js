@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { leavePlayer, loadVideo, openTitleAndPlay, playTo } from '../support/playerActions';
 import { setUpApp } from '../support/setUpApp';
-import { press, pressBack } from '../support/userActions';
+import { press, pressBack, waitForAbsence } from '../support/userActions';
 
 const startApp = setUpApp();
 
@@ -36,5 +36,5 @@ test('acceptance 5: played past 96%, the film leaves Continue Watching', async (
   await leavePlayer();
 
   await screen.findByRole('heading', { name: 'Recently Added' });
-  await waitFor(() => expect(screen.queryByText('Continue Watching')).toBeNull());
+  await waitForAbsence(() => screen.queryByText('Continue Watching'));
 });

@@ -6,7 +6,14 @@ import { listTitles } from '../../database/titleRepository';
 import { mapValues } from '../../utils/mapValues';
 import { setUpApp } from '../support/setUpApp';
 import { storeTimer } from '../support/timerActions';
-import { expectFocus, findControl, longPress, press, queryControl } from '../support/userActions';
+import {
+  expectFocus,
+  findControl,
+  longPress,
+  press,
+  queryControl,
+  waitForAbsence,
+} from '../support/userActions';
 
 const startApp = setUpApp();
 
@@ -133,7 +140,7 @@ describe('while a drive is being scanned', () => {
     releaseScan();
 
     await findControl(/^Low Orbit/);
-    await waitFor(() => expect(queryControl(/Scanning/)).toBeNull());
+    await waitForAbsence(() => queryControl(/Scanning/));
   });
 
   test('Home does not show a rescan', async () => {

@@ -25,6 +25,14 @@ export const findControl = (name) =>
     return control;
   });
 
+/** Waits until `queryElement()` is null. A failing `expect` would print the element on each try. */
+export const waitForAbsence = (queryElement) =>
+  waitFor(() => {
+    if (queryElement()) {
+      throw new Error(`Still on the screen: ${queryElement}`);
+    }
+  });
+
 /** In the TV layout a disabled control has a hint instead of Android's disabled state. */
 export const isDisabledOnTv = (control) => control.props.accessibilityHint === 'Unavailable';
 

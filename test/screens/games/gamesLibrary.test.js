@@ -1,10 +1,16 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { listGames, recordGamePlayed } from '../../../database/gameRepository';
 import { ORIGINAL_GAMES } from '../../../services/games/originalGames';
 import { buildNesRom, buildSnesRom } from '../../support/roms';
 import { setUpApp } from '../../support/setUpApp';
-import { findControl, press, queryControl, setAppState } from '../../support/userActions';
+import {
+  findControl,
+  press,
+  queryControl,
+  setAppState,
+  waitForAbsence,
+} from '../../support/userActions';
 
 const startApp = setUpApp();
 
@@ -56,7 +62,7 @@ test('the letters offered are those of the games', async () => {
 test('games stay listed, and marked, while their drive is out', async () => {
   const device = await openLibrary();
   await findControl(/^Acorn/);
-  await waitFor(() => expect(screen.queryByText(/Scanning/)).toBeNull());
+  await waitForAbsence(() => screen.queryByText(/Scanning/));
   await device.drive.unmount();
   await setAppState('active');
 

@@ -3,7 +3,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { setUpApp } from '../../support/setUpApp';
 import { ORIGINAL_TRACK_IDS } from '../../support/setUpAudio';
-import { findControl, longPress, press, pressKey, queryControl } from '../../support/userActions';
+import {
+  findControl,
+  longPress,
+  press,
+  pressKey,
+  queryControl,
+  waitForAbsence,
+} from '../../support/userActions';
 
 const startApp = setUpApp();
 
@@ -94,7 +101,7 @@ test('a track that is removed leaves the queue', async () => {
   await openQueue();
   await press('Options for Kettle On');
   await press('Remove');
-  await waitFor(() => expect(queryControl(/^Kettle On/)).toBeNull());
+  await waitForAbsence(() => queryControl(/^Kettle On/));
   expect(queryControl(/^Rain on the Skylight/)).toBeOnTheScreen();
 });
 

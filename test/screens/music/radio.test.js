@@ -8,6 +8,7 @@ import {
   press,
   queryControl,
   typeText,
+  waitForAbsence,
 } from '../../support/userActions';
 
 const startApp = setUpApp();
@@ -56,7 +57,7 @@ test('a search finds stations of any genre by name', async () => {
   await press('Search stations');
   await findControl(/^Harbour Jazz/);
   await typeText('Search stations', 'granite');
-  await waitFor(() => expect(queryControl(/^Harbour Jazz/)).toBeNull());
+  await waitForAbsence(() => queryControl(/^Harbour Jazz/));
   expect(await findControl(/^Granite Rock/)).toBeOnTheScreen();
 });
 
