@@ -1,16 +1,19 @@
 import { ROUTES } from '../../../../navigation/routeNames';
 import {
+  addSystem,
   connectGamepad,
   failRomRead,
   importCore,
+  loseGraphicsContext,
   prepareSnesGame,
-  replaceAppFilesReply,
   stallGamePage,
   waitForRunningGame,
 } from './gameSteps';
-import { EMPTY, LIBRARY, listScenes, UNPLUGGED } from './listScenes';
+import { EMPTY, ISOLATED, LIBRARY, listScenes, UNPLUGGED } from './listScenes';
+import { addInternalFile, replaceNextCall, runSql } from './standInSteps';
 import {
   browseDrive,
+  browseInternalStorage,
   openGameMenu,
   openRoute,
   press,
@@ -24,6 +27,8 @@ import {
 const SNES = { installation: 'snes' };
 // A game page that stayed open would keep running, and take the next scene's keys.
 const PAGE_HAS_FOCUS = { hasControls: false, toggleStep: resetToHome() };
+
+const BIOS_SIZE_BYTES = 512 * 1024;
 
 const games = openRoute(ROUTES.gamesLibrary);
 const coreManager = openRoute(ROUTES.coreManager);
@@ -54,7 +59,7 @@ export const GAME_SCENES = [
     ],
     'core-import-error': [importCore(/^fceumm-thread/), waitForText('No core added')],
     'core-trust-dialog': [
-      replaceAppFilesReply('computeSha256', { result: 'unpublished' }),
+      replaceNextCall('appFiles/computeSha256', { result: 'unpublished' }),
       importCore(/^fceumm-legacy/),
       waitForControl('Trust and add'),
     ],
@@ -73,6 +78,7 @@ export const GAME_SCENES = [
   }),
   ...listScenes(LIBRARY, {
     games: [games, waitForControl(/^Acorn Patrol/)],
+    'games-letter-dialog': [games, press('A–Z'), waitForControl('V')],
     game: [games, press(/^Acorn Patrol/), waitForText('Save slots')],
     'game-original': [originalGame],
     'game-long-text': [games, press('SNES', /Teapot/), waitForText('Save slots')],
@@ -102,7 +108,7 @@ export const GAME_SCENES = [
     ],
     'game-quit-dialog': [
       originalMenu,
-      replaceAppFilesReply('writeBytes', { errorMessage: 'ENOSPC' }),
+      replaceNextCall('appFiles/writeBytes', { errorMessage: 'ENOSPC' }),
       press('Quit'),
       waitForControl('Quit anyway'),
     ],
@@ -138,12 +144,51 @@ export const GAME_SCENES = [
   ...listScenes(SNES, {
     'core-import': [prepareSnesGame(), importCore(/^snes9x-legacy/), waitForText('1 core added')],
     'core-options': [prepareSnesGame(), coreManager, press(/^SNES/), waitForControl('Remove core')],
+    'core-remove-dialog': [
+      prepareSnesGame(),
+      coreManager,
+      press(/^SNES/, 'Remove core'),
+      waitForControl('Cancel'),
+    ],
+    'game-restore-dialog': [snesGame, press('Earlier saves', /Restore$/), waitForControl('Cancel')],
     'game-earlier-saves': [snesGame, press('Earlier saves'), waitForControl(/Restore$/)],
     'game-player-dialog': [snesGame, pressPlay(), openGameMenu()],
+    'game-player-stopped': [
+      snesGame,
+      pressPlay(),
+      waitForRunningGame(),
+      loseGraphicsContext(),
+      waitForText('The game stopped'),
+    ],
     'game-player-error': [snesGame, failRomRead(), pressPlay(), waitForControl('Retry')],
   }),
   ...listScenes(
     { ...SNES, ...PAGE_HAS_FOCUS },
     { 'game-player': [snesGame, pressPlay(), waitForRunningGame()] },
   ),
+  ...listScenes(ISOLATED, {
+    'bios-options': [
+      addInternalFile('scph5501.bin', new Uint8Array(BIOS_SIZE_BYTES)),
+      coreManager,
+      press(/^PS1 BIOS/),
+      browseInternalStorage(),
+      press('scph5501.bin', /^PS1 BIOS.*Ready/),
+      waitForControl('Remove BIOS'),
+    ],
+    'game-other-version-dialog': [
+      runSql(`INSERT INTO save_states (game_id, slot, file_path, core_name, core_version, created_at)
+        VALUES ('original:quilt-quarrel', 1, 'game.state', 'snug', '0', 1700000000000)`),
+      games,
+      press(/^Quilt Quarrel/, /^Slot 1/, /^Load slot/),
+      waitForControl('Load anyway'),
+    ],
+    'game-disc-dialog': [
+      addSystem(/^pcsx_rearmed-legacy/, 'PS1', /files here$/),
+      press(/^Clockwork Tide/),
+      pressPlay(),
+      openGameMenu(),
+      press(/^Swap disc/),
+      waitForControl('Disc 2'),
+    ],
+  }),
 ];

@@ -1,4 +1,3 @@
-import { encodeCall } from '../../../../dev/callEncoding';
 import { ROUTES } from '../../../../navigation/routeNames';
 import { installFakeGamepads } from '../../../support/gamePage/fakeGamepads';
 import {
@@ -20,12 +19,6 @@ const preparedPages = new WeakSet();
 const routeOnce = (pattern, handleRoute) => (page) =>
   page.route(pattern, handleRoute, { times: 1 });
 
-/** The next call of an `appFiles` function gets `reply`, which is `{ result }` or `{ errorMessage }`. */
-export const replaceAppFilesReply = (functionName, reply) =>
-  routeOnce(`**/calls/appFiles/${functionName}`, (route) =>
-    route.fulfill({ body: encodeCall(reply), headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
-
 export const stallGamePage = () => routeOnce(GAME_PAGE_PATTERN, () => {});
 
 export const failRomRead = () => routeOnce('**/*.sfc', (route) => route.abort());
@@ -40,6 +33,9 @@ export const connectGamepad = (name) => async (page) => {
   await gamepads.connect(0, name);
 };
 
+export const loseGraphicsContext = () => (page) =>
+  getGameFrame(page).locator('#canvas').dispatchEvent('webglcontextlost');
+
 const waitForFrames = (frameCount) => (page) =>
   getGameFrame(page).evaluate(async (count) => {
     for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
@@ -51,15 +47,21 @@ export const importCore = (fileName) => [
   browseDrive('Cores', fileName),
 ];
 
-// The test program changes its in-game save each frame, so loading the slot makes an earlier save.
-const SNES_GAME_STEPS = [
-  importCore(/^snes9x-legacy/),
+/** Adds a core and the sample games of its system, and ends in Games Library. */
+export const addSystem = (coreFileName, directoryName, listingText) => [
+  importCore(coreFileName),
   press('Done'),
   resetToHome(),
   openRoute(ROUTES.sources, { kind: 'games', isAdding: true }),
-  browseDrive('Games', 'SNES'),
-  waitForControl('media'),
-  press('Use this folder', /^Comet Courier/),
+  browseDrive('Games', directoryName),
+  waitForText(listingText),
+  press('Use this folder'),
+];
+
+// The test program changes its in-game save each frame, so loading the slot makes an earlier save.
+const SNES_GAME_STEPS = [
+  addSystem(/^snes9x-legacy/, 'SNES', /^media$/),
+  press(/^Comet Courier/),
   pressPlay(),
   openGameMenu(),
   press('Save to slot', 'Slot 1 · Empty'),

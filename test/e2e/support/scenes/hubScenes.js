@@ -11,6 +11,7 @@ import {
   resetToHome,
   runByLayout,
   waitForControl,
+  waitForProgress,
   waitForText,
 } from './steps';
 import { advancePastDeadline, startRecipeTimer } from './timerSteps';
@@ -46,6 +47,16 @@ export const HUB_SCENES = [
   ...listScenes(UNPLUGGED, {
     'home-unreachable': [waitForControl(/Drive not found/)],
   }),
+  ...listScenes(
+    { ...ISOLATED, hasControls: false },
+    {
+      'home-loading': [
+        stallCall('connection/getAll'),
+        (page) => page.reload(),
+        waitForProgress('Loading'),
+      ],
+    },
+  ),
   ...listScenes(ISOLATED, {
     'home-scanning': [
       press('Add a media folder'),

@@ -2,15 +2,15 @@ import { ROUTES } from '../../../../navigation/routeNames';
 import { EMPTY, ISOLATED, LIBRARY, listScenes, OFFLINE, UNPLUGGED } from './listScenes';
 import {
   addVideos,
+  disableIntervals,
   finishVideo,
   longPress,
   saveKey,
   searchWithFailure,
   searchWithoutReply,
-  stallTitleCounts,
   waitForPosition,
-  waitForProgress,
 } from './mediaSteps';
+import { failCall, stallCall } from './standInSteps';
 import {
   fillField,
   openRoute,
@@ -22,6 +22,7 @@ import {
   stallProviders,
   waitForControl,
   waitForFocus,
+  waitForProgress,
   waitForText,
 } from './steps';
 
@@ -125,7 +126,11 @@ export const MEDIA_SCENES = [
   ...listScenes(
     { ...ISOLATED, hasControls: false },
     {
-      'media-loading': [stallTitleCounts(), media, waitForProgress('Loading')],
+      'media-loading': [
+        stallCall('connection/getFirst', 'AS titleCount'),
+        media,
+        waitForProgress('Loading'),
+      ],
     },
   ),
   // These need an installation without a key, or would change the shared one.
@@ -158,6 +163,20 @@ export const MEDIA_SCENES = [
     ],
     'player-subtitles-dialog': subtitleMenu,
     'player-tracks-dialog': subtitleChoices,
+    'player-file-missing': [
+      addVideos([], 'Films'),
+      press(/^Broken Reel/),
+      failCall('storage/getFileInfo', 'ENOENT'),
+      pressPlay(),
+      waitForText('File not found'),
+    ],
+    'player-countdown': [
+      addShows,
+      play(/^Harbour Lights/),
+      disableIntervals(),
+      finishVideo(),
+      waitForText(/^Next episode in/),
+    ],
     'player-next-episode': [
       addShows,
       play(/^Harbour Lights/),

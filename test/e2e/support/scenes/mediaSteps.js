@@ -42,6 +42,12 @@ export const finishVideo = () => [
     }),
 ];
 
+/** Intervals that start later never fire, so a countdown stays at its first second. */
+export const disableIntervals = () => (page) =>
+  page.evaluate(() => {
+    window.setInterval = () => 0;
+  });
+
 // A route outlives its scene, so in a shared installation it matches only the scene's own `text`.
 const searchWithHandler = (text, handleRoute) => [
   (page) => page.route((url) => url.searchParams.get('query') === text, handleRoute),
@@ -51,13 +57,3 @@ const searchWithHandler = (text, handleRoute) => [
 export const searchWithFailure = (text) => searchWithHandler(text, (route) => route.abort());
 
 export const searchWithoutReply = (text) => searchWithHandler(text, () => {});
-
-/** Leaves Media Library's counts unanswered. */
-export const stallTitleCounts = () => (page) =>
-  page.route('**/calls/connection/getFirst', (route) =>
-    route.request().postData().includes('AS titleCount') ? undefined : route.continue(),
-  );
-
-/** `name` is the label of the progress indicator. */
-export const waitForProgress = (name) => (page) =>
-  page.getByRole('progressbar', { name }).filter({ visible: true }).waitFor();

@@ -14,6 +14,7 @@ import {
 } from './standInSteps';
 import {
   browseDrive,
+  browseInternalStorage,
   denyStorageAccess,
   fillField,
   openRoute,
@@ -29,10 +30,6 @@ const LONG_DIRECTORY_NAME =
   'Home videos from the old camcorder, digitised by Grandad in the winter of 2019 (do not delete)';
 
 const openPicker = press('Add a media folder');
-const browseInternalStorage = [
-  runByLayout({ phone: press('Browse in Snug') }),
-  press('Internal storage'),
-];
 const chooseVideos = [openPicker, browseDrive('Videos'), waitForControl('Films')];
 
 const revokeAccess = [
@@ -51,20 +48,20 @@ const browseLongPath = [
     return { result: location.endsWith('Summer holidays') ? [] : [entry] };
   }),
   openPicker,
-  browseInternalStorage,
+  browseInternalStorage(),
   press(LONG_DIRECTORY_NAME),
   waitForControl('Summer holidays'),
 ];
 
 const chooseBackupDirectory = [openRoute(ROUTES.backup), press(/^Back up now/)];
-const backUp = [chooseBackupDirectory, browseInternalStorage, press('Use this folder')];
+const backUp = [chooseBackupDirectory, browseInternalStorage(), press('Use this folder')];
 
 const browseBackups = [
   addInternalFile('Snug backup 2027-01-10 20.41.zip', BACKUP),
   addInternalFile('Snug backup 2026-12-24 09.15.zip', Buffer.from(BACKUP).fill(0, 200, 210)),
   openRoute(ROUTES.backup),
   press(/^Restore a backup/),
-  browseInternalStorage,
+  browseInternalStorage(),
 ];
 const previewRestore = [browseBackups, press(/^Snug backup 2027/), waitForControl('Restore')];
 
@@ -154,7 +151,7 @@ export const SETTINGS_SCENES = [
     'sources-unreachable': [openRoute(ROUTES.sources), waitForText('Unreachable')],
   }),
   ...listScenes(ISOLATED, {
-    'picker-empty': [openPicker, browseInternalStorage, waitForText('No folders inside')],
+    'picker-empty': [openPicker, browseInternalStorage(), waitForText('No folders inside')],
     'picker-long-text': browseLongPath,
     'picker-access-error': [
       denyStorageAccess(),

@@ -62,6 +62,10 @@ export const toggleDrive = () => (page) =>
 
 export const waitForControl = (name) => (page) => getControl(page, name).waitFor();
 
+/** `name` is the label of the progress indicator. */
+export const waitForProgress = (name) => (page) =>
+  page.getByRole('progressbar', { name }).filter({ visible: true }).waitFor();
+
 export const waitForFocus = (name) => (page) => expectFocus(page, name);
 
 export const waitForText = (text) => (page) =>
@@ -76,6 +80,11 @@ export const runByLayout =
 export const browseDrive = (...names) => [
   runByLayout({ phone: press('Browse in Snug') }),
   ...press(/^USB drive/, ...names),
+];
+
+export const browseInternalStorage = () => [
+  runByLayout({ phone: press('Browse in Snug') }),
+  press('Internal storage'),
 ];
 
 export const openGameMenu = () => async (page) => {
