@@ -24,10 +24,18 @@ export const pressKeys = async (page, ...keys) => {
   }
 };
 
+/** `frame` is a page or one of its frames. */
+export const waitForFrames = (frame, frameCount) =>
+  frame.evaluate(async (count) => {
+    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
+  }, frameCount);
+
 /** Presses the arrow `key` until the control named `name` has focus. */
 export const moveFocusTo = async (page, name, key) => {
   const control = getControl(page, name);
   await control.waitFor();
+  // New content takes its initial focus after it has drawn, which would undo an earlier key press.
+  await waitForFrames(page, 3);
   await expect(page.locator('[tabindex="0"]:focus, input:focus')).toBeAttached();
   const hasFocus = () => control.evaluate((element) => element === document.activeElement);
   for (let keyCount = 0; keyCount < MAXIMUM_KEY_COUNT && !(await hasFocus()); keyCount += 1) {

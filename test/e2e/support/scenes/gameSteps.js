@@ -1,5 +1,6 @@
 import { ROUTES } from '../../../../navigation/routeNames';
 import { installFakeGamepads } from '../../../support/gamePage/fakeGamepads';
+import { waitForFrames } from '../userActions';
 import {
   browseDrive,
   openGameMenu,
@@ -36,11 +37,6 @@ export const connectGamepad = (name) => async (page) => {
 export const loseGraphicsContext = () => (page) =>
   getGameFrame(page).locator('#canvas').dispatchEvent('webglcontextlost');
 
-const waitForFrames = (frameCount) => (page) =>
-  getGameFrame(page).evaluate(async (count) => {
-    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
-  }, frameCount);
-
 export const importCore = (fileName) => [
   openRoute(ROUTES.coreManager),
   press('Add cores'),
@@ -67,7 +63,7 @@ const SNES_GAME_STEPS = [
   press('Save to slot', 'Slot 1 · Empty'),
   waitForText('Saved to slot 1'),
   press('Resume'),
-  waitForFrames(30),
+  (page) => waitForFrames(getGameFrame(page), 30),
   openGameMenu(),
   press('Load slot', /^Slot 1/),
   waitForText('Loaded slot 1'),

@@ -3,6 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { STAND_IN_PORT } from '../../../../dev/ports';
 import { decodeCall, encodeCall } from '../../../../dev/callEncoding';
 import { openPreview, PHONE_OPTIONS } from '../previewTest';
+import { waitForFrames } from '../userActions';
 import { LIBRARY_STEPS } from './librarySteps';
 import { resetToHome, runSteps } from './steps';
 
@@ -33,10 +34,7 @@ const openLibrary = async (page, registryKey) => {
 /** The page gets the resize event in the next frame, and has its new layout by the one after. */
 const resizeViewport = async (page, viewport) => {
   await page.setViewportSize(viewport);
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
-  });
+  await waitForFrames(page, 2);
 };
 
 /** Playwright's `test` with `openScene(scene, viewport)`, which returns a page showing that scene. */
