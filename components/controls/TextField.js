@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -26,6 +26,7 @@ const TextField = ({
   const styles = useStyles();
   const frameRef = useRef(null);
   const inputRef = useRef(null);
+  const [isEditing, setIsEditing] = useState(false);
 
   // A submitted input gives up focus, which would leave the remote with none.
   const handleSubmit = (event) => {
@@ -50,7 +51,11 @@ const TextField = ({
         isPreferred={isPreferred}
         isDisabled={isDisabled}
         pressedScale={1}
-        style={[styles.frame, Boolean(errorText) && styles.invalidFrame]}
+        style={[
+          styles.frame,
+          Boolean(errorText) && styles.invalidFrame,
+          isEditing && !isDisabled && styles.focusedFrame,
+        ]}
         focusedStyle={styles.focusedFrame}
         onPress={() => inputRef.current.focus()}
       >
@@ -68,6 +73,8 @@ const TextField = ({
           autoCorrect={false}
           disableFullscreenUI
           style={styles.input}
+          onFocus={() => setIsEditing(true)}
+          onBlur={() => setIsEditing(false)}
           onSubmitEditing={handleSubmit}
           {...inputProps}
         />
