@@ -96,7 +96,7 @@ const useStyles = createStylesHook(({ colors, metrics }) => ({
   poster: { width: 132, height: 198, borderRadius: RADII.card },
   spaciousPoster: { width: 200, height: 300, borderRadius: RADII.large },
   texts: { flex: 1, gap: 6 },
-  title: { maxWidth: 560 },
+  title: { maxWidth: 500 },
   details: { maxWidth: 460 },
   overview: { maxWidth: 460 },
   notice: { alignItems: 'flex-start', maxWidth: 520 },

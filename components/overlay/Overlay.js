@@ -35,7 +35,7 @@ const Overlay = ({ style, onClose, onBack = onClose, children }) => {
             <FocusScope>{children}</FocusScope>
           </TabScreenContext>
         </KeyboardAvoidingView>
-        <ToastOutlet />
+        <ToastOutlet isInOverlay />
       </Modal>
     )
   );

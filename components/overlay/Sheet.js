@@ -65,7 +65,7 @@ const useStyles = createStylesHook(({ colors, isDark, isLandscape, isTv }) => ({
     minHeight: 48,
     paddingLeft: isTv ? 28 : 20,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
   close: { marginRight: -8 },
   content: { paddingLeft: isTv ? 28 : 20, paddingTop: 4 },
 }));

@@ -31,7 +31,7 @@ const useIsTopOutlet = () => {
  * Draws the toast. An overlay is a window above the app's, so each has an outlet, and only the one
  * mounted last draws. On a phone the toast is at the top, clear of the keyboard and the bottom bar.
  */
-const ToastOutlet = () => {
+const ToastOutlet = ({ isInOverlay = false }) => {
   const toast = useStore(useServices().toastStore, (state) => state.toast);
   const isTopOutlet = useIsTopOutlet();
   const { isTv } = useTheme();
@@ -43,7 +43,14 @@ const ToastOutlet = () => {
   }
   const position = isTv ? { bottom: padding.bottom } : { top: padding.top };
   return (
-    <View style={[styles.container, padding.horizontal, position]}>
+    <View
+      style={[
+        styles.container,
+        padding.horizontal,
+        position,
+        isInOverlay && styles.overlayContainer,
+      ]}
+    >
       <View testID="toast" style={styles.toast}>
         {toast.isError && <Icon name="alert-circle" size={20} color={BRAND_COLORS.amber} />}
         <ThemedText variant="cardTitle" color={BRAND_COLORS.cream} style={styles.text}>
@@ -54,7 +61,7 @@ const ToastOutlet = () => {
   );
 };
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLandscape, isTv }) => ({
   container: {
     position: 'absolute',
     left: 0,
@@ -62,6 +69,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  // In landscape a sheet takes the right side, with its title where a phone's toast would be.
+  overlayContainer: isLandscape && !isTv ? { right: '45%', alignItems: 'flex-start' } : {},
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

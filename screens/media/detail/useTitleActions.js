@@ -44,13 +44,14 @@ export const useTitleActions = ({ title, items, seasonItems, itemToPlay, onOpenS
       key: 'startOver',
       label: t('media.startOver'),
       icon: 'refresh',
+      // Beside Resume, a label here or on Watchlist would wrap a TV's buttons onto a second row.
+      isIconOnly: true,
       onPress: () => playItem(itemToPlay, { isStartingOver: true }),
     },
     {
       key: 'watchlist',
       label: title.isInWatchlist ? t('media.removeFromWatchlist') : t('media.addToWatchlist'),
       icon: title.isInWatchlist ? 'bookmark' : 'bookmark-outline',
-      // With Start over, a label here would wrap a TV's buttons onto a second row.
       isIconOnly: canResume,
       onPress: () => setInWatchlist({ titleId: title.id, isInWatchlist: !title.isInWatchlist }),
     },
