@@ -56,10 +56,9 @@ export const LAYOUTS = {
       'phone-light': {},
       'phone-dark': { colorScheme: 'dark' },
       'phone-insets': { insets: PORTRAIT_INSETS },
-      'phone-landscape-insets': { viewport: LANDSCAPE_VIEWPORT, insets: LANDSCAPE_INSETS },
+      'phone-landscape': { viewport: LANDSCAPE_VIEWPORT, insets: LANDSCAPE_INSETS },
       'phone-small': { viewport: SMALL_VIEWPORT, isTightOnly: true },
       'phone-large-text': { viewport: SMALL_VIEWPORT, textScale: 1.3, isTightOnly: true },
-      'phone-landscape': { viewport: LANDSCAPE_VIEWPORT, isTightOnly: true },
     },
   },
   // These come last, because a change of language fetches every poster again.
