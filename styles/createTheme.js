@@ -14,6 +14,7 @@ export const createTheme = ({ isTv, isDark, isMotionReduced, width, height }) =>
     isDark,
     isMotionReduced,
     isLandscape: width > height,
+    isLandscapePhone: width > height && !isTv,
     window: { width: width / scale, height: height / scale },
     colors: isDark ? DARK_COLORS : LIGHT_COLORS,
     metrics: isTv ? TV_METRICS : PHONE_METRICS,

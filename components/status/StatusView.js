@@ -12,7 +12,7 @@ import ThemedText from '../ThemedText';
  * PillButton props; the first is the main one, and takes focus unless it sets `isPreferred: false`.
  */
 const StatusView = ({ illustration, title, message, actions = [] }) => {
-  const { isLandscape, isTv, toDp } = useTheme();
+  const { isLandscapePhone, isTv, toDp } = useTheme();
   const padding = usePagePadding();
   const styles = useStyles();
 
@@ -25,7 +25,7 @@ const StatusView = ({ illustration, title, message, actions = [] }) => {
         { paddingBottom: padding.bottom },
       ]}
     >
-      <Illustration name={illustration} size={toDp(isLandscape && !isTv ? 112 : 160)} />
+      <Illustration name={illustration} size={toDp(isLandscapePhone ? 112 : 160)} />
       <View style={styles.body}>
         <ThemedText role="heading" variant="subtitle" style={styles.text}>
           {title}
@@ -51,9 +51,9 @@ const StatusView = ({ illustration, title, message, actions = [] }) => {
   );
 };
 
-const useStyles = createStylesHook(({ isLandscape, isTv }) => {
+const useStyles = createStylesHook(({ isLandscape, isLandscapePhone }) => {
   // On a phone in landscape, a picture above the text would push the actions off the screen.
-  const isSideBySide = isLandscape && !isTv;
+  const isSideBySide = isLandscapePhone;
   return {
     content: {
       flexGrow: 1,

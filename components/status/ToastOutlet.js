@@ -61,7 +61,7 @@ const ToastOutlet = ({ isInOverlay = false }) => {
   );
 };
 
-const useStyles = createStylesHook(({ colors, isLandscape, isTv }) => ({
+const useStyles = createStylesHook(({ colors, isLandscapePhone }) => ({
   container: {
     position: 'absolute',
     left: 0,
@@ -70,7 +70,7 @@ const useStyles = createStylesHook(({ colors, isLandscape, isTv }) => ({
     pointerEvents: 'none',
   },
   // In landscape a sheet takes the right side, with its title where a phone's toast would be.
-  overlayContainer: isLandscape && !isTv ? { right: '45%', alignItems: 'flex-start' } : {},
+  overlayContainer: isLandscapePhone ? { right: '45%', alignItems: 'flex-start' } : {},
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,7 +21,7 @@ const getNextStep = ({ stepIndex }, recipe) =>
 /** Covers the screen for a finished `timer`. `onOpenStep` receives `{ mealId, stepIndex }`. */
 const TimerAlert = ({ timer, onOpenStep }) => {
   const { t } = useTranslation();
-  const { isLandscape, isTv, toDp } = useTheme();
+  const { isLandscapePhone, toDp } = useTheme();
   const styles = useStyles();
   const { extendTimer, removeTimer } = useTimerActions();
   const { data: recipe } = useRecipe(timer.mealId);
@@ -39,7 +39,7 @@ const TimerAlert = ({ timer, onOpenStep }) => {
   return (
     <Overlay onClose={dismissTimer}>
       <View role="alertdialog" aria-label={t('timers.finished')} style={styles.alert}>
-        {(isTv || !isLandscape) && <Illustration name="timer" size={toDp(130)} />}
+        {!isLandscapePhone && <Illustration name="timer" size={toDp(130)} />}
         <ThemedText role="heading" color="onWarning" style={[styles.text, styles.title]}>
           {t('timers.finished')}
         </ThemedText>

@@ -6,14 +6,14 @@ const LONG_TITLE_LENGTH = 40;
 
 /** The name beside a cover. A long one is set smaller, so that more of it shows. */
 const HeroTitle = ({ title }) => {
-  const { isTv, isLandscape } = useTheme();
+  const { isLandscapePhone, isTv } = useTheme();
   const longVariant = isTv ? 'title' : 'heading';
 
   return (
     <ThemedText
       role="heading"
       variant={title.length > LONG_TITLE_LENGTH ? longVariant : 'hero'}
-      numberOfLines={isLandscape && !isTv ? 2 : 3}
+      numberOfLines={isLandscapePhone ? 2 : 3}
     >
       {title}
     </ThemedText>

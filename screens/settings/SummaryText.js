@@ -21,9 +21,9 @@ const SummaryText = ({ picture, title, message }) => {
   );
 };
 
-const useStyles = createStylesHook(({ isLandscape, isTv }) => {
+const useStyles = createStylesHook(({ isLandscapePhone, isTv }) => {
   // On a phone in landscape, a picture above the text would push every row off the screen.
-  const isSideBySide = isLandscape && !isTv;
+  const isSideBySide = isLandscapePhone;
   return {
     summary: isSideBySide
       ? { flexDirection: 'row', alignItems: 'center', gap: 20 }

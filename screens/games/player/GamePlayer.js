@@ -20,7 +20,7 @@ import { useGameSession } from './useGameSession';
 /** While the game runs, the page is the only focusable view, so that it gets every key. */
 const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
   const { GameView } = useAdapters();
-  const { isTv, isLandscape } = useTheme();
+  const { isLandscapePhone } = useTheme();
   const page = useGamePage();
   const session = useGameSession({ page, gameId, slot });
   const { status, error, isPaused, game, controllerSettings } = useStore(session.store);
@@ -58,7 +58,7 @@ const GamePlayer = ({ gameId, slot, onRelaunch, onExit }) => {
       <GameView {...page.viewProps} style={styles.page} />
       {!(isRunning && isPaused) && <KeepAwake />}
       {!isRunning && <GameLoading isCopying={status === 'copying'} />}
-      <TimerBadge style={!isTv && isLandscape && styles.centredBadge} />
+      <TimerBadge style={isLandscapePhone && styles.centredBadge} />
       {/* The window that opens last is on top, so the menu would cover the timer's alert. */}
       {isRunning && isPaused && !hasFinishedTimer && (
         <PauseMenu session={session} controllers={controllers} onExit={onExit} />

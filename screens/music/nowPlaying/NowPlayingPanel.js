@@ -62,8 +62,8 @@ const NowPlayingPanel = ({ nowPlaying: { track, station, title, detail }, style 
   );
 };
 
-const useStyles = createStylesHook(({ isTv, isLandscape }) => ({
-  panel: { gap: isLandscape && !isTv ? 2 : 14 },
+const useStyles = createStylesHook(({ isLandscapePhone }) => ({
+  panel: { gap: isLandscapePhone ? 2 : 14 },
   texts: { gap: 2 },
   overline: { textTransform: 'uppercase', letterSpacing: 1 },
   centredChips: { justifyContent: 'center', marginHorizontal: -16 },

@@ -18,9 +18,9 @@ const RecipesBrowseScreen = () => {
   const browser = useRecipeBrowser();
   const { filter, provider, countQuery } = browser;
   const skeleton = <GridSkeleton shape="photo" />;
-  const { isLandscape, isTv } = useTheme();
+  const { isLandscapePhone } = useTheme();
   // A phone in landscape has no height to spare for a row of its own.
-  const isSearchInHeader = isLandscape && !isTv;
+  const isSearchInHeader = isLandscapePhone;
 
   const searchBar = (
     <SearchBar

@@ -74,12 +74,12 @@ const SearchBar = ({ text, isDisabled, isInHeader, onChangeText }) => {
   );
 };
 
-const useStyles = createStylesHook(({ colors, isLandscape, isTv, window }) => ({
+const useStyles = createStylesHook(({ colors, isLandscape, isLandscapePhone, isTv, window }) => ({
   bar: { flexDirection: isLandscape ? 'row' : 'column', gap: 8, paddingBottom: isTv ? 10 : 2 },
   headerBar: { flexDirection: 'row', gap: 4, width: window.width / 2 },
   search: { flexDirection: 'row', alignItems: 'center', gap: 4, ...(isLandscape && { flex: 1 }) },
   field: { flex: 1 },
-  shortcuts: { flexDirection: 'row', gap: isLandscape && !isTv ? 0 : 8 },
+  shortcuts: { flexDirection: 'row', gap: isLandscapePhone ? 0 : 8 },
   shortcut: isTv
     ? {}
     : {

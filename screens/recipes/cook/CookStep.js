@@ -21,11 +21,11 @@ const MAXIMUM_SHORT_STEP_LENGTH = 150;
 /** One step in large type, with the amounts of the `ingredients` that it names, or else a picture. */
 const CookStep = ({ recipe, step, ingredients }) => {
   const { t } = useTranslation();
-  const { isLandscape, isTv } = useTheme();
+  const { isLandscapePhone, isTv } = useTheme();
   const padding = usePagePadding();
   const styles = useStyles();
   const stepIngredients = listMentionedIngredients(step, ingredients);
-  const hasLargestType = step.length <= MAXIMUM_SHORT_STEP_LENGTH && (isTv || !isLandscape);
+  const hasLargestType = step.length <= MAXIMUM_SHORT_STEP_LENGTH && !isLandscapePhone;
   const textStyle = hasLargestType ? styles.shortStep : styles.longStep;
 
   const ingredientSection = stepIngredients.length > 0 && (

@@ -107,10 +107,10 @@ const KeyForm = ({ keySuffix, style }) => {
   );
 };
 
-const useStyles = createStylesHook(({ isTv, isLandscape }) => ({
+const useStyles = createStylesHook(({ isLandscapePhone, isTv }) => ({
   form: { gap: 16 },
   // On a phone in landscape it would push the result of a test off the screen.
-  introduction: { gap: 6, display: isLandscape && !isTv ? 'none' : 'flex' },
+  introduction: { gap: 6, display: isLandscapePhone ? 'none' : 'flex' },
   actions: { flexDirection: 'row', gap: isTv ? 14 : 10 },
   action: isTv ? { minWidth: 120 } : { flexGrow: 1, flexShrink: 1 },
 }));
