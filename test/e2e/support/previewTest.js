@@ -11,14 +11,32 @@ export const openPreview = async (page, query = '') => {
   await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
 };
 
-/** Playwright's `test`, whose `page` is a fresh installation. An uncaught exception fails the test. */
+/**
+ * Records uncaught exceptions, and strings outside a Text, which a browser shows and Android cannot.
+ * Returns a function that stops, and returns the messages.
+ */
+export const recordPageErrors = (page) => {
+  const messages = [];
+  const recordException = (error) => messages.push(error.message);
+  const recordStrayText = (message) => {
+    if (message.text().startsWith('Unexpected text node')) {
+      messages.push(message.text());
+    }
+  };
+  page.on('pageerror', recordException).on('console', recordStrayText);
+  return () => {
+    page.off('pageerror', recordException).off('console', recordStrayText);
+    return messages;
+  };
+};
+
+/** Playwright's `test`, whose `page` is a fresh installation. A page error fails the test. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
-    const exceptions = [];
-    page.on('pageerror', (error) => exceptions.push(error.message));
+    const stopRecording = recordPageErrors(page);
     await openPreview(page);
     await runTest(page);
-    expect(exceptions).toEqual([]);
+    expect(stopRecording()).toEqual([]);
   },
 });
 
