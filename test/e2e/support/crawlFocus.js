@@ -3,7 +3,8 @@
  * returns the problems: a control that was never reached, and focus that was lost or hidden.
  */
 export const crawlFocus = async () => {
-  const KEYS = ['ArrowRight', 'ArrowDown', 'ArrowLeft', 'ArrowUp'];
+  // Up comes before Down, so that a header is reached before the end of a long list.
+  const KEYS = ['ArrowUp', 'ArrowRight', 'ArrowDown', 'ArrowLeft'];
   const CONTROL_SELECTOR = '[tabindex="0"], [role="button"], [role="tab"]';
   const MAXIMUM_PRESS_COUNT = 1500;
   // Where a key leads depends on where each FocusGroup was left, so one pass can miss a control.
@@ -30,10 +31,16 @@ export const crawlFocus = async () => {
       '',
     );
 
+  const sumOffsets = (element, property) =>
+    element ? element[property] + sumOffsets(element.offsetParent, property) : 0;
+
+  // Controls with one label differ by their position in the layout, which scrolling leaves unchanged.
   const getId = (element) => {
     const name = getName(element);
-    const namesakes = listControls().filter((control) => getName(control) === name);
-    return `${name} #${namesakes.indexOf(element) + 1}`;
+    const isUnique = listControls().filter((control) => getName(control) === name).length === 1;
+    return isUnique
+      ? name
+      : `${name} at ${sumOffsets(element, 'offsetLeft')}, ${sumOffsets(element, 'offsetTop')}`;
   };
 
   const getFocusedControl = () => document.activeElement.closest(CONTROL_SELECTOR);
