@@ -7,7 +7,6 @@ import {
   loseGraphicsContext,
   prepareSnesGame,
   stallGamePage,
-  waitForRunningGame,
 } from './gameSteps';
 import { EMPTY, ISOLATED, LIBRARY, listScenes, UNPLUGGED } from './listScenes';
 import { addInternalFile, replaceNextCall, runSql } from './standInSteps';
@@ -20,6 +19,7 @@ import {
   pressPlay,
   resetToHome,
   waitForControl,
+  waitForRunningGame,
   waitForText,
 } from './steps';
 

@@ -1,5 +1,5 @@
-import { TEST_TMDB_API_KEY } from '../../../../dev/tmdbKeys';
 import { ROUTES } from '../../../../navigation/routeNames';
+import { saveKey } from './mediaSteps';
 import {
   browseDrive,
   fillField,
@@ -10,6 +10,7 @@ import {
   pressPlay,
   resetToHome,
   waitForControl,
+  waitForPosition,
   waitForText,
 } from './steps';
 
@@ -32,7 +33,6 @@ const seekPastMiddle = () => async (page) => {
   const slider = page.getByRole('slider');
   const { width, height } = await slider.boundingBox();
   await slider.tap({ position: { x: width * WATCHED_FRACTION, y: height / 2 } });
-  await page.waitForFunction(() => document.querySelector('video').currentTime > 60);
 };
 
 const watchPartly = (...names) => [
@@ -40,6 +40,7 @@ const watchPartly = (...names) => [
   pressPlay(),
   pauseVideo(),
   seekPastMiddle(),
+  waitForPosition(60),
   ...press('Back'),
   waitForControl(/^Resume/),
 ];
@@ -56,10 +57,7 @@ const addToFridge = (name) => [
 
 /** Fills a fresh installation from the sample drive and the provider fakes, by touch. */
 export const LIBRARY_STEPS = [
-  openRoute(ROUTES.keys),
-  fillField('API key', TEST_TMDB_API_KEY),
-  press('Test'),
-  waitForText('Key valid'),
+  saveKey(),
 
   addSource('video', 'Videos', 'Films'),
   waitForControl(/^A Map of Rain/),

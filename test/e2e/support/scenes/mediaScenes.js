@@ -8,7 +8,6 @@ import {
   saveKey,
   searchWithFailure,
   searchWithoutReply,
-  waitForPosition,
 } from './mediaSteps';
 import { failCall, stallCall } from './standInSteps';
 import {
@@ -22,6 +21,7 @@ import {
   stallProviders,
   waitForControl,
   waitForFocus,
+  waitForPosition,
   waitForProgress,
   waitForText,
 } from './steps';

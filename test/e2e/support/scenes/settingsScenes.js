@@ -22,6 +22,7 @@ import {
   pressKey,
   runByLayout,
   waitForControl,
+  waitForRunningGame,
   waitForText,
 } from './steps';
 
@@ -68,7 +69,7 @@ const previewRestore = [browseBackups, press(/^Snug backup 2027/), waitForContro
 const openSystemCheck = [openRoute(ROUTES.systemCheck), waitForText('WebGL')];
 
 const pressGamepadButtons = async (page) => {
-  await page.waitForFunction(() => document.activeElement.matches('iframe'));
+  await waitForRunningGame()(page);
   const gamepads = await installFakeGamepads(page.frames().at(-1));
   const gamepad = await gamepads.connect(0, 'Wireless Controller');
   await page.getByText(/^Port 1/).waitFor();
