@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getControl, isTv, pressUntilFocused } from './userActions';
+import { getControl, isTv } from './userActions';
+
+const MAXIMUM_KEY_COUNT = 40;
 
 /** Runs in the page. Returns the arrow key that leads from the focused element toward `target`. */
 const getKeyToward = (target) => {
@@ -12,8 +14,14 @@ const getKeyToward = (target) => {
 };
 
 /** Moves focus to `locator` as a user who sees it would: first up or down, then sideways. */
-export const steerFocusTo = (page, locator) =>
-  pressUntilFocused(page, locator, () => locator.evaluate(getKeyToward));
+export const steerFocusTo = async (page, locator) => {
+  await expect(page.locator('[tabindex="0"]:focus, input:focus')).toBeAttached();
+  const hasFocus = () => locator.evaluate((element) => element === document.activeElement);
+  for (let keyCount = 0; keyCount < MAXIMUM_KEY_COUNT && !(await hasFocus()); keyCount += 1) {
+    await page.keyboard.press(await locator.evaluate(getKeyToward));
+  }
+  await expect(locator).toBeFocused();
+};
 
 const select = async (page, locator) => {
   if (isTv(page)) {

@@ -30,22 +30,19 @@ export const waitForFrames = (frame, frameCount) =>
     for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
   }, frameCount);
 
-/** Presses the key that `getKey()` resolves to, until the locator `control` has focus. */
-export const pressUntilFocused = async (page, control, getKey) => {
+/** Presses the arrow `key` until the control named `name` has focus. */
+export const moveFocusTo = async (page, name, key) => {
+  const control = getControl(page, name);
   await control.waitFor();
   // New content takes its initial focus after it has drawn, which would undo an earlier key press.
   await waitForFrames(page, 3);
   await expect(page.locator('[tabindex="0"]:focus, input:focus')).toBeAttached();
   const hasFocus = () => control.evaluate((element) => element === document.activeElement);
   for (let keyCount = 0; keyCount < MAXIMUM_KEY_COUNT && !(await hasFocus()); keyCount += 1) {
-    await page.keyboard.press(await getKey());
+    await page.keyboard.press(key);
   }
   await expect(control).toBeFocused();
 };
-
-/** Presses the arrow `key` until the control named `name` has focus. */
-export const moveFocusTo = (page, name, key) =>
-  pressUntilFocused(page, getControl(page, name), () => key);
 
 /** Taps the control named `name` on a phone. On a TV, moves to it with the arrow `key` and presses OK. */
 export const activate = async (page, name, key = 'ArrowDown') => {

@@ -7,6 +7,7 @@ import {
   loseGraphicsContext,
   prepareSnesGame,
   stallGamePage,
+  waitForRunningGame,
 } from './gameSteps';
 import { EMPTY, ISOLATED, LIBRARY, listScenes, UNPLUGGED } from './listScenes';
 import { addInternalFile, replaceNextCall, runSql } from './standInSteps';
@@ -19,7 +20,6 @@ import {
   pressPlay,
   resetToHome,
   waitForControl,
-  waitForRunningGame,
   waitForText,
 } from './steps';
 

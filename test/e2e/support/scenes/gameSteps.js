@@ -24,6 +24,9 @@ export const stallGamePage = () => routeOnce(GAME_PAGE_PATTERN, () => {});
 
 export const failRomRead = () => routeOnce('**/*.sfc', (route) => route.abort());
 
+export const waitForRunningGame = () => (page) =>
+  page.waitForFunction(() => document.activeElement.matches('iframe'));
+
 const getGameFrame = (page) => page.frame({ url: GAME_PAGE_PATTERN });
 
 export const connectGamepad = (name) => async (page) => {

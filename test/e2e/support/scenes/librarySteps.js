@@ -1,5 +1,5 @@
+import { TEST_TMDB_API_KEY } from '../../../../dev/tmdbKeys';
 import { ROUTES } from '../../../../navigation/routeNames';
-import { saveKey } from './mediaSteps';
 import {
   browseDrive,
   fillField,
@@ -10,7 +10,6 @@ import {
   pressPlay,
   resetToHome,
   waitForControl,
-  waitForPosition,
   waitForText,
 } from './steps';
 
@@ -33,6 +32,7 @@ const seekPastMiddle = () => async (page) => {
   const slider = page.getByRole('slider');
   const { width, height } = await slider.boundingBox();
   await slider.tap({ position: { x: width * WATCHED_FRACTION, y: height / 2 } });
+  await page.waitForFunction(() => document.querySelector('video').currentTime > 60);
 };
 
 const watchPartly = (...names) => [
@@ -40,7 +40,6 @@ const watchPartly = (...names) => [
   pressPlay(),
   pauseVideo(),
   seekPastMiddle(),
-  waitForPosition(60),
   ...press('Back'),
   waitForControl(/^Resume/),
 ];
@@ -57,7 +56,10 @@ const addToFridge = (name) => [
 
 /** Fills a fresh installation from the sample drive and the provider fakes, by touch. */
 export const LIBRARY_STEPS = [
-  saveKey(),
+  openRoute(ROUTES.keys),
+  fillField('API key', TEST_TMDB_API_KEY),
+  press('Test'),
+  waitForText('Key valid'),
 
   addSource('video', 'Videos', 'Films'),
   waitForControl(/^A Map of Rain/),

@@ -8,6 +8,7 @@ import {
   saveKey,
   searchWithFailure,
   searchWithoutReply,
+  waitForPosition,
 } from './mediaSteps';
 import { failCall, stallCall } from './standInSteps';
 import {
@@ -21,7 +22,6 @@ import {
   stallProviders,
   waitForControl,
   waitForFocus,
-  waitForPosition,
   waitForProgress,
   waitForText,
 } from './steps';

@@ -1,15 +1,7 @@
 import { TEST_TMDB_API_KEY } from '../../../../dev/tmdbKeys';
 import { ROUTES } from '../../../../navigation/routeNames';
 import { getControl } from '../userActions';
-import {
-  browseDrive,
-  fillField,
-  openRoute,
-  press,
-  waitForControl,
-  waitForPosition,
-  waitForText,
-} from './steps';
+import { browseDrive, fillField, openRoute, press, waitForControl, waitForText } from './steps';
 
 export const saveKey = () => [
   openRoute(ROUTES.keys),
@@ -35,6 +27,12 @@ export const longPress = (name, revealedName) => async (page) => {
   await getControl(page, revealedName).waitFor();
   await page.mouse.up();
 };
+
+export const waitForPosition = (positionSec) => (page) =>
+  page.waitForFunction(
+    (minimumSec) => document.querySelector('video')?.currentTime > minimumSec,
+    positionSec,
+  );
 
 export const finishVideo = () => [
   waitForPosition(0),

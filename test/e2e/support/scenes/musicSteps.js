@@ -1,11 +1,13 @@
 import { saveQueue } from '../../../../database/queueRepository';
+import { encodeCall } from '../../../../dev/callEncoding';
+import { STAND_IN_PORT } from '../../../../dev/ports';
 import { ROUTES } from '../../../../navigation/routeNames';
 import { CONNECT_TIMEOUT_MS } from '../../../../services/radio/createStationPlayer';
 import { createQueue } from '../../../../utils/playQueue';
 import { buildMp3 } from '../../../support/buildMp3';
 import { getControl, holdEnter } from '../userActions';
-import { addInternalFile, restartApp, runSql } from './standInSteps';
-import { browseInternalStorage, openRoute, press, runByLayout, waitForControl } from './steps';
+import { addInternalFile, restartApp } from './standInSteps';
+import { openRoute, press, runByLayout, waitForControl } from './steps';
 
 const LONG_TAGS = {
   album: 'The Complete Symphonies and Overtures, Recorded Live in the Winter of 1987 (Remastered)',
@@ -39,14 +41,19 @@ export const addLongAlbum = () => [
   ),
   openRoute(ROUTES.music),
   press('Add a music folder'),
-  browseInternalStorage(),
-  press('Use this folder'),
+  runByLayout({ phone: press('Browse in Snug') }),
+  press('Internal storage', 'Use this folder'),
 ];
 
 /** Restarts the app with a saved queue of `trackIds`. */
 export const restoreQueue = (trackIds) => [
   (page) => {
-    const run = (sql, parameters) => runSql(sql, parameters)(page);
+    const sessionId = new URL(page.url()).searchParams.get('session');
+    const run = (...parameters) =>
+      page.request.post(
+        `http://localhost:${STAND_IN_PORT}/sessions/${sessionId}/calls/connection/run`,
+        { headers: { 'Content-Type': 'text/plain' }, data: encodeCall(parameters) },
+      );
     const database = { write: (_tables, writeRows) => writeRows({ run }) };
     const queue = createQueue(trackIds, {});
     return saveQueue(database, { queue, positionSec: 0, repeatMode: 'off' });

@@ -22,7 +22,6 @@ import {
   pressKey,
   runByLayout,
   waitForControl,
-  waitForRunningGame,
   waitForText,
 } from './steps';
 
@@ -69,7 +68,7 @@ const previewRestore = [browseBackups, press(/^Snug backup 2027/), waitForContro
 const openSystemCheck = [openRoute(ROUTES.systemCheck), waitForText('WebGL')];
 
 const pressGamepadButtons = async (page) => {
-  await waitForRunningGame()(page);
+  await page.waitForFunction(() => document.activeElement.matches('iframe'));
   const gamepads = await installFakeGamepads(page.frames().at(-1));
   const gamepad = await gamepads.connect(0, 'Wireless Controller');
   await page.getByText(/^Port 1/).waitFor();

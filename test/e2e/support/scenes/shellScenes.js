@@ -1,6 +1,6 @@
+import { encodeCall } from '../../../../dev/callEncoding';
 import { ROUTES } from '../../../../navigation/routeNames';
 import { ISOLATED, LIBRARY, listScenes, UNPLUGGED } from './listScenes';
-import { replaceNextCall } from './standInSteps';
 import {
   openRoute,
   press,
@@ -13,10 +13,14 @@ import {
 } from './steps';
 
 /** Restarts the app, whose database then fails to open once, with SQLite's `errorMessage`. */
-const failLaunch = (errorMessage) => [
-  replaceNextCall('database/open', { errorMessage }),
-  (page) => page.reload(),
-];
+const failLaunch = (errorMessage) => async (page) => {
+  const response = {
+    body: encodeCall({ errorMessage }),
+    headers: { 'Access-Control-Allow-Origin': '*' },
+  };
+  await page.route('**/calls/database/open', (route) => route.fulfill(response), { times: 1 });
+  await page.reload();
+};
 
 const waitForToast = () => (page) => page.getByTestId('toast').waitFor();
 

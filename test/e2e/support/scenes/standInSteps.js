@@ -44,7 +44,7 @@ const sendCall = (callName, parameters) => (page) => {
 export const addInternalFile = (name, bytes) =>
   sendCall('storage/writeNewFile', [INTERNAL_LOCATION, name, [bytes]]);
 
-export const runSql = (sql, parameters = []) => sendCall('connection/run', [sql, parameters]);
+export const runSql = (sql) => sendCall('connection/run', [sql, []]);
 
 /** Starts the same installation again. `query` adds URL parameters, such as 'denyAccess'. */
 export const restartApp =

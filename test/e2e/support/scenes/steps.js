@@ -44,18 +44,12 @@ export const pressPlay = () => (page) =>
     .and(page.locator(':not([aria-label^="Now Playing"] ~ *)'))
     .click();
 
-export const waitForPosition = (positionSec) => (page) =>
-  page.waitForFunction(
-    (minimumSec) => document.querySelector('video')?.currentTime > minimumSec,
-    positionSec,
-  );
-
 /** Pauses without the Pause button, which can hide before a busy machine has pressed it. */
-export const pauseVideo = () => [
-  waitForPosition(0),
-  (page) => page.locator('video').evaluate((video) => video.pause()),
-  (page) => page.getByRole('slider').waitFor(),
-];
+export const pauseVideo = () => async (page) => {
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+  await page.locator('video').evaluate((video) => video.pause());
+  await page.getByRole('slider').waitFor();
+};
 
 export const fillField = (label, text) => (page) =>
   page.getByRole('textbox', { name: label }).fill(text);
@@ -93,14 +87,10 @@ export const browseInternalStorage = () => [
   press('Internal storage'),
 ];
 
-export const waitForRunningGame = () => (page) =>
-  page.waitForFunction(() => document.activeElement.matches('iframe'));
-
-export const openGameMenu = () => [
-  waitForRunningGame(),
-  pressKey('Escape'),
-  waitForControl('Resume'),
-];
+export const openGameMenu = () => async (page) => {
+  await page.waitForFunction(() => document.activeElement.matches('iframe'));
+  await runSteps(page, [pressKey('Escape'), waitForControl('Resume')]);
+};
 
 export const denyStorageAccess = () => (page) => openPreview(page, 'denyAccess');
 
